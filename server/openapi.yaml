@@ -1,0 +1,621 @@
+openapi: 3.1.0
+info:
+  title: Klaxa API
+  version: 1.0.0
+  description: >-
+    The HTTP API of a Klaxa server. The schemas named `*Frame` are the JSON text frames of the
+    `/realtime` WebSocket. Errors are RFC 9457 problem documents with a stable `code`.
+servers:
+  - url: /
+security:
+  - sessionToken: []
+
+paths:
+  # System and accounts
+  /health:
+    get:
+      operationId: getHealth
+      summary: 200 only while the server can commit and deliver
+      security: []
+      responses:
+        '200':
+          description: Healthy
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        default: { $ref: '#/components/responses/Problem' }
+  /system:
+    get:
+      operationId: getSystemIdentity
+      summary: Identifies the server, for connection tests
+      security: []
+      responses:
+        '200':
+          description: The server's identity
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SystemIdentity' }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/login:
+    post:
+      operationId: signIn
+      summary: Creates a session and sets the user on duty
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInRequest' }
+      responses:
+        '200':
+          description: A session, or `licenceValid` false and no token
+          content:
+            application/json:
+              schema:
+                oneOf:
+                  - $ref: '#/components/schemas/SignInSuccess'
+                  - $ref: '#/components/schemas/SignInLicenceRefusal'
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/logout:
+    post:
+      operationId: signOut
+      summary: Revokes the session
+      responses:
+        '204': { description: Signed out }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Alarms
+  /alarms:
+    post:
+      operationId: createAlarm
+      summary: Raises an alarm
+      security: [{ apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AlarmInput' }
+      responses:
+        '200':
+          description: The existing alarm with this `Idempotency-Key` or `dedupeKey`
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Alarm' }
+        '201':
+          description: The new alarm
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Alarm' }
+        default: { $ref: '#/components/responses/Problem' }
+  /alarms/{id}:
+    get:
+      operationId: getAlarm
+      summary: Reads an alarm with its timeline. 404 for a user who is not a recipient
+      security: [{ sessionToken: [] }, { apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: The alarm
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlarmWithTimeline' }
+        default: { $ref: '#/components/responses/Problem' }
+  /alarms/{id}/clear:
+    post:
+      operationId: clearAlarm
+      summary: Clears an alarm
+      security: [{ apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: The cleared alarm
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Alarm' }
+        default: { $ref: '#/components/responses/Problem' }
+  /test-alarms:
+    post:
+      operationId: createTestAlarm
+      summary: Sends the caller a test alarm through the normal delivery path
+      responses:
+        '201':
+          description: The test alarm
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Alarm' }
+        default: { $ref: '#/components/responses/Problem' }
+
+  # Building management
+
+  # Tasks and attachments
+
+  # Telephony
+
+  # Voice rooms and baby phone
+
+  # Lone worker
+
+  # Settings and administration
+
+components:
+  securitySchemes:
+    sessionToken: { type: http, scheme: bearer, description: A token from `POST /auth/login` }
+    apiKey: { type: http, scheme: bearer, description: An integration's API key }
+  parameters:
+    RecordId:
+      name: id
+      in: path
+      required: true
+      schema: { $ref: '#/components/schemas/Uuid' }
+    IdempotencyKey:
+      name: Idempotency-Key
+      in: header
+      schema: { type: string, minLength: 1, maxLength: 200 }
+  responses:
+    Problem:
+      description: An error
+      content:
+        application/problem+json:
+          schema: { $ref: '#/components/schemas/Problem' }
+
+  schemas:
+    # Common
+    Uuid: { type: string, format: uuid }
+    Timestamp: { type: string, format: date-time }
+    Problem:
+      type: object
+      required: [title, status, code]
+      properties:
+        title: { type: string }
+        status: { type: integer }
+        code: { type: string }
+        detail: { type: string }
+        retryAfterSec: { type: integer }
+    ServerText:
+      description: Text that the server composes. The app translates `key` with `parameters`.
+      type: object
+      required: [key]
+      properties:
+        key: { type: string }
+        parameters:
+          type: object
+          additionalProperties: { type: [string, number] }
+    UserSummary:
+      type: object
+      required: [id, name]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        name: { type: string }
+        extension: { type: string }
+    VerificationMethod: { type: string, enum: [pin, biometric] }
+
+    # System and accounts
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string, enum: [ok] }
+    SystemIdentity:
+      type: object
+      required: [product, systemId, protocolVersion]
+      properties:
+        product: { type: string, enum: [klaxa] }
+        systemId: { $ref: '#/components/schemas/Uuid' }
+        protocolVersion: { type: integer }
+    ServerAddress:
+      type: object
+      required: [name, role, url]
+      properties:
+        name: { type: string }
+        role: { type: string, enum: [primary, standby] }
+        url: { type: string, description: The on-site address }
+        externalUrl: { type: string, description: The address from outside the site }
+    SystemProfile:
+      type: object
+      required: [id, name, servers, siteVersion, isBiometricsAllowed]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        name: { type: string }
+        servers:
+          type: array
+          items: { $ref: '#/components/schemas/ServerAddress' }
+        siteVersion:
+          type: integer
+          description: Increases when the site file is applied; the app then reloads cached site data
+        isBiometricsAllowed: { type: boolean }
+        licence:
+          type: object
+          required: [organisation, expiresAt]
+          properties:
+            organisation: { type: string }
+            expiresAt: { $ref: '#/components/schemas/Timestamp' }
+    UserProfile:
+      type: object
+      required: [id, username, name, groupNames, isOnDuty]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        username: { type: string }
+        name: { type: string }
+        extension: { type: string }
+        department: { type: string }
+        groupNames: { type: array, items: { type: string } }
+        isOnDuty: { type: boolean }
+    SignInRequest:
+      type: object
+      required: [username, pin, deviceId]
+      properties:
+        username: { type: string, minLength: 1, maxLength: 100 }
+        pin: { type: string, pattern: '^[0-9]{4,6}$' }
+        deviceId: { type: string, minLength: 1, maxLength: 200 }
+        deviceName: { type: string, maxLength: 200 }
+        appVersion: { type: string, maxLength: 50 }
+        enrolmentCode:
+          type: string
+          maxLength: 50
+          description: Needed for a device's first sign-in from outside the site's networks
+    SignInSuccess:
+      type: object
+      required: [licenceValid, token, expiresAt, user, system]
+      properties:
+        licenceValid: { type: boolean, const: true }
+        token: { type: string }
+        expiresAt: { $ref: '#/components/schemas/Timestamp' }
+        user: { $ref: '#/components/schemas/UserProfile' }
+        system: { $ref: '#/components/schemas/SystemProfile' }
+    SignInLicenceRefusal:
+      type: object
+      required: [licenceValid]
+      properties:
+        licenceValid: { type: boolean, const: false }
+
+    # Alarms
+    AlarmType:
+      type: string
+      enum: [fire, nurse, bms, intrusion, lift, it, emergency, video, other]
+    AlarmCategory:
+      description: The kind of plant behind a `bms` alarm
+      type: string
+      enum: [heating, ventilation, airConditioning, cooling, technical]
+    AlarmState:
+      description: The state for the recipient
+      type: string
+      enum: [new, acknowledged, rejected, escalated, cleared]
+    AlarmRank: { type: integer, minimum: 1, maximum: 5 }
+    AlarmInput:
+      type: object
+      additionalProperties: false
+      required: [type, level, priority, message, location]
+      properties:
+        type: { $ref: '#/components/schemas/AlarmType' }
+        category: { $ref: '#/components/schemas/AlarmCategory' }
+        level: { $ref: '#/components/schemas/AlarmRank' }
+        priority: { $ref: '#/components/schemas/AlarmRank' }
+        message: { type: string, minLength: 1, maxLength: 2000 }
+        location: { type: string, maxLength: 200 }
+        source: { type: string, maxLength: 200, description: Defaults to the API key's name }
+        lat: { type: number, minimum: -90, maximum: 90 }
+        lng: { type: number, minimum: -180, maximum: 180 }
+        bedTerminal: { type: string, maxLength: 50 }
+        conferenceRoom: { type: string, maxLength: 100 }
+        videoUrl: { type: string, maxLength: 2000, pattern: '^https?://' }
+        requiresPin: { type: boolean }
+        groupNames:
+          description: Replaces the first escalation step
+          type: array
+          minItems: 1
+          maxItems: 100
+          items: { type: string, maxLength: 100 }
+        dedupeKey: { type: string, minLength: 1, maxLength: 200 }
+    AlarmDetails:
+      description: Data that only some kinds of alarm carry
+      type: object
+      properties:
+        isTest: { type: boolean }
+    Alarm:
+      type: object
+      required:
+        - id
+        - version
+        - type
+        - level
+        - priority
+        - message
+        - location
+        - source
+        - state
+        - requiresPin
+        - responseMode
+        - signalRound
+        - repeatCount
+        - recipientCount
+        - responderCount
+        - requiredResponderCount
+        - responders
+        - canResolve
+        - createdAt
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        version: { type: integer }
+        type: { $ref: '#/components/schemas/AlarmType' }
+        category: { $ref: '#/components/schemas/AlarmCategory' }
+        level: { $ref: '#/components/schemas/AlarmRank' }
+        priority: { $ref: '#/components/schemas/AlarmRank' }
+        message: { type: string }
+        messageText:
+          $ref: '#/components/schemas/ServerText'
+          description: Present if the server composed the message; `message` then holds it in English
+        location: { type: string }
+        source: { type: string }
+        lat: { type: number }
+        lng: { type: number }
+        bedTerminal: { type: string }
+        conferenceRoom: { type: string }
+        videoUrl: { type: string }
+        details: { $ref: '#/components/schemas/AlarmDetails' }
+        state: { $ref: '#/components/schemas/AlarmState' }
+        ownResponse:
+          description: The recipient's own response in this round
+          type: string
+          enum: [acknowledged, rejected]
+        requiresPin: { type: boolean }
+        responseMode: { type: string, enum: [first, all, none] }
+        signalRound: { type: integer }
+        repeatCount: { type: integer, description: Repeats by the source after the first report }
+        recipientCount: { type: integer }
+        responderCount: { type: integer }
+        requiredResponderCount: { type: integer }
+        responders:
+          type: array
+          maxItems: 5
+          items: { $ref: '#/components/schemas/UserSummary' }
+        canResolve: { type: boolean, description: Whether a responder may clear the alarm }
+        escalation:
+          description: Present while the escalation timer runs
+          type: object
+          required: [dueAt, timeoutSec, nextGroupNames]
+          properties:
+            dueAt: { $ref: '#/components/schemas/Timestamp' }
+            timeoutSec: { type: integer }
+            nextGroupNames: { type: array, items: { type: string } }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        ackAt:
+          $ref: '#/components/schemas/Timestamp'
+          description: The first acknowledgement by anyone
+        clearedAt: { $ref: '#/components/schemas/Timestamp' }
+    TimelineEntry:
+      type: object
+      required: [id, type, occurredAt]
+      properties:
+        id: { type: string }
+        type:
+          type: string
+          enum:
+            - created
+            - delivered
+            - undelivered
+            - acknowledged
+            - rejected
+            - withdrawn
+            - escalated
+            - reopened
+            - repeated
+            - callStarted
+            - commented
+            - cleared
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        recordedAt:
+          $ref: '#/components/schemas/Timestamp'
+          description: When the server received an action that was made offline
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        user: { $ref: '#/components/schemas/UserSummary' }
+        text: { type: string, description: The user's own words }
+        cause:
+          type: string
+          enum:
+            - timeout
+            - rejected
+            - unreachable
+            - helpRequested
+            - policyRepeated
+            - notCleared
+            - priorityRaised
+            - source
+            - resolved
+            - expired
+        groupNames: { type: array, items: { type: string } }
+        userCount:
+          { type: integer, description: Users that a `delivered` or `undelivered` entry covers }
+    AlarmWithTimeline:
+      allOf:
+        - $ref: '#/components/schemas/Alarm'
+        - type: object
+          required: [timeline]
+          properties:
+            timeline:
+              type: array
+              items: { $ref: '#/components/schemas/TimelineEntry' }
+
+    # Building management
+
+    # Tasks and attachments
+    TaskState:
+      type: string
+      enum: [open, accepted, rejected, suspended, inProgress, closedPositive, closedNegative]
+    Task:
+      type: object
+      required: [id, version, title, description, state, notifyManager, createdAt, updatedAt]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        version: { type: integer }
+        title: { type: string }
+        description: { type: string }
+        state: { $ref: '#/components/schemas/TaskState' }
+        notifyManager: { type: boolean }
+        templateId: { type: string }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        updatedAt: { $ref: '#/components/schemas/Timestamp' }
+
+    # Telephony
+
+    # Voice rooms and baby phone
+
+    # Lone worker
+
+    # Settings and administration
+
+    # Realtime: frames from the app
+    AppFrame:
+      oneOf:
+        - $ref: '#/components/schemas/HelloFrame'
+        - $ref: '#/components/schemas/AppHeartbeatFrame'
+        - $ref: '#/components/schemas/PingFrame'
+        - $ref: '#/components/schemas/ReceiptFrame'
+        - $ref: '#/components/schemas/ActionFrame'
+    ActionFrame:
+      description: A queued user action. The server applies each `actionId` once.
+      oneOf:
+        - $ref: '#/components/schemas/AlarmActionFrame'
+        - $ref: '#/components/schemas/DutyFrame'
+    RecordVersions:
+      type: object
+      propertyNames: { $ref: '#/components/schemas/Uuid' }
+      additionalProperties: { type: integer, minimum: 0 }
+    HelloFrame:
+      type: object
+      required: [type, protocolVersion, token, alarmVersions, taskVersions]
+      properties:
+        type: { type: string, enum: [hello] }
+        protocolVersion: { type: integer }
+        token: { type: string, maxLength: 200 }
+        databaseEpoch: { type: string, maxLength: 200 }
+        alarmVersions: { $ref: '#/components/schemas/RecordVersions' }
+        taskVersions: { $ref: '#/components/schemas/RecordVersions' }
+    AppHeartbeatFrame:
+      type: object
+      required: [type]
+      properties:
+        type: { type: string, enum: [heartbeat] }
+    PingFrame:
+      description: Probes the socket and measures the round trip
+      type: object
+      required: [type, sequence]
+      properties:
+        type: { type: string, enum: [ping] }
+        sequence: { type: integer }
+    ReceiptFrame:
+      description: Confirms that alarms are stored and signalled
+      type: object
+      required: [type, alarmIds]
+      properties:
+        type: { type: string, enum: [receipt] }
+        alarmIds:
+          type: array
+          maxItems: 1000
+          items: { $ref: '#/components/schemas/Uuid' }
+    AlarmActionFrame:
+      type: object
+      required: [type, actionId, alarmId, signalRound, occurredAt]
+      properties:
+        type: { type: string, enum: [ack, reject, withdraw, requestHelp, resolve] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        alarmId: { $ref: '#/components/schemas/Uuid' }
+        signalRound: { type: integer, minimum: 1 }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        verificationMethod: { $ref: '#/components/schemas/VerificationMethod' }
+        comment:
+          type: string
+          maxLength: 1000
+          description: The reason for a rejection, or the note on a resolution
+    DutyFrame:
+      type: object
+      required: [type, actionId, isOnDuty, occurredAt]
+      properties:
+        type: { type: string, enum: [duty.set] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        isOnDuty: { type: boolean }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+
+    # Realtime: frames from the server
+    ServerFrame:
+      oneOf:
+        - $ref: '#/components/schemas/ProfileFrame'
+        - $ref: '#/components/schemas/SyncFrame'
+        - $ref: '#/components/schemas/AlarmFrame'
+        - $ref: '#/components/schemas/TaskFrame'
+        - $ref: '#/components/schemas/ServerHeartbeatFrame'
+        - $ref: '#/components/schemas/PongFrame'
+        - $ref: '#/components/schemas/ActionResultFrame'
+        - $ref: '#/components/schemas/ErrorFrame'
+    ProfileFrame:
+      description: Sent before the first `sync` page, and when the user or the site changes
+      type: object
+      required: [type, timestamp, user, system]
+      properties:
+        type: { type: string, enum: [profile] }
+        timestamp: { $ref: '#/components/schemas/Timestamp' }
+        user: { $ref: '#/components/schemas/UserProfile' }
+        system: { $ref: '#/components/schemas/SystemProfile' }
+    SyncFrame:
+      type: object
+      required: [type, databaseEpoch, alarms, tasks, discardIds, isComplete]
+      properties:
+        type: { type: string, enum: [sync] }
+        databaseEpoch: { type: string }
+        alarms: { type: array, items: { $ref: '#/components/schemas/Alarm' } }
+        tasks: { type: array, items: { $ref: '#/components/schemas/Task' } }
+        discardIds: { type: array, items: { $ref: '#/components/schemas/Uuid' } }
+        isComplete: { type: boolean }
+    AlarmFrame:
+      type: object
+      required: [type, id, state, timestamp, alarm]
+      properties:
+        type: { type: string, enum: [alarm.new, alarm.update, alarm.cleared] }
+        id: { $ref: '#/components/schemas/Uuid' }
+        state: { $ref: '#/components/schemas/AlarmState' }
+        timestamp: { $ref: '#/components/schemas/Timestamp' }
+        alarm: { $ref: '#/components/schemas/Alarm' }
+    TaskFrame:
+      type: object
+      required: [type, id, state, timestamp, task]
+      properties:
+        type: { type: string, enum: [task.new, task.update] }
+        id: { $ref: '#/components/schemas/Uuid' }
+        state: { $ref: '#/components/schemas/TaskState' }
+        timestamp: { $ref: '#/components/schemas/Timestamp' }
+        task: { $ref: '#/components/schemas/Task' }
+    ServerHeartbeatFrame:
+      type: object
+      required: [type, timestamp, licenceValid]
+      properties:
+        type: { type: string, enum: [heartbeat] }
+        timestamp: { $ref: '#/components/schemas/Timestamp' }
+        licenceValid: { type: boolean }
+    PongFrame:
+      type: object
+      required: [type, sequence, timestamp]
+      properties:
+        type: { type: string, enum: [pong] }
+        sequence: { type: integer }
+        timestamp: { $ref: '#/components/schemas/Timestamp' }
+    ActionResultFrame:
+      type: object
+      required: [type, actionId, status]
+      properties:
+        type: { type: string, enum: [action.result] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        status: { type: string, enum: [applied, refused] }
+        code: { type: string, description: The cause of a refusal }
+        alarm: { $ref: '#/components/schemas/Alarm' }
+        task: { $ref: '#/components/schemas/Task' }
+    ErrorFrame:
+      description: Answers a malformed frame that has no `actionId`
+      type: object
+      required: [type, code, detail]
+      properties:
+        type: { type: string, enum: [error] }
+        code: { type: string }
+        detail: { type: string }

@@ -1,0 +1,3 @@
+export * from './jsonRows';
+export * from './migrateDatabase';
+export * from './storedValues';

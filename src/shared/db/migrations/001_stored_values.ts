@@ -1,0 +1,1 @@
+export default ['CREATE TABLE stored_values (key TEXT PRIMARY KEY, json TEXT NOT NULL)'];

@@ -1,0 +1,6 @@
+import storedValues from './001_stored_values';
+
+/** The SQL statements of each migration, by name. A released migration never changes. */
+export const MIGRATIONS: Record<string, string[]> = {
+  '001_stored_values': storedValues,
+};

@@ -1,0 +1,27 @@
+import type { Unsubscribe } from '../lib';
+
+export type NetworkType = 'wifi' | 'cellular' | 'other' | 'none';
+
+export interface NetworkState {
+  type: NetworkType;
+  ipAddress?: string;
+  isMetered: boolean;
+}
+
+export interface NetworkMonitor {
+  getState(): NetworkState;
+  subscribe(listener: (state: NetworkState) => void): Unsubscribe;
+}
+
+export interface SocketHandlers {
+  onOpen(): void;
+  onMessage(text: string): void;
+  onClose(code: number, reason: string): void;
+}
+
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+export type OpenSocket = (url: string, handlers: SocketHandlers) => Socket;

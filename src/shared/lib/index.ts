@@ -1,0 +1,4 @@
+export * from './color';
+export * from './duration';
+export * from './emitter';
+export * from './text';

@@ -1,0 +1,5 @@
+export * from './hooks';
+export type * from './types';
+export * from './useClockValue';
+export * from './usePermission';
+export * from './watchers';
