@@ -1,0 +1,2 @@
+export * from './createAudioManager';
+export type * from './types';

@@ -1,0 +1,2 @@
+export * from './createBackgroundService';
+export * from './createPushGateway';
