@@ -14,6 +14,12 @@ export interface NotificationAction {
   opensApp?: boolean;
 }
 
+/** A screen of the root navigator. `params` must survive JSON serialisation. */
+export interface NotificationRoute {
+  name: string;
+  params?: object;
+}
+
 export interface NotificationRequest {
   /** Posting or scheduling an id again replaces that notification. */
   id: string;
@@ -21,8 +27,8 @@ export interface NotificationRequest {
   /** `title` and `body` are visible on the lock screen. */
   title: string;
   body: string;
-  /** The `klaxa://` link that opens when the notification, or an `opensApp` action, is pressed. */
-  link?: string;
+  /** Opens when the notification, or an `opensApp` action, is pressed. */
+  route?: NotificationRoute;
   data?: Record<string, string>;
   actions?: NotificationAction[];
   sound?: SoundName;
@@ -38,8 +44,8 @@ export interface NotificationResponse {
   notificationId: string;
   /** Absent if the notification itself was pressed. */
   actionId?: string;
-  /** Present if the response opened the app and the request had a link. */
-  link?: string;
+  /** Present if the response opened the app and the request had a route. */
+  route?: NotificationRoute;
   data: Record<string, string>;
 }
 

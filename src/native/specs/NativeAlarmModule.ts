@@ -1,0 +1,32 @@
+import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
+
+export type DeviceStatus = {
+  canUseFullScreenIntent: boolean;
+  canScheduleExactAlarms: boolean;
+  isBatteryExempt: boolean;
+  isBackgroundRestricted: boolean;
+  isAlarmMutedByDoNotDisturb: boolean;
+  /** From 0 to 1. */
+  alarmVolume: number;
+};
+
+/** Implemented on Android only, in `com.klaxa.alarm.AlarmModule`. */
+export interface Spec extends TurboModule {
+  startService(title: string, text: string, usesMicrophone: boolean, usesLocation: boolean): void;
+  stopService(): void;
+  /** `source` is the name of a raw resource, or a URI. */
+  playSound(source: string, volume: number): Promise<void>;
+  speakText(text: string, languageTag: string, volume: number): Promise<void>;
+  vibrate(patternMs: ReadonlyArray<number>): void;
+  stopPlayback(): void;
+  playTone(name: string): void;
+  getDeviceStatus(): DeviceStatus;
+  getElapsedRealtimeMs(): number;
+  requestSettingChange(name: string): Promise<void>;
+  unlockAndOpenApp(): Promise<boolean>;
+  closeLockScreen(): void;
+  /** Emitted each second while the service runs. */
+  readonly onTick: CodegenTypes.EventEmitter<void>;
+}
+
+export default TurboModuleRegistry.get<Spec>('AlarmModule');
