@@ -1,4 +1,10 @@
-import type { AlarmPlayer, Clock, PlaybackOptions, SoundSource, ToneName } from '../../src/shared/device';
+import type {
+  AlarmPlayer,
+  Clock,
+  PlaybackOptions,
+  SoundSource,
+  ToneName,
+} from '../../src/shared/device';
 
 export const FAKE_PLAYBACK_DURATION_MS = 2000;
 

@@ -1,4 +1,9 @@
-import type { Clock, NotificationPresenter, NotificationRequest, NotificationResponse } from '../../src/shared/device';
+import type {
+  Clock,
+  NotificationPresenter,
+  NotificationRequest,
+  NotificationResponse,
+} from '../../src/shared/device';
 import type { Unsubscribe } from '../../src/shared/lib';
 
 export interface FakeNotifications extends NotificationPresenter {
@@ -19,7 +24,10 @@ export function createFakeNotifications(clock: Clock): FakeNotifications {
     post: async request => void posted.set(request.id, request),
     async schedule(request, delayMs) {
       scheduledTimers.get(request.id)?.();
-      scheduledTimers.set(request.id, clock.setTimer(delayMs, () => posted.set(request.id, request)));
+      scheduledTimers.set(
+        request.id,
+        clock.setTimer(delayMs, () => posted.set(request.id, request)),
+      );
     },
     async cancel(id) {
       scheduledTimers.get(id)?.();

@@ -23,12 +23,16 @@ export function createAlertServices(appLifecycle: AppLifecycle, crashReporter: C
   };
 
   return {
-    alarmPlayer: alarmModule ? createAndroidAlarmPlayer(alarmModule) : createIosAlarmPlayer(crashReporter),
+    alarmPlayer: alarmModule
+      ? createAndroidAlarmPlayer(alarmModule)
+      : createIosAlarmPlayer(crashReporter),
     audioSession: createAudioSession(),
     backgroundService,
     lockScreen,
     notifications: createNotificationPresenter(crashReporter),
     pushGateway: createPushGateway(backgroundService),
-    systemSettings: alarmModule ? createAndroidSystemSettings(alarmModule) : createIosSystemSettings(),
+    systemSettings: alarmModule
+      ? createAndroidSystemSettings(alarmModule)
+      : createIosSystemSettings(),
   };
 }

@@ -10,7 +10,12 @@ import {
   type Notification,
 } from '@notifee/react-native';
 import { z } from 'zod';
-import type { NotificationChannel, NotificationRequest, NotificationResponse, SoundName } from '../../shared/device';
+import type {
+  NotificationChannel,
+  NotificationRequest,
+  NotificationResponse,
+  SoundName,
+} from '../../shared/device';
 
 /** Android keeps a channel's sound and importance for ever. Increment this to change either. */
 const CHANNEL_VERSION = 1;
@@ -24,7 +29,10 @@ interface ChannelTraits {
   defaultSound?: 'default';
 }
 
-const URGENT_TRAITS = { importance: AndroidImportance.HIGH, interruptionLevel: 'timeSensitive' } as const;
+const URGENT_TRAITS = {
+  importance: AndroidImportance.HIGH,
+  interruptionLevel: 'timeSensitive',
+} as const;
 
 const CHANNEL_TRAITS: Record<NotificationChannel, ChannelTraits> = {
   alarm: { ...URGENT_TRAITS, category: AndroidCategory.ALARM },
@@ -36,7 +44,11 @@ const CHANNEL_TRAITS: Record<NotificationChannel, ChannelTraits> = {
     interruptionLevel: 'active',
     defaultSound: 'default',
   },
-  status: { importance: AndroidImportance.LOW, category: AndroidCategory.STATUS, interruptionLevel: 'passive' },
+  status: {
+    importance: AndroidImportance.LOW,
+    category: AndroidCategory.STATUS,
+    interruptionLevel: 'passive',
+  },
 };
 
 const payloadSchema = z.object({
@@ -49,7 +61,10 @@ export function getChannelId(channel: NotificationChannel, sound?: SoundName): s
   return [channel, sound, `v${CHANNEL_VERSION}`].filter(Boolean).join('_');
 }
 
-export function buildAndroidChannel({ channel, sound }: NotificationRequest, name: string): AndroidChannel {
+export function buildAndroidChannel(
+  { channel, sound }: NotificationRequest,
+  name: string,
+): AndroidChannel {
   const { importance, defaultSound } = CHANNEL_TRAITS[channel];
   const channelSound = sound ?? defaultSound;
   return {
@@ -67,7 +82,11 @@ export function buildIosCategory({ actions = [] }: NotificationRequest): IOSNoti
   return {
     id: JSON.stringify(actions),
     hiddenPreviewsShowTitle: true,
-    actions: actions.map(({ id, title, opensApp = false }) => ({ id, title, foreground: opensApp })),
+    actions: actions.map(({ id, title, opensApp = false }) => ({
+      id,
+      title,
+      foreground: opensApp,
+    })),
   };
 }
 
@@ -104,12 +123,17 @@ export function buildAndroidNotification(request: NotificationRequest): Notifica
         pressAction: { id, ...(opensApp && { launchActivity: 'default' }) },
       })),
       ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: body } }),
-      ...(isFullScreen && { fullScreenAction: { id: 'lockScreen', launchActivity: LOCK_SCREEN_ACTIVITY } }),
+      ...(isFullScreen && {
+        fullScreenAction: { id: 'lockScreen', launchActivity: LOCK_SCREEN_ACTIVITY },
+      }),
     },
   };
 }
 
-export function buildIosNotification(request: NotificationRequest, areCriticalAlertsEnabled: boolean): Notification {
+export function buildIosNotification(
+  request: NotificationRequest,
+  areCriticalAlertsEnabled: boolean,
+): Notification {
   const { interruptionLevel, defaultSound } = CHANNEL_TRAITS[request.channel];
   const sound = request.sound ? `${request.sound}.wav` : defaultSound;
   const isCritical = areCriticalAlertsEnabled && request.isCritical;
@@ -137,5 +161,10 @@ export function parseResponse({ type, detail }: Event): NotificationResponse | u
   const { route, appOpeningActionIds, data } = payloadSchema.parse(JSON.parse(payloadJson));
   const actionId = pressAction?.id === DEFAULT_ACTION_ID ? undefined : pressAction?.id;
   const hasOpenedApp = actionId === undefined || appOpeningActionIds.includes(actionId);
-  return { notificationId: notification.id, actionId, route: hasOpenedApp ? route : undefined, data };
+  return {
+    notificationId: notification.id,
+    actionId,
+    route: hasOpenedApp ? route : undefined,
+    data,
+  };
 }

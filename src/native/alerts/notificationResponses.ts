@@ -1,6 +1,10 @@
 import notifee, { EventType, type Event } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type { CrashReporter, NotificationPresenter, NotificationResponse } from '../../shared/device';
+import type {
+  CrashReporter,
+  NotificationPresenter,
+  NotificationResponse,
+} from '../../shared/device';
 import { parseResponse } from './notificationPayload';
 
 /** Registers Notifee's handlers, which must happen while the bundle is being evaluated. */
@@ -18,7 +22,9 @@ export function listenToNotificationResponses(
     const json = JSON.stringify(response);
     firstResponse ??= { json, isInitial };
     responseCount += 1;
-    return responseCount === 2 && firstResponse.json === json && firstResponse.isInitial !== isInitial;
+    return (
+      responseCount === 2 && firstResponse.json === json && firstResponse.isInitial !== isInitial
+    );
   }
 
   async function deliverEvent(event: Event, isInitial = false) {

@@ -5,9 +5,19 @@ import notifee, {
   type Notification,
 } from '@notifee/react-native';
 import { Platform, Settings } from 'react-native';
-import type { CrashReporter, NotificationChannel, NotificationPresenter, NotificationRequest } from '../../shared/device';
+import type {
+  CrashReporter,
+  NotificationChannel,
+  NotificationPresenter,
+  NotificationRequest,
+} from '../../shared/device';
 import alarmModule from '../specs/NativeAlarmModule';
-import { buildAndroidChannel, buildAndroidNotification, buildIosCategory, buildIosNotification } from './notificationPayload';
+import {
+  buildAndroidChannel,
+  buildAndroidNotification,
+  buildIosCategory,
+  buildIosNotification,
+} from './notificationPayload';
 import { listenToNotificationResponses } from './notificationResponses';
 
 /** Notifee rejects a trigger time that is not in the future. */
@@ -62,7 +72,9 @@ export function createNotificationPresenter(crashReporter: CrashReporter): Notif
     schedule: (request, delayMs) => enqueueOperation(() => createTrigger(request, delayMs)),
     cancel: id => enqueueOperation(() => notifee.cancelNotification(id)),
     getPostedIds: async () =>
-      (await notifee.getDisplayedNotifications()).flatMap(({ notification }) => notification.id ?? []),
+      (await notifee.getDisplayedNotifications()).flatMap(
+        ({ notification }) => notification.id ?? [],
+      ),
     subscribe: listenToNotificationResponses(crashReporter),
   };
 }

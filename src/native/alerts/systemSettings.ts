@@ -35,8 +35,12 @@ export function createIosSystemSettings(): SystemSettings {
     async getStates() {
       const { ios } = await notifee.getNotificationSettings();
       return {
-        alarmChannel: ios.sound === IOSNotificationSetting.ENABLED && ios.lockScreen === IOSNotificationSetting.ENABLED,
-        ...(areCriticalAlertsEnabled() && { criticalAlerts: ios.criticalAlert === IOSNotificationSetting.ENABLED }),
+        alarmChannel:
+          ios.sound === IOSNotificationSetting.ENABLED &&
+          ios.lockScreen === IOSNotificationSetting.ENABLED,
+        ...(areCriticalAlertsEnabled() && {
+          criticalAlerts: ios.criticalAlert === IOSNotificationSetting.ENABLED,
+        }),
       };
     },
     async requestChange(name) {

@@ -1,7 +1,11 @@
+export type * from './background';
 export type * from './biometrics';
 export type * from './clock';
 export type * from './network';
+export type * from './notifications';
 export type * from './permissions';
 export type * from './phone';
 export type * from './services';
+export type * from './sound';
 export type * from './storage';
+export type * from './systemSettings';

@@ -1,24 +1,35 @@
 import type { ComponentType } from 'react';
 import type { TextInputProps } from 'react-native';
+import type { BackgroundService, PushGateway } from './background';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { NetworkMonitor, OpenSocket } from './network';
+import type { NotificationPresenter } from './notifications';
 import type { Permissions } from './permissions';
 import type { AppLifecycle, CrashReporter, DeviceInfo, Haptics } from './phone';
+import type { AlarmPlayer, AudioSession } from './sound';
 import type { SecureStore, SqlDatabase } from './storage';
+import type { LockScreen, SystemSettings } from './systemSettings';
 
 /** Everything that the app needs from the device. The entry point builds it and passes it in. */
 export interface DeviceServices {
+  alarmPlayer: AlarmPlayer;
   appLifecycle: AppLifecycle;
+  audioSession: AudioSession;
+  backgroundService: BackgroundService;
   biometrics: Biometrics;
   clock: Clock;
   crashReporter: CrashReporter;
   database: SqlDatabase;
   deviceInfo: DeviceInfo;
   haptics: Haptics;
+  lockScreen: LockScreen;
   network: NetworkMonitor;
+  notifications: NotificationPresenter;
   openSocket: OpenSocket;
   permissions: Permissions;
+  pushGateway: PushGateway;
   secureStore: SecureStore;
+  systemSettings: SystemSettings;
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -1,10 +1,12 @@
 import type { Action, ListenerMiddlewareInstance } from '@reduxjs/toolkit';
 import type { i18n } from 'i18next';
+import type { AudioManager } from '../audio';
 import type { DeviceServices } from '../device';
 import type { Unsubscribe } from '../lib';
 
 /** The long-lived objects that `app/runtime` creates and every thunk receives. */
 export interface AppServices {
+  audio: AudioManager;
   device: DeviceServices;
   i18n: i18n;
   listeners: ListenerMiddlewareInstance;
