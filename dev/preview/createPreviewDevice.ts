@@ -1,0 +1,20 @@
+import { TextInput } from 'react-native';
+import type { DeviceServices } from '../../src/shared/device';
+import { createFakeDevice } from '../fakes/createFakeDevice';
+import { createFakeDeviceInfo } from '../fakes/phone';
+import { createPreviewNetwork } from './network';
+import { createPreviewSecureStore, openPreviewDatabase } from './storage';
+
+export async function createPreviewDevice() {
+  const fakeDevice = createFakeDevice();
+  return {
+    ...fakeDevice,
+    ...createPreviewNetwork(),
+    database: await openPreviewDatabase(),
+    deviceInfo: createFakeDeviceInfo(navigator.language),
+    secureStore: createPreviewSecureStore(),
+    SheetTextInput: TextInput,
+  } satisfies DeviceServices;
+}
+
+export type PreviewDevice = Awaited<ReturnType<typeof createPreviewDevice>>;

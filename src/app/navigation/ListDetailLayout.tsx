@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ComponentType } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { SIZES } from '../../shared/config';
+import type { RecordListProps, RecordReference } from '../../shared/navigation';
+import {
+  EmptyState,
+  IsDetailPaneContext,
+  useIsTablet,
+  useTheme,
+  type IconName,
+} from '../../shared/ui';
+
+interface ListDetailLayoutProps {
+  List: ComponentType<RecordListProps>;
+  Detail: ComponentType<RecordReference>;
+  /** The route that shows `Detail` on a phone. */
+  detailRouteName: 'AlarmDetail';
+  placeholderIcon: IconName;
+}
+
+export function ListDetailLayout({
+  List,
+  Detail,
+  detailRouteName,
+  placeholderIcon,
+}: ListDetailLayoutProps) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const isTablet = useIsTablet();
+  const [selection, setSelection] = useState<RecordReference>();
+
+  const selectRecord = useCallback(
+    (record: RecordReference) => {
+      setSelection(record);
+      if (!isTablet) navigation.navigate(detailRouteName, record);
+    },
+    [isTablet, navigation, detailRouteName],
+  );
+
+  return (
+    <View style={styles.row}>
+      <View style={isTablet ? [styles.listPane, { borderColor: theme.fill }] : styles.fill}>
+        <List selectedId={isTablet ? selection?.id : undefined} onSelect={selectRecord} />
+      </View>
+      {isTablet && (
+        <View style={styles.fill}>
+          <IsDetailPaneContext value>
+            {selection ? (
+              <Detail key={selection.id} {...selection} />
+            ) : (
+              <EmptyState icon={placeholderIcon} title={t('common.nothingSelected')} />
+            )}
+          </IsDetailPaneContext>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flex: 1, flexDirection: 'row' },
+  fill: { flex: 1 },
+  listPane: { width: '45%', maxWidth: 440, borderRightWidth: SIZES.borderWidth },
+});

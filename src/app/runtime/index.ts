@@ -1,0 +1,2 @@
+export * from './createRuntime';
+export type { RootState } from './rootReducer';

@@ -1,0 +1,9 @@
+import { loadSettings } from '../../entities/settings';
+import type { AppThunk, ProcessThunk } from '../../shared/store';
+import type { RootState } from './rootReducer';
+
+/** Fill the store from the device's storage, in this order, before any process starts. */
+export const LOADERS: (() => AppThunk<RootState>)[] = [loadSettings];
+
+/** Run for the life of the JS runtime, with or without a screen. */
+export const PROCESSES: (() => ProcessThunk<RootState>)[] = [];

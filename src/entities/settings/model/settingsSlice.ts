@@ -1,0 +1,54 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { ThemeId } from '../../../shared/config';
+import { readStoredValue, writeStoredValue } from '../../../shared/db';
+import type { AppThunk } from '../../../shared/store';
+
+/** Preferences of this phone. They stay when the user signs out. */
+export interface Settings {
+  theme: ThemeId | 'system';
+  loudspeaker: boolean;
+  backgroundLocation: boolean;
+  babyThresholdDb: number;
+}
+
+export interface SettingsRootState {
+  settings: Settings;
+}
+
+const STORAGE_KEY = 'settings';
+
+const DEFAULT_SETTINGS: Settings = {
+  theme: 'system',
+  loudspeaker: true,
+  backgroundLocation: false,
+  babyThresholdDb: 60,
+};
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    settingsChanged: (state, action: PayloadAction<Partial<Settings>>) => ({
+      ...state,
+      ...action.payload,
+    }),
+  },
+});
+
+export function selectSettings(state: SettingsRootState): Settings {
+  return state.settings;
+}
+
+export function loadSettings(): AppThunk {
+  return async (dispatch, _getState, { device }) => {
+    const storedSettings = await readStoredValue<Partial<Settings>>(device.database, STORAGE_KEY);
+    dispatch(settingsSlice.actions.settingsChanged(storedSettings ?? {}));
+  };
+}
+
+export function updateSettings(changes: Partial<Settings>): AppThunk<SettingsRootState> {
+  return async (dispatch, getState, { device }) => {
+    dispatch(settingsSlice.actions.settingsChanged(changes));
+    await writeStoredValue(device.database, STORAGE_KEY, selectSettings(getState()));
+  };
+}

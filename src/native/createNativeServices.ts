@@ -1,0 +1,26 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import type { DeviceServices } from '../shared/device';
+import { createAppLifecycle } from './appLifecycle';
+import { createBiometrics } from './biometrics';
+import { createClock } from './clock';
+import { openDatabase } from './database';
+import { createDeviceInfo } from './deviceInfo';
+import { createHaptics } from './haptics';
+import { createPermissions } from './permissions';
+import { createSecureStore } from './secureStore';
+import { openSocket } from './socket';
+
+export function createNativeServices() {
+  return {
+    appLifecycle: createAppLifecycle(),
+    biometrics: createBiometrics(),
+    clock: createClock(),
+    database: openDatabase(),
+    deviceInfo: createDeviceInfo(),
+    haptics: createHaptics(),
+    openSocket,
+    permissions: createPermissions(),
+    secureStore: createSecureStore(),
+    SheetTextInput: BottomSheetTextInput,
+  } satisfies Partial<DeviceServices>;
+}

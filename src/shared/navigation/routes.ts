@@ -1,0 +1,35 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+/** Identifies an alarm or a task. */
+export interface RecordReference {
+  systemId: string;
+  id: string;
+}
+
+/** The props of a list that opens a detail: as a new screen on a phone, beside it on a tablet. */
+export interface RecordListProps {
+  selectedId?: string;
+  onSelect(record: RecordReference): void;
+}
+
+export type TabRoutes = {
+  Alarms: undefined;
+};
+
+export type StackRoutes = {
+  SignIn: { address?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  AlarmDetail: RecordReference;
+};
+
+export type RouteTarget = {
+  [Name in keyof StackRoutes]: { name: Name; params: StackRoutes[Name] };
+}[keyof StackRoutes];
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's way to type useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

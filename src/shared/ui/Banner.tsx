@@ -1,0 +1,70 @@
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Notifier } from 'react-native-notifier';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES, SPACING } from '../config';
+import { Disc } from './Disc';
+import type { IconName } from './Icon';
+import { useTheme } from './theme';
+import { Typography } from './Typography';
+
+interface BannerProps {
+  title?: string;
+  description?: string;
+  icon: IconName;
+  fillColor?: string;
+  contentColor?: string;
+}
+
+const BANNER_DURATION_MS = 5000;
+
+function Banner({ title, description, ...discProps }: BannerProps) {
+  const theme = useTheme();
+  const insets = useSafeAreaInsets();
+  const colors = { backgroundColor: theme.background, borderColor: theme.foreground };
+  return (
+    <View style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}>
+      <View role="alert" style={[styles.banner, colors]}>
+        <Disc {...discProps} />
+        <View style={styles.text}>
+          <Typography variant="bodyBold" numberOfLines={2}>
+            {title}
+          </Typography>
+          {description ? (
+            <Typography variant="small" tone="secondary" numberOfLines={3}>
+              {description}
+            </Typography>
+          ) : null}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+/** Slides a message in from the top for a few seconds. It takes no focus from a text field. */
+export function showBanner(options: BannerProps & { title: string; onPress?(): void }): void {
+  const { title, description, onPress, ...componentProps } = options;
+  AccessibilityInfo.announceForAccessibility([title, description].filter(Boolean).join('. '));
+  Notifier.showNotification({
+    title,
+    description,
+    onPress,
+    duration: BANNER_DURATION_MS,
+    Component: Banner,
+    componentProps,
+  });
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', paddingHorizontal: SPACING.md },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    width: '100%',
+    maxWidth: SIZES.contentWidth,
+    padding: SPACING.md,
+    borderWidth: SIZES.borderWidth,
+    borderRadius: SIZES.radius,
+  },
+  text: { flex: 1 },
+});

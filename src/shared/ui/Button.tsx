@@ -1,0 +1,108 @@
+import { Children, type ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ALERT_COLOR, ON_ALERT_COLOR, SIZES, SPACING, type Theme } from '../config';
+import { blendColors } from '../lib';
+import { useDevice } from '../store';
+import { Icon, type IconName } from './Icon';
+import { RaisedPressable } from './RaisedPressable';
+import { useTheme } from './theme';
+import { Typography } from './Typography';
+
+export type ButtonVariant = 'primary' | 'outline' | 'danger' | 'alert';
+
+interface ButtonProps {
+  label: string;
+  onPress(): void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isDisabled?: boolean;
+  isBusy?: boolean;
+}
+
+function getButtonColors(theme: Theme, variant: ButtonVariant | 'disabled') {
+  const createFilled = (face: string, label: string) => ({
+    face,
+    label,
+    border: face,
+    shadow: blendColors(face, theme.background, 0.45),
+  });
+  const createOutlined = (label: string) => ({
+    face: theme.background,
+    label,
+    border: label,
+    shadow: label,
+  });
+  switch (variant) {
+    case 'primary':
+      return createFilled(theme.foreground, theme.background);
+    case 'alert':
+      return createFilled(ALERT_COLOR, ON_ALERT_COLOR);
+    case 'disabled':
+      return createFilled(theme.fill, theme.secondary);
+    case 'outline':
+      return createOutlined(theme.foreground);
+    case 'danger':
+      return createOutlined(theme.danger);
+  }
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isBusy,
+}: ButtonProps) {
+  const { haptics } = useDevice();
+  const colors = getButtonColors(useTheme(), isDisabled ? 'disabled' : variant);
+  const isFilled = variant === 'primary' || variant === 'alert';
+  return (
+    <RaisedPressable
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isDisabled || isBusy}
+      onPress={() => {
+        haptics.play('impact');
+        onPress();
+      }}
+      faceColor={colors.face}
+      borderColor={colors.border}
+      shadowColor={colors.shadow}
+      faceStyle={[styles.face, { minHeight: isFilled ? SIZES.button : SIZES.touchTarget }]}
+      style={styles.button}
+    >
+      {isBusy && <ActivityIndicator color={colors.label} />}
+      {icon && !isBusy && <Icon name={icon} size={20} color={colors.label} />}
+      <Typography variant="bodyBold" color={colors.label} isCentered style={styles.label}>
+        {label}
+      </Typography>
+    </RaisedPressable>
+  );
+}
+
+/** Lays buttons out side by side, and wraps them when their labels do not fit. */
+export function ButtonRow({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map((child, index) => (
+        <View key={index} style={styles.rowItem}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { alignSelf: 'stretch' },
+  face: {
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  label: { flexShrink: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  rowItem: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
+});

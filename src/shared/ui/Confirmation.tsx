@@ -1,0 +1,121 @@
+import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { SCRIM_COLOR, SIZES, SPACING } from '../config';
+import { Button, ButtonRow } from './Button';
+import { useTheme } from './theme';
+import { Typography } from './Typography';
+import { useBackButton } from './useBackButton';
+
+export interface ConfirmationOptions {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  /** `null` removes the button, for a message that needs no decision. */
+  cancelLabel?: string | null;
+  isDestructive?: boolean;
+}
+
+type RequestConfirmation = (options: ConfirmationOptions) => Promise<boolean>;
+type PendingConfirmation = ConfirmationOptions & { onAnswer(isConfirmed: boolean): void };
+
+const ConfirmationContext = createContext<RequestConfirmation>(() =>
+  Promise.reject(new Error('useConfirmation requires a ConfirmationProvider')),
+);
+
+/** Returns a function that shows a dialog and resolves to whether the user confirmed it. */
+export function useConfirmation(): RequestConfirmation {
+  return useContext(ConfirmationContext);
+}
+
+function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmation }) {
+  const { title, message, confirmLabel, cancelLabel, isDestructive, onAnswer } = confirmation;
+  const { t } = useTranslation();
+  const theme = useTheme();
+  useBackButton(true, () => onAnswer(false));
+
+  const dialogColors = {
+    backgroundColor: theme.background,
+    borderColor: theme.foreground,
+    boxShadow: `${SIZES.shadowOffset}px ${SIZES.shadowOffset}px 0 ${theme.foreground}`,
+  };
+  return (
+    <ScrollView aria-modal style={styles.scrim} contentContainerStyle={styles.scrimContent}>
+      <View role="alertdialog" aria-label={title} style={[styles.dialog, dialogColors]}>
+        <Typography role="heading" variant="bodyBold" isCentered>
+          {title}
+        </Typography>
+        {message ? (
+          <Typography variant="small" tone="secondary" isCentered selectable>
+            {message}
+          </Typography>
+        ) : null}
+        <View style={styles.actions}>
+          <ButtonRow>
+            {cancelLabel !== null && (
+              <Button
+                variant="outline"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={() => onAnswer(false)}
+              />
+            )}
+            <Button
+              variant={isDestructive ? 'danger' : 'primary'}
+              label={confirmLabel}
+              onPress={() => onAnswer(true)}
+            />
+          </ButtonRow>
+        </View>
+      </View>
+    </ScrollView>
+  );
+}
+
+/** Draws dialogs as views, not as a native modal, so that an incoming alarm can cover them. */
+export function ConfirmationProvider({ children }: { children: ReactNode }) {
+  const [queue, setQueue] = useState<PendingConfirmation[]>([]);
+  const requestConfirmation = useCallback<RequestConfirmation>(
+    options =>
+      new Promise(resolve => {
+        const confirmation: PendingConfirmation = {
+          ...options,
+          onAnswer: isConfirmed => {
+            setQueue(current => current.filter(queued => queued !== confirmation));
+            resolve(isConfirmed);
+          },
+        };
+        Keyboard.dismiss();
+        setQueue(current => [...current, confirmation]);
+      }),
+    [],
+  );
+
+  return (
+    <ConfirmationContext value={requestConfirmation}>
+      <View aria-hidden={queue.length > 0} style={styles.content}>
+        {children}
+      </View>
+      {queue[0] && <ConfirmationDialog confirmation={queue[0]} />}
+    </ConfirmationContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  scrim: { position: 'absolute', inset: 0, backgroundColor: SCRIM_COLOR },
+  scrimContent: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.gutter,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 400,
+    gap: SPACING.sm,
+    padding: SPACING.gutter,
+    borderWidth: SIZES.borderWidth,
+    borderRadius: SIZES.radius,
+  },
+  actions: { marginTop: SPACING.md },
+});

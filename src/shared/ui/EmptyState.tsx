@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { SPACING } from '../config';
+import { Button } from './Button';
+import { Disc } from './Disc';
+import type { IconName } from './Icon';
+import { useTheme } from './theme';
+import { Typography } from './Typography';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title: string;
+  description?: string;
+  action?: { label: string; onPress(): void };
+}
+
+/** Fills a screen that has nothing to list: empty, filtered out, failed or not permitted. */
+export function EmptyState({ icon, title, description, action }: EmptyStateProps) {
+  return (
+    <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
+      <Disc icon={icon} size={112} />
+      <Typography role="heading" variant="bodyBold" isCentered style={styles.title}>
+        {title}
+      </Typography>
+      {description ? (
+        <Typography variant="small" tone="secondary" isCentered style={styles.description}>
+          {description}
+        </Typography>
+      ) : null}
+      {action && (
+        <View style={styles.action}>
+          <Button variant="outline" {...action} />
+        </View>
+      )}
+    </ScrollView>
+  );
+}
+
+export function LoadingState() {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  return (
+    <View accessible aria-busy style={styles.container}>
+      <ActivityIndicator color={theme.foreground} />
+      <Typography variant="small" tone="secondary">
+        {t('common.loading')}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.xl,
+  },
+  title: { marginTop: SPACING.sm },
+  description: { maxWidth: 340 },
+  action: { marginTop: SPACING.md, minWidth: 200 },
+});

@@ -1,0 +1,96 @@
+import type { ReactNode } from 'react';
+import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
+import { SIZES, SPACING } from '../config';
+import { Icon, type IconName } from './Icon';
+import { useTheme, type Tone } from './theme';
+import { Typography } from './Typography';
+
+export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  /** Replaces `icon`, for example with a `Disc`. */
+  leading?: ReactNode;
+  /** The current value, at the end of the row. */
+  value?: string;
+  valueTone?: Tone;
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  tone?: Tone;
+  isSelected?: boolean;
+  isDisabled?: boolean;
+  onPress?(): void;
+  /** Further lines under the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow(props: ListRowProps) {
+  const { title, subtitle, icon, leading, value, tone, onPress } = props;
+  const theme = useTheme();
+  return (
+    <Pressable
+      role={props.role ?? (onPress && 'button')}
+      aria-checked={props['aria-checked']}
+      accessible={onPress !== undefined}
+      disabled={props.isDisabled}
+      onPress={onPress}
+      style={({ pressed }) => [
+        styles.row,
+        ((pressed && onPress) || props.isSelected) && { backgroundColor: theme.faintFill },
+        props.isDisabled && styles.disabled,
+      ]}
+    >
+      {leading ?? (icon && <Icon name={icon} size={26} tone={tone} />)}
+      <View style={styles.text}>
+        <Typography variant="bodyMedium" tone={tone}>
+          {title}
+        </Typography>
+        {subtitle ? (
+          <Typography variant="small" tone="secondary">
+            {subtitle}
+          </Typography>
+        ) : null}
+        {props.children}
+      </View>
+      {value ? (
+        <Typography
+          variant={props.valueTone ? 'smallBold' : 'small'}
+          tone={props.valueTone ?? 'secondary'}
+          style={styles.value}
+        >
+          {value}
+        </Typography>
+      ) : null}
+      {props.trailing}
+      {props.hasChevron && <Icon name="chevronRight" size={20} tone="secondary" />}
+    </Pressable>
+  );
+}
+
+type ChoiceRowProps = Omit<ListRowProps, 'trailing'> & { isChecked: boolean };
+
+/** One option of a single choice. */
+export function ChoiceRow({ isChecked, ...rowProps }: ChoiceRowProps) {
+  return (
+    <ListRow
+      {...rowProps}
+      role="radio"
+      aria-checked={isChecked}
+      trailing={isChecked && <Icon name="check" />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    minHeight: SIZES.button,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flex: 1 },
+  value: { maxWidth: '40%', textAlign: 'right' },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,92 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES, SPACING } from '../config';
+import { IconButton } from './IconButton';
+import { useTheme } from './theme';
+import { Typography } from './Typography';
+
+/** True for the detail pane of the tablet layout, which has no back button. */
+export const IsDetailPaneContext = createContext(false);
+
+interface PageProps {
+  title?: string;
+  /** `IconButton`s at the end of the header. */
+  headerActions?: ReactNode;
+  /** The main actions, fixed at the bottom. */
+  footer?: ReactNode;
+  /** Scrolls `children`. Leave it off for a page that holds its own list. */
+  isScrollable?: boolean;
+  children: ReactNode;
+}
+
+export function useIsTablet(): boolean {
+  return useWindowDimensions().width >= SIZES.tabletWidth;
+}
+
+/** The frame of every screen. The app shell handles the top inset and the keyboard. */
+export function Page({ title, headerActions, footer, isScrollable, children }: PageProps) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const isDetailPane = useContext(IsDetailPaneContext);
+  const hasBackButton = !isInTab && !isDetailPane && navigation.canGoBack();
+
+  return (
+    <View
+      style={[
+        styles.fill,
+        { backgroundColor: theme.background, paddingBottom: isInTab ? 0 : insets.bottom },
+      ]}
+    >
+      <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
+        {hasBackButton && (
+          <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
+        )}
+        <View style={styles.fill}>
+          {title ? (
+            <Typography role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+              {title}
+            </Typography>
+          ) : null}
+        </View>
+        {headerActions}
+      </View>
+      {isScrollable ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.scrollContent}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      {footer ? <View style={styles.footer}>{footer}</View> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: SIZES.button,
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+  },
+  headerWithBackButton: { paddingLeft: SPACING.sm },
+  scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.lg,
+  },
+});

@@ -1,0 +1,120 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+} from '@gorhom/bottom-sheet';
+import { createContext, useEffect, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SIZES, SPACING } from '../config';
+import { useTheme } from './theme';
+import { Typography } from './Typography';
+import { useBackButton } from './useBackButton';
+
+export const IsInSheetContext = createContext(false);
+
+interface SheetProps {
+  title: string;
+  description?: string;
+  onClose(): void;
+  /** Full-width content: `ListRow`s, or anything else inside a `Gutter`. */
+  children: ReactNode;
+}
+
+const SHEET_SPRING = { duration: 250, dampingRatio: 1 };
+
+function SheetBackdrop(props: BottomSheetBackdropProps) {
+  const { t } = useTranslation();
+  return (
+    <BottomSheetBackdrop
+      {...props}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      opacity={0.7}
+      accessibilityLabel={t('common.close')}
+      accessibilityHint=""
+    />
+  );
+}
+
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
+  const theme = useTheme();
+  const colors = { backgroundColor: theme.background, borderColor: theme.foreground };
+  return <View style={[style, styles.background, colors]} />;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+export function Sheet({ title, description, onClose, children }: SheetProps) {
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isMountedRef = useRef(false);
+
+  useEffect(() => {
+    isMountedRef.current = true;
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+  useBackButton(true, onClose);
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityLabel={title}
+      accessibilityRole="none"
+      stackBehavior="push"
+      topInset={insets.top + SPACING.sm}
+      animationConfigs={SHEET_SPRING}
+      keyboardBlurBehavior="restore"
+      handleComponent={null}
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      // The library also reports the dismissal that follows unmounting, when another sheet may be open.
+      onDismiss={() => isMountedRef.current && onClose()}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
+        >
+          <View style={styles.header}>
+            <Typography role="heading" variant="title" isCentered style={styles.title}>
+              {title}
+            </Typography>
+            {description ? (
+              <Typography variant="small" tone="secondary" isCentered>
+                {description}
+              </Typography>
+            ) : null}
+          </View>
+          <IsInSheetContext value>{children}</IsInSheetContext>
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderWidth: SIZES.borderWidth,
+    borderBottomWidth: 0,
+    borderTopLeftRadius: 2 * SIZES.radius,
+    borderTopRightRadius: 2 * SIZES.radius,
+  },
+  content: {
+    width: '100%',
+    maxWidth: SIZES.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: SIZES.borderWidth,
+  },
+  header: { gap: SPACING.sm, padding: SPACING.gutter, paddingBottom: SPACING.lg },
+  title: { fontSize: 16 },
+});

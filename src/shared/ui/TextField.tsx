@@ -1,0 +1,130 @@
+import { useContext, useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { FONTS, SIZES, SPACING, TEXT_VARIANTS } from '../config';
+import { useDevice } from '../store';
+import { ErrorText } from './ErrorText';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { IsInSheetContext } from './Sheet';
+import { useTheme } from './theme';
+import { Typography } from './Typography';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  /** The accessible name, shown above the field unless `isLabelHidden`. */
+  label: string;
+  isLabelHidden?: boolean;
+  error?: string;
+  /** Replaces the `>` prompt. */
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  leading,
+  trailing,
+  ...inputProps
+}: TextFieldProps) {
+  const theme = useTheme();
+  const { SheetTextInput } = useDevice();
+  const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
+  const [isFocused, setIsFocused] = useState(false);
+  const idleBorderColor = isFocused ? theme.secondary : theme.faintFill;
+
+  return (
+    <View style={styles.container}>
+      {!isLabelHidden && (
+        <Typography aria-hidden variant="metaBold" tone="secondary" style={styles.label}>
+          {label}
+        </Typography>
+      )}
+      <View
+        style={[
+          styles.field,
+          { backgroundColor: theme.faintFill, borderColor: error ? theme.danger : idleBorderColor },
+        ]}
+      >
+        <View aria-hidden style={styles.leading}>
+          {leading ?? <Typography variant="bodyBold">{'>'}</Typography>}
+        </View>
+        <Input
+          aria-label={label}
+          placeholderTextColor={theme.secondary}
+          cursorColor={theme.foreground}
+          keyboardAppearance={theme.isDark ? 'dark' : 'light'}
+          maxFontSizeMultiplier={2}
+          {...inputProps}
+          onFocus={event => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          style={[styles.input, { color: theme.foreground }]}
+        />
+        {trailing}
+      </View>
+      {error ? <ErrorText message={error} /> : null}
+    </View>
+  );
+}
+
+interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus'> {
+  label: string;
+  value: string;
+  onChangeText(text: string): void;
+}
+
+export function SearchField(props: SearchFieldProps) {
+  const { t } = useTranslation();
+  return (
+    <TextField
+      {...props}
+      isLabelHidden
+      placeholder={props.label}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon name="search" size={20} tone="secondary" />}
+      trailing={
+        props.value !== '' && (
+          <IconButton
+            icon="close"
+            iconSize={20}
+            label={t('common.search.clear')}
+            onPress={() => props.onChangeText('')}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: SPACING.sm },
+  label: { textTransform: 'uppercase' },
+  field: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    borderRadius: SIZES.radius,
+    borderWidth: SIZES.borderWidth,
+  },
+  leading: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingLeft: SPACING.md },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: SIZES.touchTarget,
+    maxHeight: 140,
+    paddingHorizontal: SPACING.md,
+    paddingTop: 14,
+    paddingBottom: 14,
+    fontFamily: FONTS.regular,
+    fontSize: TEXT_VARIANTS.body.fontSize,
+  },
+});
