@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../../src/shared/device';
 import { createFakeClock } from './clock';
+import { createFakeAlertServices } from './fakeAlertServices';
 import {
   createFakeAppLifecycle,
   createFakeBiometrics,
@@ -16,10 +17,13 @@ import { createFakeSecureStore } from './storage';
  * services that depend on its environment.
  */
 export function createFakeDevice() {
+  const appLifecycle = createFakeAppLifecycle();
+  const clock = createFakeClock({ isRunning: true });
   return {
-    appLifecycle: createFakeAppLifecycle(),
+    ...createFakeAlertServices(clock, appLifecycle),
+    appLifecycle,
     biometrics: createFakeBiometrics(),
-    clock: createFakeClock({ isRunning: true }),
+    clock,
     crashReporter: createFakeCrashReporter(),
     deviceInfo: createFakeDeviceInfo(),
     haptics: createFakeHaptics(),

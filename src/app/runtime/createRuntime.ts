@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { createAudioManager } from '../../shared/audio';
 import { migrateDatabase } from '../../shared/db';
 import type { DeviceServices } from '../../shared/device';
 import { createI18n } from '../../shared/i18n';
@@ -22,6 +23,7 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
     onError: error => device.crashReporter.reportError(error),
   });
   const services: AppServices = {
+    audio: createAudioManager(device),
     device,
     i18n: await createI18n(),
     listeners,

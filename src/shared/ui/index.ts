@@ -12,6 +12,7 @@ export * from './Keypad';
 export * from './ListRow';
 export * from './Notice';
 export * from './Page';
+export * from './PriorityTag';
 export * from './RaisedPressable';
 export * from './Section';
 export * from './Sheet';
