@@ -1,0 +1,2 @@
+export * from './model/signIn';
+export * from './model/signInInput';
