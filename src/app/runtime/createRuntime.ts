@@ -1,4 +1,5 @@
 import { configureStore, createListenerMiddleware, type Store } from '@reduxjs/toolkit';
+import { createApiClient, Realtime } from '../../shared/api';
 import { createAudioManager } from '../../shared/audio';
 import { migrateDatabase } from '../../shared/db';
 import type { DeviceServices } from '../../shared/device';
@@ -22,11 +23,14 @@ export async function createRuntime(device: DeviceServices): Promise<Runtime> {
   const listeners = createListenerMiddleware({
     onError: error => device.crashReporter.reportError(error),
   });
+  const realtime = new Realtime(device);
   const services: AppServices = {
+    api: createApiClient(device, realtime),
     audio: createAudioManager(device),
     device,
     i18n: await createI18n(),
     listeners,
+    realtime,
   };
   const store = configureStore({
     reducer: rootReducer,

@@ -1,11 +1,18 @@
 import { combineSlices } from '@reduxjs/toolkit';
+import { alarmsSlice } from '../../entities/alarm';
+import { pendingActionsSlice } from '../../entities/pending-action';
 import { settingsSlice } from '../../entities/settings';
+import { connectionsSlice, systemsSlice } from '../../entities/system';
 import { navigationSlice } from '../../shared/navigation';
 
 // prettier-ignore
 export const rootReducer = combineSlices(
+  alarmsSlice,
+  connectionsSlice,
   navigationSlice,
+  pendingActionsSlice,
   settingsSlice,
+  systemsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

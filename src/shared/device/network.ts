@@ -6,6 +6,8 @@ export interface NetworkState {
   type: NetworkType;
   ipAddress?: string;
   isMetered: boolean;
+  /** The platform has detected that the Wi-Fi needs a sign-in page. */
+  isCaptivePortal?: boolean;
 }
 
 export interface NetworkMonitor {

@@ -1,15 +1,18 @@
 import type { Action, ListenerMiddlewareInstance } from '@reduxjs/toolkit';
 import type { i18n } from 'i18next';
+import type { ApiClient, Realtime } from '../api';
 import type { AudioManager } from '../audio';
 import type { DeviceServices } from '../device';
 import type { Unsubscribe } from '../lib';
 
 /** The long-lived objects that `app/runtime` creates and every thunk receives. */
 export interface AppServices {
+  api: ApiClient;
   audio: AudioManager;
   device: DeviceServices;
   i18n: i18n;
   listeners: ListenerMiddlewareInstance;
+  realtime: Realtime;
 }
 
 /** `State` is the part of the store that the thunk reads. */

@@ -55,7 +55,8 @@ export function sendReceipts(systemId: string, alarmIds: string[]): AppThunk<unk
     for (let index = 0; index < alarmIds.length; index += MAX_RECEIPT_ALARM_COUNT) {
       const batchIds = alarmIds.slice(index, index + MAX_RECEIPT_ALARM_COUNT);
       // Through both servers, because the one in use may be frozen.
-      if (!realtime.sendFrame(systemId, { type: 'receipt', alarmIds: batchIds }, 'all')) return false;
+      if (!realtime.sendFrame(systemId, { type: 'receipt', alarmIds: batchIds }, 'all'))
+        return false;
     }
     return true;
   };

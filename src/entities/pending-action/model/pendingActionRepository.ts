@@ -8,7 +8,8 @@ export function readPendingActions(
   database: SqlDatabase,
   { systemId, userId }: QueueOwner,
 ): Promise<PendingAction[]> {
-  const sql = 'SELECT json FROM pending_actions WHERE system_id = ? AND user_id = ? ORDER BY sequence';
+  const sql =
+    'SELECT json FROM pending_actions WHERE system_id = ? AND user_id = ? ORDER BY sequence';
   return queryJsonRows(database, sql, [systemId, userId]);
 }
 

@@ -1,7 +1,11 @@
 import { v4 as createUuid } from 'uuid';
 import type { ActionFrame } from '../../../shared/api';
 import type { AppThunk } from '../../../shared/store';
-import { insertPendingAction, readPendingActions, type QueueOwner } from './pendingActionRepository';
+import {
+  insertPendingAction,
+  readPendingActions,
+  type QueueOwner,
+} from './pendingActionRepository';
 import { actionsQueued, isUrgentAction } from './pendingActionsSlice';
 import type { ActionInput } from './types';
 

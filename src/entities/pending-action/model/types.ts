@@ -6,7 +6,9 @@ export interface PendingAction {
   frame: ActionFrame;
 }
 
-type OmitQueueFields<Frame> = Frame extends unknown ? Omit<Frame, 'actionId' | 'occurredAt'> : never;
+type OmitQueueFields<Frame> = Frame extends unknown
+  ? Omit<Frame, 'actionId' | 'occurredAt'>
+  : never;
 
 /** An action frame before the queue has given it an id and a time. */
 export type ActionInput = OmitQueueFields<ActionFrame>;

@@ -28,7 +28,9 @@ export function listServers({ profile, serverEdits, signInUrl }: AlarmSystem): S
 /** Every address of `server`, including those that the user has not confirmed. */
 export function listServerUrls(system: AlarmSystem, server: Server): string[] {
   const urls = normaliseUrls(server);
-  const isSignInUrlListed = system.profile.servers.flatMap(normaliseUrls).includes(system.signInUrl);
+  const isSignInUrlListed = system.profile.servers
+    .flatMap(normaliseUrls)
+    .includes(system.signInUrl);
   const isFirstServer = server.role === listServers(system)[0]?.role;
   // The sign-in address is known to work, even if the site file names the server differently.
   const needsSignInUrl = !isSignInUrlListed && isFirstServer && !system.serverEdits[server.role];

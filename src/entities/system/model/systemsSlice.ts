@@ -19,7 +19,10 @@ export const systemsSlice = createSlice({
       state.items = [...state.items.filter(({ id }) => id !== system.id), system];
       removeForcedSignOut(state, system.id);
     },
-    systemUpdated(state, { payload }: PayloadAction<Pick<AlarmSystem, 'id'> & Partial<AlarmSystem>>) {
+    systemUpdated(
+      state,
+      { payload }: PayloadAction<Pick<AlarmSystem, 'id'> & Partial<AlarmSystem>>,
+    ) {
       const system = state.items.find(({ id }) => id === payload.id);
       if (system) Object.assign(system, payload);
     },

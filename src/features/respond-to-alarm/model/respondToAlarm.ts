@@ -14,7 +14,8 @@ export interface AlarmResponse {
 }
 
 /** `duplicate` means that the same response is already pending or applied. */
-export type AlarmResponseOutcome = 'queued' | 'duplicate' | 'verificationRequired' | 'alarmNotFound';
+export type AlarmResponseOutcome =
+  'queued' | 'duplicate' | 'verificationRequired' | 'alarmNotFound';
 
 export function respondToAlarm({
   systemId,

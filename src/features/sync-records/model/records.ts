@@ -45,7 +45,10 @@ export function loadRecords(owner: RecordOwner): AppThunk {
   };
 }
 
-export async function resetRecordVersions(database: SqlDatabase, owner: RecordOwner): Promise<void> {
+export async function resetRecordVersions(
+  database: SqlDatabase,
+  owner: RecordOwner,
+): Promise<void> {
   await Promise.all([resetAlarmVersions(database, owner)]);
 }
 

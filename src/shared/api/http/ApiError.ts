@@ -19,6 +19,8 @@ export class ApiError extends Error {
 
   /** Whether the same request can succeed later. */
   get isTransient(): boolean {
-    return this.status === undefined || this.status < 400 || this.status >= 500 || this.status === 429;
+    return (
+      this.status === undefined || this.status < 400 || this.status >= 500 || this.status === 429
+    );
   }
 }

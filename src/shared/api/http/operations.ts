@@ -27,8 +27,10 @@ export type ResponseBody<Operation> = Operation extends { responses: infer Respo
   ? JsonContent<Responses[keyof Responses & (200 | 201 | 202 | 204)]>
   : never;
 
-export interface RequestOptions<Operation>
-  extends Pick<HttpRequest, 'timeoutMs' | 'signal' | 'onUploadProgress'> {
+export interface RequestOptions<Operation> extends Pick<
+  HttpRequest,
+  'timeoutMs' | 'signal' | 'onUploadProgress'
+> {
   path?: Parameters<Operation, 'path'>;
   query?: Parameters<Operation, 'query'>;
   body?: RequestBody<Operation>;
@@ -37,7 +39,4 @@ export interface RequestOptions<Operation>
   isLowPriority?: boolean;
 }
 
-export type ApiOperation<
-  Method extends HttpMethod,
-  Path extends keyof paths,
-> = paths[Path][Method];
+export type ApiOperation<Method extends HttpMethod, Path extends keyof paths> = paths[Path][Method];

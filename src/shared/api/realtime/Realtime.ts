@@ -10,7 +10,6 @@ function isSameNetwork(first: NetworkState, second: NetworkState): boolean {
   return (
     first.type === second.type &&
     first.ipAddress === second.ipAddress &&
-    first.routeId === second.routeId &&
     first.isCaptivePortal === second.isCaptivePortal
   );
 }

@@ -112,8 +112,7 @@ export class ServerSocket {
   }
 
   private handleOpen(): void {
-    // On Android, close() has no effect while connecting, so a superseded socket can still open.
-    if (this.phase === 'closed') return this.socket?.close();
+    if (this.phase === 'closed') return;
     this.phase = 'synchronising';
     this.startSyncTimer();
     this.options.onOpen();

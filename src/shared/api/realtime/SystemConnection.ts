@@ -36,7 +36,8 @@ export class SystemConnection {
     this.connections = targets.map(
       target =>
         previousConnections.find(
-          ({ role, target: { urls } }) => role === target.role && urls.join() === target.urls.join(),
+          ({ role, target: { urls } }) =>
+            role === target.role && urls.join() === target.urls.join(),
         ) ?? this.createConnection(target),
     );
     for (const connection of previousConnections) {
@@ -180,7 +181,8 @@ export class SystemConnection {
       state,
       servers,
       problem: state === 'offline' ? selectMainProblem(problems) : undefined,
-      offlineSinceMs: state === 'online' ? undefined : (previous.offlineSinceMs ?? clock.getNowMs()),
+      offlineSinceMs:
+        state === 'online' ? undefined : (previous.offlineSinceMs ?? clock.getNowMs()),
     };
     this.status = status;
 
