@@ -14,6 +14,7 @@ export interface RecordListProps {
 
 export type TabRoutes = {
   Alarms: undefined;
+  Safety: { section?: 'loneWorker' | 'babyPhone' } | undefined;
 };
 
 export type StackRoutes = {
