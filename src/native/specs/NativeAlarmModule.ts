@@ -22,10 +22,11 @@ export interface Spec extends TurboModule {
   playTone(name: string): void;
   getDeviceStatus(): DeviceStatus;
   getElapsedRealtimeMs(): number;
+  isCrashReportingConfigured(): boolean;
   requestSettingChange(name: string): Promise<void>;
   unlockAndOpenApp(): Promise<boolean>;
   closeLockScreen(): void;
-  /** Emitted each second while the service runs. */
+  /** Emitted each second, also while JS timers are paused. */
   readonly onTick: CodegenTypes.EventEmitter<void>;
 }
 
