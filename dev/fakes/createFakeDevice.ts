@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../src/shared/device';
 import { createFakeClock } from './clock';
 import { createFakeAlertServices } from './fakeAlertServices';
+import { createFakeVoiceServices } from './fakeVoiceServices';
 import {
   createFakeAppLifecycle,
   createFakeBiometrics,
@@ -21,6 +22,7 @@ export function createFakeDevice() {
   const clock = createFakeClock({ isRunning: true });
   return {
     ...createFakeAlertServices(clock, appLifecycle),
+    ...createFakeVoiceServices(),
     appLifecycle,
     biometrics: createFakeBiometrics(),
     clock,

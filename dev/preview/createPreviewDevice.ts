@@ -4,12 +4,14 @@ import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createFakeDeviceInfo } from '../fakes/phone';
 import { createPreviewNetwork } from './network';
 import { createPreviewSecureStore, openPreviewDatabase } from './storage';
+import { createPreviewVoiceServices } from './voice';
 
 export async function createPreviewDevice() {
   const fakeDevice = createFakeDevice();
   return {
     ...fakeDevice,
     ...createPreviewNetwork(),
+    ...createPreviewVoiceServices(),
     database: await openPreviewDatabase(),
     deviceInfo: createFakeDeviceInfo(navigator.language),
     secureStore: createPreviewSecureStore(),

@@ -9,9 +9,11 @@ import { createHaptics } from './haptics';
 import { createPermissions } from './permissions';
 import { createSecureStore } from './secureStore';
 import { openSocket } from './socket';
+import { createVoiceServices } from './voice';
 
 export function createNativeServices() {
   return {
+    ...createVoiceServices(),
     appLifecycle: createAppLifecycle(),
     biometrics: createBiometrics(),
     clock: createClock(),

@@ -1,6 +1,7 @@
 export type * from './background';
 export type * from './biometrics';
 export type * from './clock';
+export type * from './levelMeter';
 export type * from './network';
 export type * from './notifications';
 export type * from './permissions';
@@ -9,3 +10,4 @@ export type * from './services';
 export type * from './sound';
 export type * from './storage';
 export type * from './systemSettings';
+export type * from './webRtc';

@@ -3,6 +3,7 @@ import type { TextInputProps } from 'react-native';
 import type { BackgroundService, PushGateway } from './background';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
+import type { KeepScreenAwake, LevelMeter } from './levelMeter';
 import type { NetworkMonitor, OpenSocket } from './network';
 import type { NotificationPresenter } from './notifications';
 import type { Permissions } from './permissions';
@@ -10,6 +11,7 @@ import type { AppLifecycle, CrashReporter, DeviceInfo, Haptics } from './phone';
 import type { AlarmPlayer, AudioSession } from './sound';
 import type { SecureStore, SqlDatabase } from './storage';
 import type { LockScreen, SystemSettings } from './systemSettings';
+import type { LoadWebRtc } from './webRtc';
 
 /** Everything that the app needs from the device. The entry point builds it and passes it in. */
 export interface DeviceServices {
@@ -23,6 +25,9 @@ export interface DeviceServices {
   database: SqlDatabase;
   deviceInfo: DeviceInfo;
   haptics: Haptics;
+  keepScreenAwake: KeepScreenAwake;
+  levelMeter: LevelMeter;
+  loadWebRtc: LoadWebRtc;
   lockScreen: LockScreen;
   network: NetworkMonitor;
   notifications: NotificationPresenter;
