@@ -1,0 +1,73 @@
+import {
+  CachesDirectoryPath,
+  copyFile,
+  DocumentDirectoryPath,
+  downloadFile,
+  exists,
+  mkdir,
+  moveFile,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
+import { v4 as createUuid } from 'uuid';
+import type { FileStorage } from '../shared/device';
+
+const DOWNLOAD_TIMEOUT_MS = 15_000;
+
+function createFileStorage(rootDirectory: string): FileStorage {
+  const resolvePath = (path: string) => `${rootDirectory}/${path}`;
+  const getFileUri = (path: string) => `file://${resolvePath(path)}`;
+
+  async function deletePath(path: string): Promise<void> {
+    if (await exists(resolvePath(path))) await unlink(resolvePath(path));
+  }
+
+  /** Writes through a temporary file, so that `path` never holds a partial one. */
+  async function replaceFile(path: string, writeFile: (absolutePath: string) => Promise<void>) {
+    const temporaryPath = `${path}.${createUuid()}.part`;
+    const parentDirectory = resolvePath(path).replace(/\/[^/]*$/, '');
+    await mkdir(parentDirectory, { NSURLIsExcludedFromBackupKey: true });
+    try {
+      await writeFile(resolvePath(temporaryPath));
+      // On iOS, moveFile fails if the destination exists.
+      await deletePath(path);
+      await moveFile(resolvePath(temporaryPath), resolvePath(path));
+    } finally {
+      await deletePath(temporaryPath);
+    }
+  }
+
+  return {
+    importFile: (sourceUri, path) => {
+      // The library removes the file:// prefix without decoding the rest.
+      const source = sourceUri.startsWith('file://') ? decodeURIComponent(sourceUri) : sourceUri;
+      return replaceFile(path, absolutePath => copyFile(source, absolutePath));
+    },
+    downloadFile: ({ uri, headers }, path) =>
+      replaceFile(path, async toFile => {
+        const { statusCode } = await downloadFile({
+          fromUrl: uri,
+          toFile,
+          headers,
+          cacheable: false,
+          connectionTimeout: DOWNLOAD_TIMEOUT_MS,
+          readTimeout: DOWNLOAD_TIMEOUT_MS,
+        }).promise;
+        if (statusCode !== 200) throw new Error(`Download to ${path} gave status ${statusCode}`);
+      }),
+    findFileUri: async path => ((await exists(resolvePath(path))) ? getFileUri(path) : undefined),
+    appendFileToForm: async (form, fieldName, path) =>
+      form.append(fieldName, {
+        uri: getFileUri(path),
+        name: path.slice(path.lastIndexOf('/') + 1),
+        type: 'application/octet-stream',
+      }),
+    deletePath,
+  };
+}
+
+export function createFileServices() {
+  return {
+    files: createFileStorage(`${DocumentDirectoryPath}/files`),
+    fileCache: createFileStorage(`${CachesDirectoryPath}/files`),
+  };
+}

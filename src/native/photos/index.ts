@@ -1,0 +1,9 @@
+import { lazy } from 'react';
+import { createPhotoLibrary } from './photoLibrary';
+
+export function createPhotoServices() {
+  return {
+    CameraView: lazy(() => import('./VisionCameraView')),
+    photoLibrary: createPhotoLibrary(),
+  };
+}
