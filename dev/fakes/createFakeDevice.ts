@@ -2,6 +2,7 @@ import type { DeviceServices } from '../../src/shared/device';
 import { createFakeClock } from './clock';
 import { createFakeAlertServices } from './fakeAlertServices';
 import { createFakeVoiceServices } from './fakeVoiceServices';
+import { createFakeFileServices } from './files';
 import {
   createFakeAppLifecycle,
   createFakeBiometrics,
@@ -23,6 +24,7 @@ export function createFakeDevice() {
   return {
     ...createFakeAlertServices(clock, appLifecycle),
     ...createFakeVoiceServices(),
+    ...createFakeFileServices(),
     appLifecycle,
     biometrics: createFakeBiometrics(),
     clock,

@@ -3,6 +3,7 @@ import type { DeviceServices } from '../../src/shared/device';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createFakeDeviceInfo } from '../fakes/phone';
 import { createPreviewNetwork } from './network';
+import { createPreviewFileServices } from './photos';
 import { createPreviewSecureStore, openPreviewDatabase } from './storage';
 import { createPreviewVoiceServices } from './voice';
 
@@ -12,6 +13,7 @@ export async function createPreviewDevice() {
     ...fakeDevice,
     ...createPreviewNetwork(),
     ...createPreviewVoiceServices(),
+    ...(await createPreviewFileServices()),
     database: await openPreviewDatabase(),
     deviceInfo: createFakeDeviceInfo(navigator.language),
     secureStore: createPreviewSecureStore(),

@@ -5,14 +5,18 @@ import { createBiometrics } from './biometrics';
 import { createClock } from './clock';
 import { openDatabase } from './database';
 import { createDeviceInfo } from './deviceInfo';
+import { createFileServices } from './files';
 import { createHaptics } from './haptics';
 import { createPermissions } from './permissions';
+import { createPhotoServices } from './photos';
 import { createSecureStore } from './secureStore';
 import { openSocket } from './socket';
 import { createVoiceServices } from './voice';
 
 export function createNativeServices() {
   return {
+    ...createFileServices(),
+    ...createPhotoServices(),
     ...createVoiceServices(),
     appLifecycle: createAppLifecycle(),
     biometrics: createBiometrics(),

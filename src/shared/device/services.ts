@@ -4,10 +4,12 @@ import type { BackgroundService, PushGateway } from './background';
 import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { KeepScreenAwake, LevelMeter } from './levelMeter';
+import type { FileStorage } from './files';
 import type { NetworkMonitor, OpenSocket } from './network';
 import type { NotificationPresenter } from './notifications';
 import type { Permissions } from './permissions';
 import type { AppLifecycle, CrashReporter, DeviceInfo, Haptics } from './phone';
+import type { CameraViewProps, PhotoLibrary } from './photos';
 import type { AlarmPlayer, AudioSession } from './sound';
 import type { SecureStore, SqlDatabase } from './storage';
 import type { LockScreen, SystemSettings } from './systemSettings';
@@ -24,6 +26,9 @@ export interface DeviceServices {
   crashReporter: CrashReporter;
   database: SqlDatabase;
   deviceInfo: DeviceInfo;
+  /** The OS may delete these files when storage is low. */
+  fileCache: FileStorage;
+  files: FileStorage;
   haptics: Haptics;
   keepScreenAwake: KeepScreenAwake;
   levelMeter: LevelMeter;
@@ -33,8 +38,11 @@ export interface DeviceServices {
   notifications: NotificationPresenter;
   openSocket: OpenSocket;
   permissions: Permissions;
+  photoLibrary: PhotoLibrary;
   pushGateway: PushGateway;
   secureStore: SecureStore;
   systemSettings: SystemSettings;
+  /** Loads lazily, so it needs a `Suspense` boundary. */
+  CameraView: ComponentType<CameraViewProps>;
   SheetTextInput: ComponentType<TextInputProps>;
 }

@@ -1,4 +1,5 @@
 export * from './color';
 export * from './duration';
 export * from './emitter';
+export * from './imageSize';
 export * from './text';
