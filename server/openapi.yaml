@@ -132,6 +132,93 @@ paths:
   # Building management
 
   # Tasks and attachments
+  /tasks:
+    post:
+      operationId: createTask
+      summary: Offers a task to groups, or to one user
+      security: [{ apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/IdempotencyKey'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TaskInput' }
+      responses:
+        '200':
+          description: The existing task with this `Idempotency-Key`
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Task' }
+        '201':
+          description: The new task
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Task' }
+        default: { $ref: '#/components/responses/Problem' }
+  /tasks/{id}:
+    get:
+      operationId: getTask
+      summary: Reads a task with its timeline. 404 for a user who is not a recipient or its creator
+      security: [{ sessionToken: [] }, { apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: The task
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TaskWithTimeline' }
+        default: { $ref: '#/components/responses/Problem' }
+  /templates:
+    get:
+      operationId: listTemplates
+      summary: The tasks that the caller can launch and the alarms that they can raise
+      responses:
+        '200':
+          description: The templates, in the order of the site file
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Templates' }
+        default: { $ref: '#/components/responses/Problem' }
+  /attachments:
+    post:
+      operationId: createAttachment
+      summary: Adds a JPEG, PNG, WebP or GIF image to an alarm or a task
+      security: [{ sessionToken: [] }, { apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema: { $ref: '#/components/schemas/AttachmentInput' }
+      responses:
+        '200':
+          description: The existing attachment with this `id`
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Attachment' }
+        '201':
+          description: The new attachment
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Attachment' }
+        default: { $ref: '#/components/responses/Problem' }
+  /attachments/{id}:
+    get:
+      operationId: getAttachment
+      summary: Reads the image with this `remoteKey`. 404 for a user who cannot read its parent
+      security: [{ sessionToken: [] }, { apiKey: [] }]
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+        - name: variant
+          in: query
+          schema: { $ref: '#/components/schemas/ImageVariant' }
+      responses:
+        '200':
+          description: The image, without metadata
+          content:
+            image/jpeg: {}
+        default: { $ref: '#/components/responses/Problem' }
 
   # Telephony
 
@@ -442,22 +529,175 @@ components:
     # Building management
 
     # Tasks and attachments
+    ParentType: { type: string, enum: [alarm, task] }
     TaskState:
+      description: '`rejected` means that this recipient, or every recipient, rejected the task'
       type: string
       enum: [open, accepted, rejected, suspended, inProgress, closedPositive, closedNegative]
+    TaskInput:
+      type: object
+      additionalProperties: false
+      required: [title, description, groupNames]
+      properties:
+        title: { type: string, minLength: 1, maxLength: 200 }
+        description: { type: string, maxLength: 2000 }
+        groupNames:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items: { type: string, maxLength: 100 }
+        requiresPin: { type: boolean }
+        location: { type: string, maxLength: 200 }
+        dueAt: { $ref: '#/components/schemas/Timestamp' }
+        assigneeId:
+          $ref: '#/components/schemas/Uuid'
+          description: Offers the task to this user only, until they release it to the groups
+        alarmId: { $ref: '#/components/schemas/Uuid' }
     Task:
       type: object
-      required: [id, version, title, description, state, notifyManager, createdAt, updatedAt]
+      required:
+        - id
+        - version
+        - title
+        - description
+        - location
+        - state
+        - groupNames
+        - source
+        - requiresPin
+        - notifyManager
+        - isRecipient
+        - isOverdue
+        - offerRound
+        - commentCount
+        - photoCount
+        - createdAt
+        - updatedAt
       properties:
         id: { $ref: '#/components/schemas/Uuid' }
         version: { type: integer }
         title: { type: string }
         description: { type: string }
+        location: { type: string }
         state: { $ref: '#/components/schemas/TaskState' }
+        groupNames: { type: array, items: { type: string } }
+        source: { type: string, description: The name of the creator or of the API key }
+        creatorId: { $ref: '#/components/schemas/Uuid' }
+        holder:
+          $ref: '#/components/schemas/UserSummary'
+          description: The user who accepted the task
+        requiresPin: { type: boolean }
         notifyManager: { type: boolean }
+        isRecipient: { type: boolean, description: Whether the task is offered to the caller }
+        isOverdue: { type: boolean }
+        offerRound: { type: integer, description: Starts at 1 and increases with each release }
+        commentCount: { type: integer }
+        photoCount: { type: integer }
         templateId: { type: string }
+        alarmId: { $ref: '#/components/schemas/Uuid' }
+        dueAt: { $ref: '#/components/schemas/Timestamp' }
         createdAt: { $ref: '#/components/schemas/Timestamp' }
         updatedAt: { $ref: '#/components/schemas/Timestamp' }
+        closedAt:
+          $ref: '#/components/schemas/Timestamp'
+          description: When the task was closed, or rejected by its last recipient
+    TaskWithTimeline:
+      allOf:
+        - $ref: '#/components/schemas/Task'
+        - type: object
+          required: [timeline]
+          properties:
+            timeline:
+              type: array
+              items: { $ref: '#/components/schemas/TimelineEntry' }
+    TaskTemplate:
+      type: object
+      required: [id, title, description, groupNames, requiresPin]
+      properties:
+        id: { type: string }
+        title: { type: string }
+        description: { type: string }
+        groupNames: { type: array, items: { type: string } }
+        requiresPin: { type: boolean }
+        dueInMin: { type: integer }
+    AlarmTemplate:
+      type: object
+      required: [id, message, type, priority]
+      properties:
+        id: { type: string }
+        message: { type: string }
+        type: { $ref: '#/components/schemas/AlarmType' }
+        priority: { $ref: '#/components/schemas/AlarmRank' }
+    Templates:
+      type: object
+      required: [taskTemplates, alarmTemplates]
+      properties:
+        taskTemplates: { type: array, items: { $ref: '#/components/schemas/TaskTemplate' } }
+        alarmTemplates: { type: array, items: { $ref: '#/components/schemas/AlarmTemplate' } }
+    ImageVariant: { type: string, enum: [full, thumbnail] }
+    AttachmentInput:
+      type: object
+      required: [parentType, parentId, file]
+      properties:
+        parentType: { $ref: '#/components/schemas/ParentType' }
+        parentId: { $ref: '#/components/schemas/Uuid' }
+        file: { type: string, format: binary, description: At most 10 MB and 50 megapixels }
+        id:
+          $ref: '#/components/schemas/Uuid'
+          description: Becomes the `remoteKey`, so that a repeated upload creates no duplicate
+        occurredAt:
+          $ref: '#/components/schemas/Timestamp'
+          description: When the photo was added. A closed task takes only earlier photos
+    Attachment:
+      type: object
+      required: [remoteKey]
+      properties:
+        remoteKey: { $ref: '#/components/schemas/Uuid' }
+    TaskTransitionFrame:
+      description: '`state` is the target state. `open` releases the task to its groups.'
+      type: object
+      required: [type, actionId, taskId, state, occurredAt]
+      properties:
+        type: { type: string, enum: [task.transition] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        taskId: { $ref: '#/components/schemas/Uuid' }
+        state: { $ref: '#/components/schemas/TaskState' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        comment: { type: string, maxLength: 1000 }
+        notifyManager: { type: boolean }
+        verificationMethod: { $ref: '#/components/schemas/VerificationMethod' }
+    TaskLaunchFrame:
+      description: The app chooses `taskId`, so that later offline actions can name the task
+      type: object
+      required: [type, actionId, taskId, templateId, location, occurredAt]
+      properties:
+        type: { type: string, enum: [task.launch] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        taskId: { $ref: '#/components/schemas/Uuid' }
+        templateId: { type: string, maxLength: 100 }
+        location: { type: string, maxLength: 200 }
+        note: { type: string, maxLength: 1000 }
+        alarmId: { $ref: '#/components/schemas/Uuid' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+    AlarmRaiseFrame:
+      type: object
+      required: [type, actionId, templateId, location, occurredAt]
+      properties:
+        type: { type: string, enum: [alarm.raise] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        templateId: { type: string, maxLength: 100 }
+        location: { type: string, maxLength: 200 }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+    CommentFrame:
+      type: object
+      required: [type, actionId, parentType, parentId, text, occurredAt]
+      properties:
+        type: { type: string, enum: [comment.add] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        parentType: { $ref: '#/components/schemas/ParentType' }
+        parentId: { $ref: '#/components/schemas/Uuid' }
+        text: { type: string, maxLength: 1000 }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
 
     # Telephony
 
@@ -480,6 +720,10 @@ components:
       oneOf:
         - $ref: '#/components/schemas/AlarmActionFrame'
         - $ref: '#/components/schemas/DutyFrame'
+        - $ref: '#/components/schemas/TaskTransitionFrame'
+        - $ref: '#/components/schemas/TaskLaunchFrame'
+        - $ref: '#/components/schemas/AlarmRaiseFrame'
+        - $ref: '#/components/schemas/CommentFrame'
     RecordVersions:
       type: object
       propertyNames: { $ref: '#/components/schemas/Uuid' }
