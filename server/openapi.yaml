@@ -223,6 +223,140 @@ paths:
   # Telephony
 
   # Voice rooms and baby phone
+  /voice/ice-configuration:
+    get:
+      operationId: getIceConfiguration
+      summary: The site's TURN servers, with time-limited credentials
+      responses:
+        '200':
+          description: An `RTCConfiguration`
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/IceConfiguration' }
+        default: { $ref: '#/components/responses/Problem' }
+  /voice/channels:
+    get:
+      operationId: listVoiceChannels
+      summary: The push-to-talk channels of the caller's groups
+      responses:
+        '200':
+          description: The channels
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VoiceChannelList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /voice/participants/{id}:
+    put:
+      operationId: joinVoiceRoom
+      summary: Joins a room under an id that the app generates
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/VoiceJoinRequest' }
+      responses:
+        '200':
+          description: The room
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VoiceRoom' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: leaveVoiceRoom
+      summary: Leaves the room
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '204': { description: Left }
+        default: { $ref: '#/components/responses/Problem' }
+  /voice/participants/{id}/floor:
+    put:
+      operationId: requestVoiceFloor
+      summary: Takes a channel's floor. 409 `floorBusy` while another participant holds it
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: The room
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/VoiceRoom' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: releaseVoiceFloor
+      summary: Releases the floor
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '204': { description: Released }
+        default: { $ref: '#/components/responses/Problem' }
+  /baby-phone/listener:
+    put:
+      operationId: startBabyMonitor
+      summary: Starts or resumes this device's monitor
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BabyMonitorInput' }
+      responses:
+        '200':
+          description: The monitor
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BabyMonitor' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: stopBabyMonitor
+      summary: Stops the monitor, alarms its parents and unpairs them
+      responses:
+        '204': { description: Stopped }
+        default: { $ref: '#/components/responses/Problem' }
+  /baby-phone/pairing-codes:
+    post:
+      operationId: createBabyPairingCode
+      summary: Replaces the pairing code of this device's monitor
+      responses:
+        '200':
+          description: The code
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BabyPairingCode' }
+        default: { $ref: '#/components/responses/Problem' }
+  /baby-phone/parent:
+    put:
+      operationId: pairBabyMonitor
+      summary: Pairs this device as a parent
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/BabyPairingRequest' }
+      responses:
+        '200':
+          description: The monitor
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BabyMonitor' }
+        default: { $ref: '#/components/responses/Problem' }
+    get:
+      operationId: getPairedBabyMonitor
+      summary: The monitor that this device is paired with, or 404
+      responses:
+        '200':
+          description: The monitor
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/BabyMonitor' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: unpairBabyMonitor
+      summary: Unpairs this device
+      responses:
+        '204': { description: Unpaired }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Lone worker
 
@@ -331,6 +465,7 @@ components:
         department: { type: string }
         groupNames: { type: array, items: { type: string } }
         isOnDuty: { type: boolean }
+        isGuest: { type: boolean, description: A guest can use only the baby phone }
     SignInRequest:
       type: object
       required: [username, pin, deviceId]
@@ -702,6 +837,173 @@ components:
     # Telephony
 
     # Voice rooms and baby phone
+    IceConfiguration:
+      type: object
+      required: [iceServers, iceTransportPolicy]
+      properties:
+        iceServers:
+          type: array
+          items:
+            type: object
+            required: [urls, username, credential]
+            properties:
+              urls: { type: array, items: { type: string } }
+              username: { type: string }
+              credential: { type: string }
+        iceTransportPolicy: { type: string, enum: [all, relay] }
+    VoiceChannelList:
+      type: object
+      required: [items]
+      properties:
+        items:
+          type: array
+          items:
+            type: object
+            required: [groupId, name, participantCount]
+            properties:
+              groupId: { $ref: '#/components/schemas/Uuid' }
+              name: { type: string }
+              participantCount: { type: integer }
+    VoiceRoomKind: { type: string, enum: [conference, channel, babyPhone] }
+    VoiceJoinRequest:
+      type: object
+      additionalProperties: false
+      required: [kind, subjectId]
+      properties:
+        kind: { $ref: '#/components/schemas/VoiceRoomKind' }
+        subjectId:
+          $ref: '#/components/schemas/Uuid'
+          description: The fire alarm, the group or the baby monitor
+        isBridgeUnreachable:
+          type: boolean
+          description: Moves the whole conference from the PBX bridge to the mesh
+    VoiceParticipant:
+      type: object
+      required: [id, user, isMicrophoneOn, isReconnecting]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        user: { $ref: '#/components/schemas/UserSummary' }
+        department: { type: string }
+        isMicrophoneOn: { type: boolean }
+        isReconnecting: { type: boolean }
+    VoiceRoom:
+      type: object
+      required: [id, version, participants, createdAt]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        version: { type: integer }
+        participants: { type: array, items: { $ref: '#/components/schemas/VoiceParticipant' } }
+        floorParticipantId: { $ref: '#/components/schemas/Uuid' }
+        bridgeExtension:
+          type: string
+          description: Participants dial this extension instead of forming a mesh
+        hubParticipantId:
+          $ref: '#/components/schemas/Uuid'
+          description: The listener of a baby phone room; parents connect only to it
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+    VoicePresenceFrame:
+      description: Sent every 3 s. The answer is `voice.room`, or `voice.removed`.
+      type: object
+      required: [type, participantId, isMicrophoneOn]
+      properties:
+        type: { type: string, enum: [voice.presence] }
+        participantId: { $ref: '#/components/schemas/Uuid' }
+        isMicrophoneOn: { type: boolean }
+    VoiceSignalFrame:
+      description: >-
+        One side's whole negotiation state, which the server relays within a room. Repeats and
+        reordering are harmless.
+      type: object
+      additionalProperties: false
+      required: [type, senderId, recipientId, generation, sdp, candidates]
+      properties:
+        type: { type: string, enum: [voice.signal] }
+        senderId: { $ref: '#/components/schemas/Uuid' }
+        recipientId: { $ref: '#/components/schemas/Uuid' }
+        generation: { type: integer, description: Increases with each new peer connection }
+        sdp: { type: string, maxLength: 10000 }
+        candidates:
+          type: array
+          maxItems: 20
+          items: { type: string, maxLength: 300 }
+    VoiceRoomFrame:
+      type: object
+      required: [type, room]
+      properties:
+        type: { type: string, enum: [voice.room] }
+        room: { $ref: '#/components/schemas/VoiceRoom' }
+    VoiceRemovedFrame:
+      description: The participant is in no room, and must join again
+      type: object
+      required: [type, participantId]
+      properties:
+        type: { type: string, enum: [voice.removed] }
+        participantId: { $ref: '#/components/schemas/Uuid' }
+    BabyMonitorInput:
+      type: object
+      additionalProperties: false
+      required: [location]
+      properties:
+        location: { type: string, maxLength: 60 }
+    BabyPairingCode:
+      type: object
+      required: [code, expiresAt]
+      properties:
+        code: { type: string }
+        expiresAt: { $ref: '#/components/schemas/Timestamp' }
+    BabyPairingRequest:
+      type: object
+      additionalProperties: false
+      required: [code]
+      properties:
+        code: { type: string, pattern: '^[0-9]{6}$' }
+    BabyLevelDb: { type: integer, minimum: 0, maximum: 120 }
+    BabyReading:
+      type: object
+      additionalProperties: false
+      required: [levelDb, thresholdDb, isMicrophoneActive, isCharging]
+      properties:
+        levelDb: { $ref: '#/components/schemas/BabyLevelDb' }
+        thresholdDb: { $ref: '#/components/schemas/BabyLevelDb' }
+        isMicrophoneActive: { type: boolean }
+        batteryPercent: { type: integer, minimum: 0, maximum: 100 }
+        isCharging: { type: boolean }
+    BabyMonitor:
+      type: object
+      required: [id, version, location, state, parents, noiseCount, reportSequence]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        version: { type: integer }
+        location: { type: string }
+        state: { type: string, enum: [listening, microphoneStopped, disconnected, stopped] }
+        reading: { $ref: '#/components/schemas/BabyReading' }
+        noiseCount: { type: integer }
+        reportSequence: { type: integer }
+        parents:
+          type: array
+          items:
+            type: object
+            required: [name, isListening]
+            properties:
+              name: { type: string }
+              isListening: { type: boolean }
+    BabyReportFrame:
+      description: Sent by the listener every second. An increase of `noiseCount` raises an alarm.
+      type: object
+      required: [type, monitorId, sequence, noiseCount, reading]
+      properties:
+        type: { type: string, enum: [babyPhone.report] }
+        monitorId: { $ref: '#/components/schemas/Uuid' }
+        sequence: { type: integer, minimum: 0, maximum: 2147483647 }
+        noiseCount: { type: integer, minimum: 0, maximum: 2147483647 }
+        reading: { $ref: '#/components/schemas/BabyReading' }
+    BabyMonitorFrame:
+      description: Sent to the listener and its parents after each report and each change
+      type: object
+      required: [type, monitor]
+      properties:
+        type: { type: string, enum: [babyPhone.monitor] }
+        monitor: { $ref: '#/components/schemas/BabyMonitor' }
 
     # Lone worker
 
@@ -714,6 +1016,9 @@ components:
         - $ref: '#/components/schemas/AppHeartbeatFrame'
         - $ref: '#/components/schemas/PingFrame'
         - $ref: '#/components/schemas/ReceiptFrame'
+        - $ref: '#/components/schemas/VoicePresenceFrame'
+        - $ref: '#/components/schemas/VoiceSignalFrame'
+        - $ref: '#/components/schemas/BabyReportFrame'
         - $ref: '#/components/schemas/ActionFrame'
     ActionFrame:
       description: A queued user action. The server applies each `actionId` once.
@@ -792,6 +1097,10 @@ components:
         - $ref: '#/components/schemas/TaskFrame'
         - $ref: '#/components/schemas/ServerHeartbeatFrame'
         - $ref: '#/components/schemas/PongFrame'
+        - $ref: '#/components/schemas/VoiceRoomFrame'
+        - $ref: '#/components/schemas/VoiceRemovedFrame'
+        - $ref: '#/components/schemas/VoiceSignalFrame'
+        - $ref: '#/components/schemas/BabyMonitorFrame'
         - $ref: '#/components/schemas/ActionResultFrame'
         - $ref: '#/components/schemas/ErrorFrame'
     ProfileFrame:
