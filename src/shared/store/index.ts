@@ -2,4 +2,5 @@ export * from './hooks';
 export type * from './types';
 export * from './useClockValue';
 export * from './usePermission';
+export * from './useRemoteData';
 export * from './watchers';

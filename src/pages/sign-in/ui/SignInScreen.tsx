@@ -1,17 +1,100 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Gutter, Icon, Page, TextField } from '../../../shared/ui';
+import { StyleSheet, View } from 'react-native';
+import { SIZES, SPACING } from '../../../shared/config';
+import { formatDuration } from '../../../shared/i18n';
+import { Button, ErrorText, Icon, IconButton, Page, Typography } from '../../../shared/ui';
+import { useSignInForm, type SignInProblem } from '../model/useSignInForm';
+import { SignInField } from './SignInField';
 
-export function SignInScreen() {
+interface SignInScreenProps {
+  /** The address from a set-up link. */
+  address?: string;
+  onSignedIn(): void;
+}
+
+function ProblemMessage({ problem: { status, retryAfterSec = 1 } }: { problem: SignInProblem }) {
   const { t } = useTranslation();
   return (
+    <View style={styles.problem}>
+      <ErrorText message={t(`signIn.failure.${status}`)} />
+      <Typography variant="small" tone="secondary" style={styles.advice}>
+        {t(`signIn.advice.${status}`, { wait: formatDuration(t, retryAfterSec * 1000) })}
+      </Typography>
+    </View>
+  );
+}
+
+export function SignInScreen({ address, onSignedIn }: SignInScreenProps) {
+  const { t } = useTranslation();
+  const { form, problem, submitForm } = useSignInForm(address, onSignedIn);
+  const [isPinVisible, setIsPinVisible] = useState(false);
+  const [hasEnrolmentField, setHasEnrolmentField] = useState(false);
+  if (problem?.status === 'enrolmentRequired' && !hasEnrolmentField) setHasEnrolmentField(true);
+  const { control } = form;
+
+  return (
     <Page
-      title={t('common.appName')}
-      footer={<Button label={t('common.close')} onPress={() => undefined} />}
-    >
-      <Gutter>
-        <Icon name="megaphone" size={64} tone="danger" />
-        <TextField label={t('common.appName')} />
-      </Gutter>
+      isScrollable
+      footer={
+        <View style={styles.column}>
+          {problem && <ProblemMessage problem={problem} />}
+          <Button label={t('signIn.submit')} isBusy={form.formState.isSubmitting} onPress={() => submitForm()} />
+        </View>
+      }>
+      <View style={styles.page}>
+        <View style={styles.column}>
+          <View style={styles.brand}>
+            <Icon name="megaphone" size={64} tone="danger" />
+            <Typography role="heading" variant="title" style={styles.name}>
+              {t('common.appName')}
+            </Typography>
+            <Typography tone="secondary">{t('signIn.introduction')}</Typography>
+          </View>
+          <SignInField
+            control={control}
+            name="address"
+            placeholder={t('signIn.addressExample')}
+            inputMode="url"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('username')}
+          />
+          <SignInField
+            control={control}
+            name="username"
+            autoComplete="username"
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('pin')}
+          />
+          <SignInField
+            control={control}
+            name="pin"
+            inputMode="numeric"
+            secureTextEntry={!isPinVisible}
+            enterKeyHint="go"
+            onSubmitEditing={() => submitForm()}
+            trailing={
+              <IconButton
+                icon={isPinVisible ? 'eyeOff' : 'eye'}
+                label={t(isPinVisible ? 'signIn.hidePin' : 'signIn.showPin')}
+                onPress={() => setIsPinVisible(!isPinVisible)}
+              />
+            }
+          />
+          {hasEnrolmentField && <SignInField control={control} name="enrolmentCode" autoFocus />}
+        </View>
+      </View>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  page: { paddingHorizontal: SPACING.gutter },
+  column: { width: '100%', maxWidth: SIZES.contentWidth, alignSelf: 'center', gap: SPACING.gutter },
+  brand: { gap: SPACING.sm, marginBottom: SPACING.md },
+  name: { fontSize: 32, lineHeight: 44 },
+  problem: { gap: 2 },
+  advice: { marginLeft: 28 },
+});

@@ -1,0 +1,48 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { isAwaitingResponse, selectActiveAlarms } from '../../entities/alarm';
+import { AlarmDetailScreen } from '../../pages/alarm-detail';
+import { AlarmInboxScreen } from '../../pages/alarm-inbox';
+import type { TabRoutes } from '../../shared/navigation';
+import { Icon, type IconName } from '../../shared/ui';
+import type { RootState } from '../runtime';
+import { ListDetailLayout } from './ListDetailLayout';
+import { TabBar } from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const selectUnansweredAlarmCount = (state: RootState) =>
+  selectActiveAlarms(state).filter(isAwaitingResponse).length;
+
+function createTabOptions(title: string, icon: IconName, tabBarBadge?: number) {
+  const tabBarIcon = ({ color, size }: { color: string; size: number }) => (
+    <Icon name={icon} color={color} size={size} />
+  );
+  return { title, tabBarIcon, tabBarBadge };
+}
+
+function AlarmsTab() {
+  return (
+    <ListDetailLayout
+      List={AlarmInboxScreen}
+      Detail={AlarmDetailScreen}
+      detailRouteName="AlarmDetail"
+      placeholderIcon="alarmBell"
+    />
+  );
+}
+
+export function TabNavigator() {
+  const { t } = useTranslation();
+  const unansweredAlarmCount = useSelector(selectUnansweredAlarmCount);
+  return (
+    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+      <Tabs.Screen
+        name="Alarms"
+        component={AlarmsTab}
+        options={createTabOptions(t('common.tabs.alarms'), 'alarmBell', unansweredAlarmCount)}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,60 @@
+import type { i18n, TFunction } from 'i18next';
+import type { ApiSchemas } from '../../../shared/api';
+import { translateServerText } from '../../../shared/i18n';
+import type { IconName } from '../../../shared/ui';
+
+type AlarmRecord = ApiSchemas['Alarm'];
+
+const TYPE_ICONS: Record<ApiSchemas['AlarmType'], IconName> = {
+  fire: 'fire',
+  emergency: 'lifebuoy',
+  nurse: 'firstAid',
+  bms: 'thermometer',
+  lift: 'lift',
+  intrusion: 'intrusion',
+  video: 'webcam',
+  it: 'computer',
+  other: 'information',
+};
+
+const CATEGORY_ICONS: Record<ApiSchemas['AlarmCategory'], IconName> = {
+  heating: 'thermometer',
+  ventilation: 'wind',
+  airConditioning: 'snowflake',
+  cooling: 'thermometer',
+  technical: 'cogs',
+};
+
+/** In the order that filters show them. */
+export const ALARM_TYPES: ApiSchemas['AlarmType'][] = [
+  'fire',
+  'emergency',
+  'nurse',
+  'bms',
+  'lift',
+  'intrusion',
+  'video',
+  'it',
+  'other',
+];
+
+export function getAlarmIcon({ type, category }: Pick<AlarmRecord, 'type' | 'category'>): IconName {
+  return category ? CATEGORY_ICONS[category] : TYPE_ICONS[type];
+}
+
+export function getAlarmMessage(
+  translator: i18n,
+  alarm: Pick<AlarmRecord, 'message' | 'messageText'>,
+): string {
+  return translateServerText(translator, alarm.messageText, alarm.message);
+}
+
+/** "You", "Jonas Weber" or "You and 2 others"; `undefined` if nobody is responding. */
+export function describeResponders(t: TFunction, alarm: AlarmRecord): string | undefined {
+  const count = alarm.responderCount - 1;
+  if (alarm.ownResponse === 'acknowledged') {
+    return count > 0 ? t('alarms.responders.youAndOthers', { count }) : t('alarms.responders.you');
+  }
+  const name = alarm.responders[0]?.name;
+  return name && count > 0 ? t('alarms.responders.nameAndOthers', { name, count }) : name;
+}

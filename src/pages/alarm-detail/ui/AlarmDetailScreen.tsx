@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import type { RecordReference } from '../../../shared/navigation';
+import { EmptyState, LoadingState, Page } from '../../../shared/ui';
+import { AlarmActionBar } from '../../../widgets/alarm-actions';
+import { OfflineBanner } from '../../../widgets/connection-status';
+import { Timeline } from '../../../widgets/timeline';
+import { useAlarmDetail } from '../model/useAlarmDetail';
+import { AlarmFacts } from './AlarmFacts';
+import { AlarmHeadline } from './AlarmHeadline';
+import { AlarmProgress } from './AlarmProgress';
+import { AlarmResponders } from './AlarmResponders';
+
+export function AlarmDetailScreen(record: RecordReference) {
+  const { t } = useTranslation();
+  const { alarm, timelineRows, timelineStatus } = useAlarmDetail(record);
+  const title = t('alarms.detail.title');
+
+  if (!alarm) {
+    return (
+      <Page title={title}>
+        <OfflineBanner />
+        {timelineStatus === 'loading' ? (
+          <LoadingState />
+        ) : (
+          <EmptyState
+            icon="mutedBell"
+            title={t('alarms.detail.missing')}
+            description={t('alarms.detail.missingDescription')}
+          />
+        )}
+      </Page>
+    );
+  }
+
+  const isReadOnly = alarm.state === 'cleared';
+  return (
+    <Page title={title} isScrollable footer={!isReadOnly && <AlarmActionBar alarm={alarm} />}>
+      <OfflineBanner />
+      <AlarmHeadline alarm={alarm} />
+      <AlarmProgress alarm={alarm} />
+      <AlarmFacts alarm={alarm} />
+      <AlarmResponders alarm={alarm} />
+      <Timeline entries={timelineRows} status={timelineStatus} />
+    </Page>
+  );
+}

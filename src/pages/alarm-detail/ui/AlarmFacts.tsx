@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import type { AlarmView } from '../../../entities/alarm';
+import { selectSystemLabel, type SystemsState } from '../../../entities/system';
+import { DetailLine, SectionLabel } from '../../../shared/ui';
+
+export function AlarmFacts({ alarm }: { alarm: AlarmView }) {
+  const { t } = useTranslation();
+  const systemLabel = useSelector((state: SystemsState) => selectSystemLabel(state, alarm.systemId));
+  const facts = [
+    { label: t('alarms.detail.system'), value: systemLabel },
+    { label: t('alarms.detail.source'), value: alarm.source },
+    { label: t('alarms.detail.terminal'), value: alarm.bedTerminal },
+    { label: t('alarms.detail.next'), value: alarm.escalation?.nextGroupNames.join(', ') },
+  ];
+  return (
+    <>
+      <SectionLabel label={t('alarms.detail.details')} />
+      {facts.map(({ label, value }) => (value ? <DetailLine key={label} label={label} value={value} /> : null))}
+    </>
+  );
+}

@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import type { AlarmView } from '../../../entities/alarm';
+import { selectSystem, type SystemsState } from '../../../entities/system';
+import { Disc, Gutter, ListRow, SectionLabel, Typography } from '../../../shared/ui';
+
+export function AlarmResponders({ alarm }: { alarm: AlarmView }) {
+  const { t } = useTranslation();
+  const userId = useSelector((state: SystemsState) => selectSystem(state, alarm.systemId)?.user.id);
+  const { responders, responderCount, requiredResponderCount: requiredCount } = alarm;
+  if (responderCount === 0) return null;
+
+  const isIncomplete = responderCount < requiredCount;
+  const unlistedCount = responderCount - responders.length;
+  return (
+    <>
+      <SectionLabel
+        label={isIncomplete ? t('alarms.responderProgress', { responderCount, requiredCount }) : t('alarms.detail.responding')}
+      />
+      {responders.map(responder => (
+        <ListRow
+          key={responder.id}
+          leading={<Disc name={responder.name} size={36} />}
+          title={responder.id === userId ? t('alarms.responders.you') : responder.name}
+        />
+      ))}
+      {unlistedCount > 0 && (
+        <Gutter>
+          <Typography variant="small" tone="secondary">
+            {t('alarms.detail.moreResponders', { count: unlistedCount })}
+          </Typography>
+        </Gutter>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { getAlarmKey, selectActiveAlarms } from '../../../entities/alarm';
+import { SPACING } from '../../../shared/config';
+import type { RecordListProps } from '../../../shared/navigation';
+import { ChipBar, EmptyState, Notice, Page } from '../../../shared/ui';
+import { ConnectionLine, OfflineBanner } from '../../../widgets/connection-status';
+import { DutyButton } from '../../../widgets/duty-status';
+import { useHeldValue } from '../model/useHeldValue';
+import { useTypeFilter } from '../model/useTypeFilter';
+import { AlarmRow } from './AlarmRow';
+import { EmptyInbox } from './EmptyInbox';
+
+// By default the list keeps its visible rows in position, which would hide a new top row.
+const CONTENT_POSITION = { disabled: true };
+
+export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
+  const { t } = useTranslation();
+  const [isRowPressed, setIsRowPressed] = useState(false);
+  // Changes wait while a finger is down, so that the pressed row does not move.
+  const alarms = useHeldValue(useSelector(selectActiveAlarms), isRowPressed);
+  const filter = useTypeFilter(alarms);
+  const showAllAlarms = () => filter.selectFilter('all');
+
+  return (
+    <Page title={t('alarms.inbox.title')}>
+      <View style={styles.statusLine}>
+        <ConnectionLine />
+        <DutyButton />
+      </View>
+      <OfflineBanner />
+      {alarms.length === 0 ? (
+        <EmptyInbox />
+      ) : (
+        <>
+          <ChipBar options={filter.options} selectedValue={filter.selectedFilter} onSelect={filter.selectFilter} />
+          {filter.hiddenUnansweredCount > 0 && (
+            <Notice
+              icon="filter"
+              title={t('alarms.inbox.hiddenUnanswered', { count: filter.hiddenUnansweredCount })}
+              onPress={showAllAlarms}
+            />
+          )}
+          {filter.filteredAlarms.length === 0 ? (
+            <EmptyState
+              icon="filter"
+              title={t('alarms.inbox.emptyFilter')}
+              action={{ label: t('alarms.inbox.showAll'), onPress: showAllAlarms }}
+            />
+          ) : (
+            <FlashList
+              data={filter.filteredAlarms}
+              keyExtractor={getAlarmKey}
+              maintainVisibleContentPosition={CONTENT_POSITION}
+              contentContainerStyle={styles.list}
+              renderItem={({ item }) => (
+                <AlarmRow
+                  alarm={item}
+                  isSelected={item.id === selectedId}
+                  onSelect={onSelect}
+                  onPressChange={setIsRowPressed}
+                />
+              )}
+            />
+          )}
+        </>
+      )}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  statusLine: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
+  },
+  list: { paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,93 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { getAlarmIcon, getAlarmMessage, isAwaitingResponse, type AlarmView } from '../../../entities/alarm';
+import { selectSystemLabel, useServerClockValue, type SystemsState } from '../../../entities/system';
+import { getPriorityColors, SPACING } from '../../../shared/config';
+import { formatDuration } from '../../../shared/i18n';
+import type { RecordReference } from '../../../shared/navigation';
+import { Disc, Icon, PriorityTag, Typography, useTheme } from '../../../shared/ui';
+import { AlarmRowStatus } from './AlarmRowStatus';
+
+interface AlarmRowProps {
+  alarm: AlarmView;
+  isSelected: boolean;
+  onSelect(record: RecordReference): void;
+  onPressChange(isPressed: boolean): void;
+}
+
+function AlarmAge({ alarm }: { alarm: AlarmView }) {
+  const { t } = useTranslation();
+  const age = useServerClockValue(alarm.systemId, nowMs =>
+    formatDuration(t, nowMs - Date.parse(alarm.createdAt)),
+  );
+  return (
+    <Typography variant="meta" tone="secondary" style={styles.age}>
+      {age}
+    </Typography>
+  );
+}
+
+export const AlarmRow = memo(function AlarmRow({ alarm, isSelected, onSelect, onPressChange }: AlarmRowProps) {
+  const { t, i18n } = useTranslation();
+  const theme = useTheme();
+  const systemLabel = useSelector((state: SystemsState) => selectSystemLabel(state, alarm.systemId));
+  const colors = getPriorityColors(theme, alarm.priority);
+  const isUnanswered = isAwaitingResponse(alarm);
+  const locationText = [systemLabel, alarm.location].filter(Boolean).join(' · ');
+
+  return (
+    <Pressable
+      role="button"
+      aria-selected={isSelected}
+      accessibilityHint={t(`alarms.type.${alarm.type}`)}
+      onPress={() => onSelect({ systemId: alarm.systemId, id: alarm.id })}
+      onPressIn={() => onPressChange(true)}
+      onPressOut={() => onPressChange(false)}
+      style={({ pressed }) => [
+        styles.row,
+        isUnanswered && { backgroundColor: colors.tint },
+        (pressed || isSelected) && { backgroundColor: isUnanswered ? theme.fill : theme.faintFill },
+      ]}>
+      <View style={[styles.priorityBar, { backgroundColor: colors.fill }]} />
+      <Disc
+        icon={getAlarmIcon(alarm)}
+        fillColor={isUnanswered ? colors.fill : undefined}
+        contentColor={isUnanswered ? colors.onFill : undefined}
+      />
+      <View style={styles.text}>
+        <View style={styles.titleLine}>
+          <Typography variant={isUnanswered ? 'bodyBold' : 'bodyMedium'} numberOfLines={2} style={styles.text}>
+            {getAlarmMessage(i18n, alarm)}
+          </Typography>
+          <AlarmAge alarm={alarm} />
+        </View>
+        {locationText ? (
+          <Typography variant="small" tone="secondary" numberOfLines={2}>
+            {locationText}
+          </Typography>
+        ) : null}
+        <View style={styles.statusLine}>
+          <PriorityTag priority={alarm.priority} />
+          {alarm.requiresPin && isUnanswered && <Icon name="lock" size={16} />}
+          <AlarmRowStatus alarm={alarm} />
+        </View>
+      </View>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingVertical: SPACING.md,
+  },
+  priorityBar: { position: 'absolute', left: 0, top: 10, bottom: 10, width: 6 },
+  text: { flex: 1 },
+  titleLine: { flexDirection: 'row', gap: SPACING.sm },
+  age: { lineHeight: 22 },
+  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: SPACING.xs },
+});

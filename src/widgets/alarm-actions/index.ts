@@ -1,0 +1,2 @@
+export * from './model/useAlarmResponse';
+export * from './ui/AlarmActionBar';

@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isAwaitingResponse, type AlarmView } from '../../../entities/alarm';
+import { Button, ButtonRow, showBanner, useConfirmation } from '../../../shared/ui';
+import { getAvailableActions } from '../model/availableActions';
+import { useAlarmResponse } from '../model/useAlarmResponse';
+import { ResponseSheet } from './ResponseSheet';
+
+interface AlarmActionBarProps {
+  alarm: AlarmView;
+  /** A button that belongs to the alarm's type, such as Call back. */
+  contactButton?: ReactNode;
+}
+
+export function AlarmActionBar({ alarm, contactButton }: AlarmActionBarProps) {
+  const { t } = useTranslation();
+  const sendResponse = useAlarmResponse();
+  const requestConfirmation = useConfirmation();
+  const [sheetType, setSheetType] = useState<'reject' | 'resolve'>();
+  const [comment, setComment] = useState('');
+  const actions = getAvailableActions(alarm);
+
+  async function withdrawResponse() {
+    const isConfirmed = await requestConfirmation({
+      title: t('alarms.action.withdraw'),
+      message: t('alarms.action.withdrawDescription'),
+      confirmLabel: t('alarms.action.withdraw'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await sendResponse(alarm, 'withdraw');
+  }
+
+  async function requestHelp() {
+    const isConfirmed = await requestConfirmation({
+      title: t('alarms.action.requestHelp'),
+      message: t('alarms.action.requestHelpDescription'),
+      confirmLabel: t('alarms.action.requestHelp'),
+    });
+    if (isConfirmed && (await sendResponse(alarm, 'requestHelp'))) {
+      showBanner({ icon: 'people', title: t('alarms.action.helpRequested') });
+    }
+  }
+
+  // After Acknowledge the layout changes under the finger, so each button that can take its
+  // position asks before it acts.
+  return (
+    <>
+      {actions.includes('ack') && (
+        <Button
+          variant={isAwaitingResponse(alarm) ? 'primary' : 'outline'}
+          icon="check"
+          label={t('alarms.action.acknowledge')}
+          onPress={() => sendResponse(alarm, 'ack')}
+        />
+      )}
+      <ButtonRow>
+        {contactButton}
+        {actions.includes('reject') && (
+          <Button variant="danger" label={t('alarms.action.reject')} onPress={() => setSheetType('reject')} />
+        )}
+        {actions.includes('resolve') && (
+          <Button label={t('alarms.action.resolve')} onPress={() => setSheetType('resolve')} />
+        )}
+      </ButtonRow>
+      {actions.includes('withdraw') && (
+        <ButtonRow>
+          <Button variant="outline" label={t('alarms.action.requestHelp')} onPress={requestHelp} />
+          <Button variant="danger" label={t('alarms.action.withdraw')} onPress={withdrawResponse} />
+        </ButtonRow>
+      )}
+      {sheetType && alarm.state !== 'cleared' && (
+        <ResponseSheet
+          alarm={alarm}
+          type={sheetType}
+          comment={comment}
+          onCommentChange={setComment}
+          onClose={() => setSheetType(undefined)}
+        />
+      )}
+    </>
+  );
+}

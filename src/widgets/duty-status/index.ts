@@ -1,0 +1,2 @@
+export * from './ui/DutyButton';
+export * from './ui/OffDutyStrips';

@@ -1,0 +1,2 @@
+export * from './lib/describeEntry';
+export * from './ui/Timeline';
