@@ -1,2 +1,3 @@
 export * from './model/useAlarmResponse';
 export * from './ui/AlarmActionBar';
+export * from './ui/RefusalDialog';
