@@ -2,11 +2,14 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { NotifierRoot } from 'react-native-notifier';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { PinVerifySheet } from '../features/verify-pin';
 import { ConfirmationProvider } from '../shared/ui';
+import { RefusalDialog } from '../widgets/alarm-actions';
+import { OffDutyStrips } from '../widgets/duty-status';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 
-/** Stacks the app's layers from back to front: screens, sheets, dialogs, overlays, banners. */
+/** Stacks the app's layers from back to front: screens, sheets, dialogs, overlays, PIN Verify, banners. */
 export function AppShell() {
   return (
     <NavigationProvider>
@@ -14,11 +17,16 @@ export function AppShell() {
         <BottomSheetModalProvider>
           <KeyboardAvoidingView behavior="padding" style={styles.fill}>
             <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+              <OffDutyStrips />
               <RootNavigator />
             </SafeAreaView>
           </KeyboardAvoidingView>
         </BottomSheetModalProvider>
+        <RefusalDialog />
       </ConfirmationProvider>
+      <BottomSheetModalProvider>
+        <PinVerifySheet />
+      </BottomSheetModalProvider>
       <NotifierRoot />
     </NavigationProvider>
   );

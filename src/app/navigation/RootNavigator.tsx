@@ -1,13 +1,34 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+import { selectIsSignedIn } from '../../entities/system';
+import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { SignInScreen } from '../../pages/sign-in';
 import type { StackRoutes } from '../../shared/navigation';
+import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootNavigator() {
+  const isSignedIn = useSelector(selectIsSignedIn);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      <Stack.Screen name="SignIn" component={SignInScreen} />
+      {isSignedIn ? (
+        <>
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          <Stack.Screen name="AlarmDetail">
+            {({ route }) => <AlarmDetailScreen key={route.params.id} {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="AddSystem">
+            {({ route, navigation }) => (
+              <SignInScreen {...route.params} onSignedIn={navigation.goBack} />
+            )}
+          </Stack.Screen>
+        </>
+      ) : (
+        <Stack.Screen name="SignIn">
+          {({ route }) => <SignInScreen {...route.params} />}
+        </Stack.Screen>
+      )}
     </Stack.Navigator>
   );
 }

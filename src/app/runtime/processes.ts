@@ -1,10 +1,21 @@
 import { loadSettings } from '../../entities/settings';
 import { restoreSessions, startRecordSync } from '../../features/sync-records';
+import { loadResponseRefusals, startSavingResponseRefusals } from '../../features/respond-to-alarm';
+import { loadPinLock, startPinCleanup } from '../../features/verify-pin';
 import type { AppThunk, ProcessThunk } from '../../shared/store';
 import type { RootState } from './rootReducer';
 
 /** Fill the store from the device's storage, in this order, before any process starts. */
-export const LOADERS: (() => AppThunk<RootState>)[] = [loadSettings, restoreSessions];
+export const LOADERS: (() => AppThunk<RootState>)[] = [
+  loadSettings,
+  loadPinLock,
+  loadResponseRefusals,
+  restoreSessions,
+];
 
 /** Run for the life of the JS runtime, with or without a screen. */
-export const PROCESSES: (() => ProcessThunk<RootState>)[] = [startRecordSync];
+export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
+  startPinCleanup,
+  startSavingResponseRefusals,
+  startRecordSync,
+];

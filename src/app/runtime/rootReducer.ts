@@ -3,6 +3,8 @@ import { alarmsSlice } from '../../entities/alarm';
 import { pendingActionsSlice } from '../../entities/pending-action';
 import { settingsSlice } from '../../entities/settings';
 import { connectionsSlice, systemsSlice } from '../../entities/system';
+import { responseRefusalsSlice } from '../../features/respond-to-alarm';
+import { pinSlice } from '../../features/verify-pin';
 import { navigationSlice } from '../../shared/navigation';
 
 // prettier-ignore
@@ -11,6 +13,8 @@ export const rootReducer = combineSlices(
   connectionsSlice,
   navigationSlice,
   pendingActionsSlice,
+  pinSlice,
+  responseRefusalsSlice,
   settingsSlice,
   systemsSlice,
 );

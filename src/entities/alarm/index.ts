@@ -4,3 +4,5 @@ export { compareAlarms, getAlarmKey, isAwaitingResponse } from './model/rules';
 export * from './model/selectors';
 export * from './model/thunks';
 export type * from './model/types';
+export * from './lib/escalation';
+export * from './lib/presentation';

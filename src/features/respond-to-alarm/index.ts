@@ -1,1 +1,2 @@
 export * from './model/respondToAlarm';
+export * from './model/refusalsSlice';

@@ -20,6 +20,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   SignIn: { address?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  AddSystem: { address?: string } | undefined;
   AlarmDetail: RecordReference;
 };
 

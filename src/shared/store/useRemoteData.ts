@@ -11,7 +11,10 @@ export interface RemoteData<Data> {
  * Calls `load` on mount and whenever `refreshKey` changes. At most one request runs at a time, so a
  * burst of changes causes one further request.
  */
-export function useRemoteData<Data>(load: () => Promise<Data>, refreshKey: string): RemoteData<Data> {
+export function useRemoteData<Data>(
+  load: () => Promise<Data>,
+  refreshKey: string,
+): RemoteData<Data> {
   const [result, setResult] = useState<RemoteData<Data>>({});
   const [request, setRequest] = useState({ key: refreshKey, isRunning: true });
   if (!request.isRunning && request.key !== refreshKey) {

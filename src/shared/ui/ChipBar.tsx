@@ -13,7 +13,7 @@ export interface ChipOption<Value> {
 interface ChipBarProps<Value> {
   options: ChipOption<Value>[];
   selectedValue: Value | undefined;
-  onSelect(value: Value): void;
+  onSelect(value: NoInfer<Value>): void;
 }
 
 const CHIP_HEIGHT = 36;

@@ -9,6 +9,8 @@ export interface Settings {
   loudspeaker: boolean;
   backgroundLocation: boolean;
   babyThresholdDb: number;
+  /** Offered on Sign-in, so that the next user of a shared phone need not type it. */
+  lastAddress: string;
 }
 
 export interface SettingsRootState {
@@ -22,6 +24,7 @@ const DEFAULT_SETTINGS: Settings = {
   loudspeaker: true,
   backgroundLocation: false,
   babyThresholdDb: 60,
+  lastAddress: '',
 };
 
 export const settingsSlice = createSlice({

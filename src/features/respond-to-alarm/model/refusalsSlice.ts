@@ -50,6 +50,8 @@ export function loadResponseRefusals(): AppThunk {
 export function startSavingResponseRefusals(): ProcessThunk {
   return (dispatch, _getState, { device }) =>
     dispatch(
-      watchState(selectResponseRefusals, refusals => writeStoredValue(device.database, STORAGE_KEY, refusals)),
+      watchState(selectResponseRefusals, refusals =>
+        writeStoredValue(device.database, STORAGE_KEY, refusals),
+      ),
     );
 }

@@ -4,7 +4,12 @@ import { createTestDevice } from '../../../../test/createTestDevice';
 import { migrateDatabase } from '../../../shared/db';
 import { createI18n } from '../../../shared/i18n';
 import { getRemainingLockMs, loadPinLock } from '../model/pinLock';
-import { pinSlice, selectPinLock, selectVerificationRequest, verificationEnded } from '../model/pinSlice';
+import {
+  pinSlice,
+  selectPinLock,
+  selectVerificationRequest,
+  verificationEnded,
+} from '../model/pinSlice';
 import { writePinVerifier } from '../model/pinVerifier';
 import { submitBiometrics, submitPin, verifyIdentity } from '../model/verifyIdentity';
 
@@ -23,14 +28,16 @@ async function startApp(device) {
   const extraArgument = { device, listeners, i18n: await createI18n() };
   const store = configureStore({
     reducer: combineSlices(pinSlice),
-    middleware: getDefaults => getDefaults({ thunk: { extraArgument } }).prepend(listeners.middleware),
+    middleware: getDefaults =>
+      getDefaults({ thunk: { extraArgument } }).prepend(listeners.middleware),
   });
   await store.dispatch(loadPinLock());
   const outcome = store.dispatch(verifyIdentity(REQUEST));
   return {
     store,
     outcome,
-    getLockMs: () => getRemainingLockMs(selectPinLock(store.getState()), device.clock.getMonotonicMs()),
+    getLockMs: () =>
+      getRemainingLockMs(selectPinLock(store.getState()), device.clock.getMonotonicMs()),
     async submitWrongPins(count) {
       for (let index = 0; index < count; index++) await store.dispatch(submitPin('9999'));
     },

@@ -22,7 +22,8 @@ export function deletePinVerifier(secureStore: SecureStore, systemId: string) {
 }
 
 export async function isPinCorrect(secureStore: SecureStore, systemId: string, pin: string) {
-  const [saltHex, hash] = (await secureStore.readSecret(getVerifierKey(systemId)))?.split(':') ?? [];
+  const [saltHex, hash] =
+    (await secureStore.readSecret(getVerifierKey(systemId)))?.split(':') ?? [];
   if (!saltHex) throw new Error(`No PIN verifier is stored for systemId ${systemId}`);
   return hashPin(pin, saltHex) === hash;
 }

@@ -49,10 +49,12 @@ export function submitPin(pin: string): AppThunk<PinRootState> {
 export function submitBiometrics(): AppThunk<PinRootState> {
   return async (dispatch, getState, { device: { biometrics, clock }, i18n }) => {
     const request = selectVerificationRequest(getState());
-    if (!request || getRemainingLockMs(selectPinLock(getState()), clock.getMonotonicMs()) > 0) return;
+    if (!request || getRemainingLockMs(selectPinLock(getState()), clock.getMonotonicMs()) > 0)
+      return;
 
     const prompt = { title: i18n.t('pin.biometricPrompt'), cancelLabel: i18n.t('common.cancel') };
-    if (await biometrics.verifyUser(prompt)) await dispatch(acceptVerification(request, 'biometric'));
+    if (await biometrics.verifyUser(prompt))
+      await dispatch(acceptVerification(request, 'biometric'));
   };
 }
 

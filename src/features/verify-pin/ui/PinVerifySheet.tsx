@@ -33,11 +33,20 @@ function PinSquares({ digitCount }: { digitCount: number }) {
   const { t } = useTranslation();
   const { foreground } = useTheme();
   return (
-    <View accessible role="img" aria-label={t('pin.digitCount', { count: digitCount })} style={styles.squares}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('pin.digitCount', { count: digitCount })}
+      style={styles.squares}
+    >
       {Array.from({ length: Math.max(MIN_PIN_LENGTH, digitCount) }, (_, index) => (
         <View
           key={index}
-          style={[styles.square, { borderColor: foreground }, index < digitCount && { backgroundColor: foreground }]}
+          style={[
+            styles.square,
+            { borderColor: foreground },
+            index < digitCount && { backgroundColor: foreground },
+          ]}
         />
       ))}
     </View>
@@ -50,7 +59,9 @@ function PinEntrySheet({ request }: { request: VerificationRequest }) {
   const { biometrics, clock, crashReporter } = useDevice();
   const system = useSelector((state: SystemsState) => selectSystem(state, request.systemId));
   const lock = useSelector(selectPinLock);
-  const lockSeconds = useClockValue(() => Math.ceil(getRemainingLockMs(lock, clock.getMonotonicMs()) / 1000));
+  const lockSeconds = useClockValue(() =>
+    Math.ceil(getRemainingLockMs(lock, clock.getMonotonicMs()) / 1000),
+  );
   const [pin, setPin] = useState('');
   const [hasBiometrics, setHasBiometrics] = useState(false);
   const [isVerifierUnavailable, setIsVerifierUnavailable] = useState(false);
@@ -63,7 +74,9 @@ function PinEntrySheet({ request }: { request: VerificationRequest }) {
   function getErrorMessage(): string {
     if (isVerifierUnavailable) return t('pin.unavailable');
     if (isLocked) return t('pin.locked', { time: formatTimer(lockSeconds * 1000) });
-    return lock.failureCount > 0 ? t('pin.wrongPin', { count: MAX_FAILURE_COUNT - lock.failureCount }) : '';
+    return lock.failureCount > 0
+      ? t('pin.wrongPin', { count: MAX_FAILURE_COUNT - lock.failureCount })
+      : '';
   }
 
   function confirmPin() {
@@ -85,7 +98,11 @@ function PinEntrySheet({ request }: { request: VerificationRequest }) {
   );
 
   return (
-    <Sheet title={t('pin.title')} description={t('pin.description', { name: system?.user.name })} onClose={cancelVerification}>
+    <Sheet
+      title={t('pin.title')}
+      description={t('pin.description', { name: system?.user.name })}
+      onClose={cancelVerification}
+    >
       <Gutter gap={SPACING.md}>
         {request.subject ? (
           <Typography variant="smallBold" isCentered numberOfLines={2}>
@@ -118,7 +135,11 @@ function PinEntrySheet({ request }: { request: VerificationRequest }) {
         </Keypad>
         <ButtonRow>
           <Button variant="outline" label={t('common.cancel')} onPress={cancelVerification} />
-          <Button label={t('pin.confirm')} isDisabled={isLocked || pin.length < MIN_PIN_LENGTH} onPress={confirmPin} />
+          <Button
+            label={t('pin.confirm')}
+            isDisabled={isLocked || pin.length < MIN_PIN_LENGTH}
+            onPress={confirmPin}
+          />
         </ButtonRow>
       </Gutter>
     </Sheet>

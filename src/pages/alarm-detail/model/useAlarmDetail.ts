@@ -28,7 +28,10 @@ const PENDING_ENTRY_TYPES = {
   resolve: 'cleared',
 } as const;
 
-function createPendingRow(frame: ApiSchemas['AlarmActionFrame'], user?: ApiSchemas['UserSummary']): TimelineRow {
+function createPendingRow(
+  frame: ApiSchemas['AlarmActionFrame'],
+  user?: ApiSchemas['UserSummary'],
+): TimelineRow {
   return {
     id: frame.actionId,
     actionId: frame.actionId,
@@ -56,9 +59,11 @@ export function useAlarmDetail({ systemId, id }: RecordReference) {
   );
 
   const alarm: AlarmView | undefined =
-    storedAlarm ?? (data && { ...data, systemId, receivedAt: data.createdAt, isPendingSync: false });
+    storedAlarm ??
+    (data && { ...data, systemId, receivedAt: data.createdAt, isPendingSync: false });
   const serverRows: TimelineRow[] =
-    data?.timeline ?? (alarm ? [{ id: 'created', type: 'created', occurredAt: alarm.createdAt }] : []);
+    data?.timeline ??
+    (alarm ? [{ id: 'created', type: 'created', occurredAt: alarm.createdAt }] : []);
   const pendingRows = pendingActions
     .flatMap(({ frame }) => (isAlarmActionFrame(frame) && frame.alarmId === id ? [frame] : []))
     .filter(frame => !serverRows.some(row => row.actionId === frame.actionId))

@@ -6,7 +6,9 @@ import { DetailLine, SectionLabel } from '../../../shared/ui';
 
 export function AlarmFacts({ alarm }: { alarm: AlarmView }) {
   const { t } = useTranslation();
-  const systemLabel = useSelector((state: SystemsState) => selectSystemLabel(state, alarm.systemId));
+  const systemLabel = useSelector((state: SystemsState) =>
+    selectSystemLabel(state, alarm.systemId),
+  );
   const facts = [
     { label: t('alarms.detail.system'), value: systemLabel },
     { label: t('alarms.detail.source'), value: alarm.source },
@@ -16,7 +18,9 @@ export function AlarmFacts({ alarm }: { alarm: AlarmView }) {
   return (
     <>
       <SectionLabel label={t('alarms.detail.details')} />
-      {facts.map(({ label, value }) => (value ? <DetailLine key={label} label={label} value={value} /> : null))}
+      {facts.map(({ label, value }) =>
+        value ? <DetailLine key={label} label={label} value={value} /> : null,
+      )}
     </>
   );
 }

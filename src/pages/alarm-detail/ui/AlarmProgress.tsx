@@ -50,7 +50,12 @@ export function AlarmProgress({ alarm }: { alarm: AlarmView }) {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
-  line: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.md },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
   state: { flexDirection: 'row', alignItems: 'center', gap: 6, flexShrink: 1 },
   label: { flexShrink: 1 },
 });

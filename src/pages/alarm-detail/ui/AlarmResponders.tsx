@@ -15,7 +15,11 @@ export function AlarmResponders({ alarm }: { alarm: AlarmView }) {
   return (
     <>
       <SectionLabel
-        label={isIncomplete ? t('alarms.responderProgress', { responderCount, requiredCount }) : t('alarms.detail.responding')}
+        label={
+          isIncomplete
+            ? t('alarms.responderProgress', { responderCount, requiredCount })
+            : t('alarms.detail.responding')
+        }
       />
       {responders.map(responder => (
         <ListRow

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ALARM_TYPES, isAwaitingResponse, type AlarmType, type AlarmView } from '../../../entities/alarm';
+import {
+  ALARM_TYPES,
+  isAwaitingResponse,
+  type AlarmType,
+  type AlarmView,
+} from '../../../entities/alarm';
 import type { ChipOption } from '../../../shared/ui';
 
 type TypeFilter = AlarmType | 'all';
@@ -24,6 +29,7 @@ export function useTypeFilter(alarms: AlarmView[]) {
     selectedFilter,
     selectFilter,
     filteredAlarms: alarms.filter(isShown),
-    hiddenUnansweredCount: alarms.filter(alarm => !isShown(alarm) && isAwaitingResponse(alarm)).length,
+    hiddenUnansweredCount: alarms.filter(alarm => !isShown(alarm) && isAwaitingResponse(alarm))
+      .length,
   };
 }

@@ -7,7 +7,6 @@ import { getAlarmKey, selectActiveAlarms } from '../../../entities/alarm';
 import { SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
 import { ChipBar, EmptyState, Notice, Page } from '../../../shared/ui';
-import { ConnectionLine, OfflineBanner } from '../../../widgets/connection-status';
 import { DutyButton } from '../../../widgets/duty-status';
 import { useHeldValue } from '../model/useHeldValue';
 import { useTypeFilter } from '../model/useTypeFilter';
@@ -28,15 +27,17 @@ export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
   return (
     <Page title={t('alarms.inbox.title')}>
       <View style={styles.statusLine}>
-        <ConnectionLine />
         <DutyButton />
       </View>
-      <OfflineBanner />
       {alarms.length === 0 ? (
         <EmptyInbox />
       ) : (
         <>
-          <ChipBar options={filter.options} selectedValue={filter.selectedFilter} onSelect={filter.selectFilter} />
+          <ChipBar
+            options={filter.options}
+            selectedValue={filter.selectedFilter}
+            onSelect={filter.selectFilter}
+          />
           {filter.hiddenUnansweredCount > 0 && (
             <Notice
               icon="filter"

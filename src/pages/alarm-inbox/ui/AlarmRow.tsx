@@ -2,8 +2,17 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getAlarmIcon, getAlarmMessage, isAwaitingResponse, type AlarmView } from '../../../entities/alarm';
-import { selectSystemLabel, useServerClockValue, type SystemsState } from '../../../entities/system';
+import {
+  getAlarmIcon,
+  getAlarmMessage,
+  isAwaitingResponse,
+  type AlarmView,
+} from '../../../entities/alarm';
+import {
+  selectSystemLabel,
+  useServerClockValue,
+  type SystemsState,
+} from '../../../entities/system';
 import { getPriorityColors, SPACING } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
 import type { RecordReference } from '../../../shared/navigation';
@@ -29,10 +38,17 @@ function AlarmAge({ alarm }: { alarm: AlarmView }) {
   );
 }
 
-export const AlarmRow = memo(function AlarmRow({ alarm, isSelected, onSelect, onPressChange }: AlarmRowProps) {
+export const AlarmRow = memo(function AlarmRow({
+  alarm,
+  isSelected,
+  onSelect,
+  onPressChange,
+}: AlarmRowProps) {
   const { t, i18n } = useTranslation();
   const theme = useTheme();
-  const systemLabel = useSelector((state: SystemsState) => selectSystemLabel(state, alarm.systemId));
+  const systemLabel = useSelector((state: SystemsState) =>
+    selectSystemLabel(state, alarm.systemId),
+  );
   const colors = getPriorityColors(theme, alarm.priority);
   const isUnanswered = isAwaitingResponse(alarm);
   const locationText = [systemLabel, alarm.location].filter(Boolean).join(' · ');
@@ -49,7 +65,8 @@ export const AlarmRow = memo(function AlarmRow({ alarm, isSelected, onSelect, on
         styles.row,
         isUnanswered && { backgroundColor: colors.tint },
         (pressed || isSelected) && { backgroundColor: isUnanswered ? theme.fill : theme.faintFill },
-      ]}>
+      ]}
+    >
       <View style={[styles.priorityBar, { backgroundColor: colors.fill }]} />
       <Disc
         icon={getAlarmIcon(alarm)}
@@ -58,7 +75,11 @@ export const AlarmRow = memo(function AlarmRow({ alarm, isSelected, onSelect, on
       />
       <View style={styles.text}>
         <View style={styles.titleLine}>
-          <Typography variant={isUnanswered ? 'bodyBold' : 'bodyMedium'} numberOfLines={2} style={styles.text}>
+          <Typography
+            variant={isUnanswered ? 'bodyBold' : 'bodyMedium'}
+            numberOfLines={2}
+            style={styles.text}
+          >
             {getAlarmMessage(i18n, alarm)}
           </Typography>
           <AlarmAge alarm={alarm} />

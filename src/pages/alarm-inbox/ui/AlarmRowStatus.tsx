@@ -13,14 +13,18 @@ import { Icon, Typography, type IconName } from '../../../shared/ui';
 
 function describeAwaitedResponse(t: TFunction, alarm: AlarmView, serverNowMs: number): string {
   const isEscalated = alarm.state === 'escalated';
-  if (!alarm.escalation) return t(isEscalated ? 'alarms.state.escalated' : 'alarms.inbox.needsAnswer');
+  if (!alarm.escalation)
+    return t(isEscalated ? 'alarms.state.escalated' : 'alarms.inbox.needsAnswer');
   const time = formatTimer(getRemainingEscalationMs(alarm.escalation, serverNowMs));
   return t(isEscalated ? 'alarms.inbox.escalatedAgainIn' : 'alarms.escalatesIn', { time });
 }
 
 function describeOutcome(t: TFunction, alarm: AlarmView): { icon?: IconName; text: string } {
   if (alarm.isPendingSync) {
-    return { icon: 'clock', text: `${t(`alarms.state.${alarm.state}`)} · ${t('common.pendingSync')}` };
+    return {
+      icon: 'clock',
+      text: `${t(`alarms.state.${alarm.state}`)} · ${t('common.pendingSync')}`,
+    };
   }
   const responders = describeResponders(t, alarm);
   if (responders) return { icon: 'check', text: responders };
@@ -30,7 +34,9 @@ function describeOutcome(t: TFunction, alarm: AlarmView): { icon?: IconName; tex
 
 function Countdown({ alarm }: { alarm: AlarmView }) {
   const { t } = useTranslation();
-  const text = useServerClockValue(alarm.systemId, nowMs => describeAwaitedResponse(t, alarm, nowMs));
+  const text = useServerClockValue(alarm.systemId, nowMs =>
+    describeAwaitedResponse(t, alarm, nowMs),
+  );
   return (
     <Typography variant="metaBold" style={styles.text}>
       {text}

@@ -21,7 +21,7 @@ export interface SignInProblem {
   retryAfterSec?: number;
 }
 
-export function useSignInForm(linkedAddress: string | undefined, onSignedIn: () => void) {
+export function useSignInForm(linkedAddress: string | undefined, onSignedIn?: () => void) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { crashReporter, permissions, secureStore } = useDevice();
@@ -66,7 +66,7 @@ export function useSignInForm(linkedAddress: string | undefined, onSignedIn: () 
       if (outcome.status === 'signedIn') {
         await writePinVerifier(secureStore, outcome.systemId, input.pin);
         await dispatch(updateSettings({ lastAddress: input.address }));
-        onSignedIn();
+        onSignedIn?.();
       } else if (outcome.status !== 'unconfirmedCleartext') {
         setProblem({ status: outcome.status, retryAfterSec: outcome.retryAfterSec });
       }

@@ -10,7 +10,7 @@ import { SignInField } from './SignInField';
 interface SignInScreenProps {
   /** The address from a set-up link. */
   address?: string;
-  onSignedIn(): void;
+  onSignedIn?(): void;
 }
 
 function ProblemMessage({ problem: { status, retryAfterSec = 1 } }: { problem: SignInProblem }) {
@@ -39,9 +39,14 @@ export function SignInScreen({ address, onSignedIn }: SignInScreenProps) {
       footer={
         <View style={styles.column}>
           {problem && <ProblemMessage problem={problem} />}
-          <Button label={t('signIn.submit')} isBusy={form.formState.isSubmitting} onPress={() => submitForm()} />
+          <Button
+            label={t('signIn.submit')}
+            isBusy={form.formState.isSubmitting}
+            onPress={() => submitForm()}
+          />
         </View>
-      }>
+      }
+    >
       <View style={styles.page}>
         <View style={styles.column}>
           <View style={styles.brand}>

@@ -56,7 +56,11 @@ export function AlarmActionBar({ alarm, contactButton }: AlarmActionBarProps) {
       <ButtonRow>
         {contactButton}
         {actions.includes('reject') && (
-          <Button variant="danger" label={t('alarms.action.reject')} onPress={() => setSheetType('reject')} />
+          <Button
+            variant="danger"
+            label={t('alarms.action.reject')}
+            onPress={() => setSheetType('reject')}
+          />
         )}
         {actions.includes('resolve') && (
           <Button label={t('alarms.action.resolve')} onPress={() => setSheetType('resolve')} />

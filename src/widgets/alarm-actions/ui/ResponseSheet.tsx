@@ -18,14 +18,22 @@ interface ResponseSheetProps {
 }
 
 /** Asks for the reason of a rejection or the note on a resolution, and sends the response. */
-export function ResponseSheet({ alarm, type, comment, onCommentChange, onClose }: ResponseSheetProps) {
+export function ResponseSheet({
+  alarm,
+  type,
+  comment,
+  onCommentChange,
+  onClose,
+}: ResponseSheetProps) {
   const { t } = useTranslation();
   const sendResponse = useAlarmResponse();
   const [isSubmitted, setIsSubmitted] = useState(false);
   const isRejection = type === 'reject';
   const isCommentRequired = !isRejection && alarm.type === 'emergency';
   const isCommentMissing = isCommentRequired && comment.trim() === '';
-  const noteLabel = t(isCommentRequired ? 'alarms.action.resolveRequiredNote' : 'alarms.action.resolveNote');
+  const noteLabel = t(
+    isCommentRequired ? 'alarms.action.resolveRequiredNote' : 'alarms.action.resolveNote',
+  );
   const commonReasons = [
     t('alarms.action.reasonBusy'),
     t('alarms.action.reasonTooFar'),
@@ -42,8 +50,11 @@ export function ResponseSheet({ alarm, type, comment, onCommentChange, onClose }
   return (
     <Sheet
       title={t(ACTION_LABEL_KEYS[type])}
-      description={t(isRejection ? 'alarms.action.rejectDescription' : 'alarms.action.resolveDescription')}
-      onClose={onClose}>
+      description={t(
+        isRejection ? 'alarms.action.rejectDescription' : 'alarms.action.resolveDescription',
+      )}
+      onClose={onClose}
+    >
       <View style={{ gap: SPACING.md }}>
         {isRejection && (
           <ChipBar

@@ -20,7 +20,9 @@ function SystemDutyRow({ system, onChanged }: { system: AlarmSystem; onChanged()
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
   const isOnDuty = useSelector((state: DutyState) => selectIsOnDuty(state, system.id));
-  const count = useSelector((state: AlarmViewsState) => selectAcknowledgedAlarmCount(state, system.id));
+  const count = useSelector((state: AlarmViewsState) =>
+    selectAcknowledgedAlarmCount(state, system.id),
+  );
 
   function confirmGoingOffDuty() {
     const withdrawal = count > 0 ? ` ${t('alarms.duty.confirmWithdrawal', { count })}` : '';
@@ -61,14 +63,19 @@ export function DutyButton() {
       <Pressable
         role="button"
         onPress={() => setIsSheetOpen(true)}
-        style={({ pressed }) => [styles.button, pressed && styles.pressed]}>
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+      >
         <Typography variant="meta" tone="secondary">
           {t(isOnDuty ? 'alarms.duty.on' : 'alarms.duty.off')}
         </Typography>
         <Icon name="chevronDown" size={18} tone="secondary" />
       </Pressable>
       {isSheetOpen && (
-        <Sheet title={t('alarms.duty.title')} description={t('alarms.duty.description')} onClose={closeSheet}>
+        <Sheet
+          title={t('alarms.duty.title')}
+          description={t('alarms.duty.description')}
+          onClose={closeSheet}
+        >
           {systems.map(system => (
             <SystemDutyRow key={system.id} system={system} onChanged={closeSheet} />
           ))}

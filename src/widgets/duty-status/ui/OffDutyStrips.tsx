@@ -17,7 +17,11 @@ export function OffDutyStrips() {
     <StatusStrip
       key={id}
       icon="mutedBell"
-      title={hasSeveralSystems ? t('alarms.duty.offOnSystem', { system: profile.name }) : t('alarms.duty.off')}
+      title={
+        hasSeveralSystems
+          ? t('alarms.duty.offOnSystem', { system: profile.name })
+          : t('alarms.duty.off')
+      }
       description={t('alarms.duty.offDescription')}
       onPress={() => dispatch(setDuty(true, id))}
     />

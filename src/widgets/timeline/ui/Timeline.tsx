@@ -11,7 +11,7 @@ import { describeEntry } from '../lib/describeEntry';
 export type TimelineRow = ApiSchemas['TimelineEntry'] & { isPendingSync?: boolean };
 
 interface TimelineProps {
-  entries: TimelineRow[];
+  entries: readonly TimelineRow[];
   /** Whether the server's entries are among `entries`. */
   status: 'loading' | 'loaded' | 'unavailable';
 }
