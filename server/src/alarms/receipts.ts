@@ -1,0 +1,41 @@
+import { queryRows, type Queryable } from '../db/database.js';
+import { groupBy } from '../lib/collections.js';
+
+export interface Receipt {
+  alarmId: string;
+  userId: string;
+}
+
+/** Stores the first receipt per alarm and user. Receipts from non-recipients are ignored. */
+export async function insertReceipts(db: Queryable, receipts: Receipt[]): Promise<void> {
+  const receiptsByAlarm = groupBy(receipts, receipt => receipt.alarmId);
+  const rows = [...receiptsByAlarm].map(([id, group]) => ({
+    id,
+    user_ids: group.map(receipt => receipt.userId),
+  }));
+  await db.query(
+    `INSERT INTO alarm_receipts (alarm_id, user_id)
+     SELECT alarms.id, recipient.id
+     FROM json_to_recordset($1) AS receipt (id uuid, user_ids uuid[])
+     JOIN alarms ON alarms.id = receipt.id AND alarms.id = ANY ($2),
+     LATERAL (SELECT unnest(user_ids) INTERSECT SELECT unnest(recipient_ids)) AS recipient (id)
+     ORDER BY 1, 2
+     ON CONFLICT DO NOTHING`,
+    [JSON.stringify(rows), [...receiptsByAlarm.keys()]],
+  );
+}
+
+/** Returns `<alarm id>:<user id>` for each stored receipt. */
+export async function findReceiptKeys(
+  db: Queryable,
+  alarmIds: string[],
+  userIds: string[],
+): Promise<Set<string>> {
+  const rows = await queryRows<{ key: string }>(
+    db,
+    `SELECT alarm_id || ':' || user_id AS key FROM alarm_receipts
+     WHERE alarm_id = ANY ($1) AND user_id = ANY ($2)`,
+    [alarmIds, userIds],
+  );
+  return new Set(rows.map(row => row.key));
+}

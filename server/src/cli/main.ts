@@ -1,0 +1,24 @@
+import { Command } from 'commander';
+import { z } from 'zod';
+import { getErrorMessage } from '../lib/text.js';
+import { createApiKeyCommand } from './commands/apiKey.js';
+import { createLicenceCommand } from './commands/licence.js';
+import { createMigrateCommand } from './commands/migrate.js';
+import { createSiteCommand } from './commands/site.js';
+import { createUserCommand } from './commands/user.js';
+
+const commands = [
+  createMigrateCommand(),
+  createLicenceCommand(),
+  createSiteCommand(),
+  createUserCommand(),
+  createApiKeyCommand(),
+];
+
+const program = new Command('klaxa').description('Administers the database of DATABASE_URL');
+for (const command of commands) program.addCommand(command);
+
+program.parseAsync().catch((error: unknown) => {
+  console.error(error instanceof z.ZodError ? z.prettifyError(error) : getErrorMessage(error));
+  process.exitCode = 1;
+});

@@ -1,0 +1,17 @@
+import { pino, type DestinationStream, type Logger } from 'pino';
+
+export type { Logger };
+
+/** Keeps only fields that cannot hold row data: a PostgreSQL error's `detail` quotes the row. */
+export function serialiseError(error: unknown): object {
+  if (!(error instanceof Error)) return { message: String(error) };
+  const code = 'code' in error ? error.code : undefined;
+  return { type: error.name, message: error.message, code, stack: error.stack };
+}
+
+export function createLogger(level: string, destination?: DestinationStream): Logger {
+  return pino(
+    { level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: serialiseError } },
+    destination,
+  );
+}

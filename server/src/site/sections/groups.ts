@@ -1,0 +1,7 @@
+import { z } from 'zod';
+import { hasUniqueValues, nameSchema } from './common.js';
+
+export const groupsSchema = z
+  .array(z.strictObject({ name: nameSchema }))
+  .min(1)
+  .refine(groups => hasUniqueValues(groups.map(group => group.name)), 'names must be unique');

@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { nameSchema } from './sections/common.js';
+import { groupsSchema } from './sections/groups.js';
+import { policiesSchema } from './sections/policies.js';
+import { routingSchema } from './sections/routing.js';
+import { serversSchema } from './sections/servers.js';
+
+/** One line per section. A new section is optional or has a default. */
+export const siteSchema = z.strictObject({
+  name: nameSchema,
+  contactEmail: z.email().optional(),
+  isBiometricsAllowed: z.boolean().default(true),
+  servers: serversSchema,
+  groups: groupsSchema,
+  policies: policiesSchema,
+  routing: routingSchema,
+});
+
+export type Site = z.output<typeof siteSchema>;
+export type SiteInput = z.input<typeof siteSchema>;
