@@ -1162,6 +1162,7 @@ components:
         actionId: { $ref: '#/components/schemas/Uuid' }
         status: { type: string, enum: [applied, refused] }
         code: { type: string, description: The cause of a refusal }
+        detail: { type: string, description: Names the invalid field of a malformed action }
         alarm: { $ref: '#/components/schemas/Alarm' }
         task: { $ref: '#/components/schemas/Task' }
     ErrorFrame:
