@@ -1,4 +1,5 @@
 export { siteVersionChanged, systemSignedOut, systemSynchronised } from '../../shared/api';
+export * from './lib/describeProblem';
 export * from './model/connectionsSlice';
 export * from './model/selectors';
 export * from './model/serverClock';

@@ -1,1 +1,2 @@
 export * from './model/signOut';
+export * from './model/getSignOutImpact';

@@ -1,1 +1,2 @@
 export * from './model/startRecordSync';
+export * from './model/startWifiFallback';

@@ -57,3 +57,6 @@ export function selectAreAllSystemsOnline(state: SystemsState & ConnectionsState
 export const selectNetwork = (state: ConnectionsState) => state.connections.network;
 
 export const selectConnectionLog = (state: ConnectionsState) => state.connections.log;
+
+export const selectConnectionStatuses = (state: ConnectionsState) =>
+  state.connections.statusBySystemId;

@@ -1,0 +1,2 @@
+export * from './model/editServer';
+export * from './model/serverForm';

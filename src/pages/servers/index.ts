@@ -1,0 +1,2 @@
+export * from './ui/ServerEditorScreen';
+export * from './ui/ServersScreen';

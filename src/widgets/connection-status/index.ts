@@ -1,0 +1,2 @@
+export * from './ui/ConnectionLine';
+export * from './ui/OfflineBanner';

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import type { AlarmSystem } from '../../../entities/system';
+import { getSignOutImpact, signOut } from '../../../features/sign-out';
+import { useAppDispatch } from '../../../shared/store';
+import { useConfirmation } from '../../../shared/ui';
+
+/** Returns a function that says what a sign-out would lose, and signs out if the user confirms. */
+export function useConfirmedSignOut(): (system: AlarmSystem) => Promise<void> {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirmation();
+
+  return async system => {
+    const { lostActionCount, withdrawalCount, isServerUninformed } = await dispatch(
+      getSignOutImpact(system),
+    );
+    const sentences = [
+      t('connection.signOut.message'),
+      lostActionCount > 0 && t('connection.signOut.lostActions', { count: lostActionCount }),
+      withdrawalCount > 0 && t('alarms.duty.confirmWithdrawal', { count: withdrawalCount }),
+      isServerUninformed && t('connection.signOut.offline'),
+    ];
+    const isConfirmed = await requestConfirmation({
+      title: t('connection.signOut.title', { system: system.profile.name }),
+      message: sentences.filter(Boolean).join('\n\n'),
+      confirmLabel: t('connection.signOut.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) await dispatch(signOut(system.id));
+  };
+}
