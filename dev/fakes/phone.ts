@@ -19,14 +19,23 @@ export const OFFLINE_STATE: NetworkState = { type: 'none', isMetered: false };
 export function createFakeNetwork() {
   const emitter = createEmitter<NetworkState>();
   let state = WIFI_STATE;
-  const monitor: NetworkMonitor = { getState: () => state, subscribe: emitter.subscribe };
-  return {
-    ...monitor,
-    setState(nextState: NetworkState) {
-      state = nextState;
-      emitter.emit(state);
+  function setState(nextState: NetworkState): void {
+    state = nextState;
+    emitter.emit(state);
+  }
+  const monitor: NetworkMonitor = {
+    getState: () => state,
+    subscribe: emitter.subscribe,
+    setWifiBinding: isBound => {
+      if (!state.wifiRoute) return;
+      setState(
+        isBound
+          ? { ...WIFI_STATE, wifiRoute: 'bound' }
+          : { ...CELLULAR_STATE, wifiRoute: 'unused' },
+      );
     },
   };
+  return { ...monitor, setState };
 }
 
 export function createFakeAppLifecycle() {

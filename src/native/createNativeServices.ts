@@ -7,6 +7,7 @@ import { openDatabase } from './database';
 import { createDeviceInfo } from './deviceInfo';
 import { createFileServices } from './files';
 import { createHaptics } from './haptics';
+import { createNetworkMonitor } from './networkMonitor';
 import { createPermissions } from './permissions';
 import { createPhotoServices } from './photos';
 import { createSecureStore } from './secureStore';
@@ -24,6 +25,7 @@ export function createNativeServices() {
     database: openDatabase(),
     deviceInfo: createDeviceInfo(),
     haptics: createHaptics(),
+    network: createNetworkMonitor(),
     openSocket,
     permissions: createPermissions(),
     secureStore: createSecureStore(),

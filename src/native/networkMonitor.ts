@@ -3,7 +3,10 @@ import type { NetworkMonitor, NetworkState } from '../shared/device';
 import { createEmitter } from '../shared/lib';
 import WifiRoute, { type WifiState } from './specs/NativeWifiRoute';
 
-function toNetworkState(route: NetInfoState | undefined, wifi: WifiState | undefined): NetworkState {
+function toNetworkState(
+  route: NetInfoState | undefined,
+  wifi: WifiState | undefined,
+): NetworkState {
   const isCaptivePortal = wifi?.isCaptivePortal;
   // NetInfo follows the default route, not the one to which this process is bound.
   if (wifi?.isBound) return { type: 'wifi', isMetered: false, isCaptivePortal, wifiRoute: 'bound' };
@@ -13,9 +16,18 @@ function toNetworkState(route: NetInfoState | undefined, wifi: WifiState | undef
     case 'none':
       return { type: 'none', isMetered };
     case 'wifi':
-      return { type: 'wifi', isMetered, isCaptivePortal, ipAddress: route.details.ipAddress ?? undefined };
+      return {
+        type: 'wifi',
+        isMetered,
+        isCaptivePortal,
+        ipAddress: route.details.ipAddress ?? undefined,
+      };
     case 'cellular':
-      return { type: 'cellular', isMetered: true, wifiRoute: wifi?.isConnected ? 'unused' : undefined };
+      return {
+        type: 'cellular',
+        isMetered: true,
+        wifiRoute: wifi?.isConnected ? 'unused' : undefined,
+      };
     default:
       return { type: 'other', isMetered };
   }

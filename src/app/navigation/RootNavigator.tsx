@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 import { selectIsSignedIn } from '../../entities/system';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
+import { ServerEditorScreen, ServersScreen } from '../../pages/servers';
 import { SignInScreen } from '../../pages/sign-in';
 import type { StackRoutes } from '../../shared/navigation';
 import { TabNavigator } from './TabNavigator';
@@ -18,6 +19,8 @@ export function RootNavigator() {
           <Stack.Screen name="AlarmDetail">
             {({ route }) => <AlarmDetailScreen key={route.params.id} {...route.params} />}
           </Stack.Screen>
+          <Stack.Screen name="Servers" component={ServersScreen} />
+          <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />
           <Stack.Screen name="AddSystem">
             {({ route, navigation }) => (
               <SignInScreen {...route.params} onSignedIn={navigation.goBack} />

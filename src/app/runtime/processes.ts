@@ -1,5 +1,5 @@
 import { loadSettings } from '../../entities/settings';
-import { restoreSessions, startRecordSync } from '../../features/sync-records';
+import { restoreSessions, startRecordSync, startWifiFallback } from '../../features/sync-records';
 import { loadResponseRefusals, startSavingResponseRefusals } from '../../features/respond-to-alarm';
 import { loadPinLock, startPinCleanup } from '../../features/verify-pin';
 import type { AppThunk, ProcessThunk } from '../../shared/store';
@@ -18,4 +18,5 @@ export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
   startPinCleanup,
   startSavingResponseRefusals,
   startRecordSync,
+  startWifiFallback,
 ];

@@ -8,11 +8,15 @@ export interface NetworkState {
   isMetered: boolean;
   /** The platform has detected that the Wi-Fi needs a sign-in page. */
   isCaptivePortal?: boolean;
+  /** On Android: a Wi-Fi that the system avoids (`unused`), or to which the app is `bound`. */
+  wifiRoute?: 'unused' | 'bound';
 }
 
 export interface NetworkMonitor {
   getState(): NetworkState;
   subscribe(listener: (state: NetworkState) => void): Unsubscribe;
+  /** Routes new connections over the Wi-Fi that `wifiRoute` reports, or over the default route. */
+  setWifiBinding(isBound: boolean): void;
 }
 
 export interface SocketHandlers {

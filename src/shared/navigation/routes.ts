@@ -1,4 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { ServerRole } from '../api';
 
 /** Identifies an alarm or a task. */
 export interface RecordReference {
@@ -22,6 +23,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   AddSystem: { address?: string } | undefined;
   AlarmDetail: RecordReference;
+  Servers: undefined;
+  ServerEditor: { systemId: string; role: ServerRole };
 };
 
 export type RouteTarget = {

@@ -7,6 +7,8 @@ import { Typography } from './Typography';
 
 export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-checked'> {
   title: string;
+  /** Follows the title, for example a `Tag`. */
+  titleAccessory?: ReactNode;
   subtitle?: string;
   icon?: IconName;
   /** Replaces `icon`, for example with a `Disc`. */
@@ -42,9 +44,12 @@ export function ListRow(props: ListRowProps) {
     >
       {leading ?? (icon && <Icon name={icon} size={26} tone={tone} />)}
       <View style={styles.text}>
-        <Typography variant="bodyMedium" tone={tone}>
-          {title}
-        </Typography>
+        <View style={styles.titleLine}>
+          <Typography variant="bodyMedium" tone={tone} style={styles.title}>
+            {title}
+          </Typography>
+          {props.titleAccessory}
+        </View>
         {subtitle ? (
           <Typography variant="small" tone="secondary">
             {subtitle}
@@ -91,6 +96,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   text: { flex: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  title: { flexShrink: 1 },
   value: { maxWidth: '40%', textAlign: 'right' },
   disabled: { opacity: 0.5 },
 });

@@ -14,8 +14,7 @@ import type { AppThunk } from '../../../shared/store';
 export type AddressField = 'url' | 'externalUrl';
 
 export type AddressCheck =
-  | { problem: ConnectionProblem | 'duplicate' }
-  | { problem?: undefined; roundTripMs: number };
+  { problem: ConnectionProblem | 'duplicate' } | { problem?: undefined; roundTripMs: number };
 
 export type AddressChecks = Partial<Record<AddressField, AddressCheck>>;
 
@@ -104,5 +103,8 @@ export function deleteServer(system: AlarmSystem, role: ServerRole) {
 
 /** Discards the user's changes to a server, so that it follows the site file again. */
 export function restoreServer(system: AlarmSystem, role: ServerRole) {
-  return systemUpdated({ id: system.id, serverEdits: { ...system.serverEdits, [role]: undefined } });
+  return systemUpdated({
+    id: system.id,
+    serverEdits: { ...system.serverEdits, [role]: undefined },
+  });
 }

@@ -3,6 +3,7 @@ import { loadPendingActions } from '../../../entities/pending-action';
 import {
   getTokenKey,
   selectForcedSignOuts,
+  selectIsSignedIn,
   selectSystem,
   systemSignedIn,
   type SystemsState,
@@ -16,6 +17,7 @@ import {
   sendHttpRequest,
   type ApiSchemas,
   type Diagnosis,
+  type ProbeResult,
 } from '../../../shared/api';
 import { readStoredValue, writeStoredValue } from '../../../shared/db';
 import type { SqlDatabase } from '../../../shared/device';
@@ -23,6 +25,7 @@ import type { AppThunk } from '../../../shared/store';
 import { signInInputSchema, type SignInInput } from './signInInput';
 
 const SIGN_IN_TIMEOUT_MS = 10_000;
+const WIFI_PROBE_TIMEOUT_MS = 4000;
 const DEVICE_ID_KEY = 'deviceId';
 
 export type SignInFailure =
@@ -57,6 +60,24 @@ function classifyError({ code, status, problem }: ApiError): SignInOutcome {
   if (status === 401) return { status: 'wrongCredentials' };
   if (status === 429) return { status: 'throttled', retryAfterSec: problem?.retryAfterSec };
   return { status: problem ? 'serverError' : 'unreachable' };
+}
+
+/** Probes `baseUrl`, first over a Wi-Fi that Android avoids because it has no internet. */
+function findServer(
+  baseUrl: string,
+  deadlineMs: number,
+): AppThunk<SystemsState, Promise<ProbeResult>> {
+  return async (_dispatch, getState, { device }) => {
+    const { clock, network } = device;
+    // A change of route could disconnect a system that is already signed in.
+    if (network.getState().wifiRoute && !selectIsSignedIn(getState())) {
+      network.setWifiBinding(true);
+      const result = await probeServer(device, baseUrl, { timeoutMs: WIFI_PROBE_TIMEOUT_MS });
+      if (result.isKlaxaServer) return result;
+      network.setWifiBinding(false);
+    }
+    return probeServer(device, baseUrl, { timeoutMs: deadlineMs - clock.getMonotonicMs() });
+  };
 }
 
 function startSession(
@@ -103,7 +124,7 @@ export function signIn(input: SignInInput): AppThunk<SystemsState, Promise<SignI
 
     // The probe comes first, so that the PIN goes only to a Klaxa server.
     const deadlineMs = clock.getMonotonicMs() + SIGN_IN_TIMEOUT_MS;
-    const probe = await probeServer(device, baseUrl, { timeoutMs: SIGN_IN_TIMEOUT_MS });
+    const probe = await dispatch(findServer(baseUrl, deadlineMs));
     if (!probe.isKlaxaServer) return { status: probe.diagnosis };
     if (selectSystem(getState(), probe.systemId)) return { status: 'alreadySignedIn' };
 

@@ -20,7 +20,10 @@ export interface SignOutImpact {
 export function getSignOutImpact({
   id: systemId,
   user,
-}: AlarmSystem): AppThunk<AlarmViewsState & ConnectionsState & SystemsState, Promise<SignOutImpact>> {
+}: AlarmSystem): AppThunk<
+  AlarmViewsState & ConnectionsState & SystemsState,
+  Promise<SignOutImpact>
+> {
   return async (_dispatch, getState, { device }) => {
     // After a forced sign-out the queue is only in the database.
     const actions = await readPendingActions(device.database, { systemId, userId: user.id });

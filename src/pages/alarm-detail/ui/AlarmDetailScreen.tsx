@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { RecordReference } from '../../../shared/navigation';
 import { EmptyState, LoadingState, Page } from '../../../shared/ui';
 import { AlarmActionBar } from '../../../widgets/alarm-actions';
+import { OfflineBanner } from '../../../widgets/connection-status';
 import { Timeline } from '../../../widgets/timeline';
 import { useAlarmDetail } from '../model/useAlarmDetail';
 import { AlarmFacts } from './AlarmFacts';
@@ -33,6 +34,7 @@ export function AlarmDetailScreen(record: RecordReference) {
   const isReadOnly = alarm.state === 'cleared';
   return (
     <Page title={title} isScrollable footer={!isReadOnly && <AlarmActionBar alarm={alarm} />}>
+      <OfflineBanner />
       <AlarmHeadline alarm={alarm} />
       <AlarmProgress alarm={alarm} />
       <AlarmFacts alarm={alarm} />

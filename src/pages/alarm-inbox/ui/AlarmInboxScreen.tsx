@@ -7,6 +7,7 @@ import { getAlarmKey, selectActiveAlarms } from '../../../entities/alarm';
 import { SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
 import { ChipBar, EmptyState, Notice, Page } from '../../../shared/ui';
+import { ConnectionLine, OfflineBanner } from '../../../widgets/connection-status';
 import { DutyButton } from '../../../widgets/duty-status';
 import { useHeldValue } from '../model/useHeldValue';
 import { useTypeFilter } from '../model/useTypeFilter';
@@ -27,8 +28,10 @@ export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
   return (
     <Page title={t('alarms.inbox.title')}>
       <View style={styles.statusLine}>
+        <ConnectionLine />
         <DutyButton />
       </View>
+      <OfflineBanner />
       {alarms.length === 0 ? (
         <EmptyInbox />
       ) : (

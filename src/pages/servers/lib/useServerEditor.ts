@@ -43,7 +43,10 @@ export function useServerEditor(system: AlarmSystem, role: ServerRole) {
       title: t('connection.editor.discardTitle'),
       confirmLabel: t('connection.editor.discardConfirm'),
       isDestructive: true,
-    }).then(isConfirmed => isConfirmed && navigation.dispatch(data.action), crashReporter.reportError);
+    }).then(
+      isConfirmed => isConfirmed && navigation.dispatch(data.action),
+      crashReporter.reportError,
+    );
   });
   useEffect(() => {
     if (phase === 'finished') navigation.goBack();

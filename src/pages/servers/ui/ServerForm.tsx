@@ -20,7 +20,11 @@ import { useServerEditor } from '../lib/useServerEditor';
 
 const FIELD_NAMES = ['name', 'url', 'externalUrl'] as const;
 
-const ADDRESS_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, inputMode: 'url' } as const;
+const ADDRESS_INPUT_PROPS = {
+  autoCapitalize: 'none',
+  autoCorrect: false,
+  inputMode: 'url',
+} as const;
 
 function describeFieldError(t: TFunction, message?: string, check?: AddressCheck) {
   const formError = SERVER_FORM_ERRORS.find(name => name === message);

@@ -2,7 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { describeProblem, type Server } from '../../../entities/system';
-import { RETURN_TO_PRIMARY_DELAY_MS, type ServerStatus, type SystemStatus } from '../../../shared/api';
+import {
+  RETURN_TO_PRIMARY_DELAY_MS,
+  type ServerStatus,
+  type SystemStatus,
+} from '../../../shared/api';
 import { formatDuration, formatTime } from '../../../shared/i18n';
 import { Disc, ListRow, StatusLine, Tag, Typography } from '../../../shared/ui';
 import { useRemainingMs } from '../lib/useRemainingMs';
@@ -49,7 +53,9 @@ export function ServerRow({ systemId, server, systemStatus }: ServerRowProps) {
     <ListRow
       leading={<Disc icon="server" />}
       title={t(`connection.role.${role}`)}
-      titleAccessory={systemStatus.roleInUse === role && <Tag label={t('connection.servers.inUse')} />}
+      titleAccessory={
+        systemStatus.roleInUse === role && <Tag label={t('connection.servers.inUse')} />
+      }
       hasChevron
       onPress={() => navigation.navigate('ServerEditor', { systemId, role })}
     >

@@ -54,7 +54,9 @@ export function OfflineBanner() {
               ? t('connection.banner.offline')
               : t('connection.banner.systemsOffline', { systems })
           }
-          description={problem ? describeProblem(t, problem).title : t('connection.line.connecting')}
+          description={
+            problem ? describeProblem(t, problem).title : t('connection.line.connecting')
+          }
           onPress={openServers}
         >
           <Typography variant="meta" tone="onAlert">
