@@ -1,0 +1,19 @@
+import { useImperativeHandle, useRef, type ComponentProps } from 'react';
+import type { MapFrame } from '../../src/shared/device';
+
+export function IframeMapFrame({ ref, onLoad, onError }: ComponentProps<MapFrame>) {
+  const iframeRef = useRef<HTMLIFrameElement>(null);
+  useImperativeHandle(ref, () => ({
+    postMessage: text => iframeRef.current?.contentWindow?.postMessage(text, location.origin),
+  }));
+  return (
+    <iframe
+      ref={iframeRef}
+      title="Map"
+      src="/map/index.html"
+      onLoad={onLoad}
+      onError={onError}
+      style={{ flex: 1, border: 0, minHeight: 0 }}
+    />
+  );
+}
