@@ -359,6 +359,51 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Lone worker
+  /lone-worker:
+    get:
+      operationId: getLoneWorkerStatus
+      summary: The timer and the active emergency of the signed-in user on this device
+      responses:
+        '200':
+          description: The status
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LoneWorkerStatus' }
+        default: { $ref: '#/components/responses/Problem' }
+  /lone-worker/settings:
+    get:
+      operationId: getLoneWorkerSettings
+      summary: The site's lone worker limits and Wi-Fi access points
+      responses:
+        '200':
+          description: The settings
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LoneWorkerSettings' }
+        default: { $ref: '#/components/responses/Problem' }
+  /lone-worker/position:
+    put:
+      operationId: reportWorkerPosition
+      summary: Reports the position. It is discarded unless the device has a timer or an emergency.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/WorkerReport' }
+      responses:
+        '204': { description: Received }
+        default: { $ref: '#/components/responses/Problem' }
+  /site-map:
+    get:
+      operationId: getSiteMap
+      summary: The site's position and plan
+      responses:
+        '200':
+          description: The map data, which is empty if the site file has none
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SiteMap' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Settings and administration
 
@@ -537,6 +582,7 @@ components:
       type: object
       properties:
         isTest: { type: boolean }
+        emergency: { $ref: '#/components/schemas/EmergencyDetails' }
     Alarm:
       type: object
       required:
@@ -1006,6 +1052,132 @@ components:
         monitor: { $ref: '#/components/schemas/BabyMonitor' }
 
     # Lone worker
+    Coordinates:
+      type: object
+      required: [lat, lng]
+      properties:
+        lat: { type: number, minimum: -90, maximum: 90 }
+        lng: { type: number, minimum: -180, maximum: 180 }
+    PositionFix:
+      type: object
+      required: [lat, lng, accuracyM, source]
+      properties:
+        lat: { type: number, minimum: -90, maximum: 90 }
+        lng: { type: number, minimum: -180, maximum: 180 }
+        accuracyM: { type: number, minimum: 0 }
+        source: { type: string, enum: [gps, wifi] }
+        measuredAt: { $ref: '#/components/schemas/Timestamp' }
+        room: { type: string, maxLength: 100, description: From the site's access point list }
+        floor: { type: integer, minimum: -99, maximum: 999 }
+    BatteryLevel: { type: number, minimum: 0, maximum: 1 }
+    WorkerReport:
+      type: object
+      properties:
+        fix: { $ref: '#/components/schemas/PositionFix' }
+        batteryLevel: { $ref: '#/components/schemas/BatteryLevel' }
+    EmergencyCause: { type: string, enum: [sos, missedCheckIn] }
+    EmergencyDetails:
+      type: object
+      required: [worker]
+      properties:
+        worker: { $ref: '#/components/schemas/UserSummary' }
+        fix: { $ref: '#/components/schemas/PositionFix' }
+        batteryLevel: { $ref: '#/components/schemas/BatteryLevel' }
+        lastCheckInAt:
+          $ref: '#/components/schemas/Timestamp'
+          description: A check-in or a stop that arrived after the emergency was raised
+    LoneWorkerStatus:
+      type: object
+      required: [timestamp]
+      properties:
+        timestamp: { $ref: '#/components/schemas/Timestamp' }
+        timer:
+          description: Absent if monitoring is off or the timer has expired
+          type: object
+          required: [checkInId, intervalMin, nextCheckAt]
+          properties:
+            checkInId: { $ref: '#/components/schemas/Uuid' }
+            intervalMin: { type: integer }
+            nextCheckAt: { $ref: '#/components/schemas/Timestamp' }
+        emergency:
+          type: object
+          required: [id, cause, raisedAt, reachedCount, responders]
+          properties:
+            id:
+              $ref: '#/components/schemas/Uuid'
+              description: The `emergencyActionId` that cancels it
+            cause: { $ref: '#/components/schemas/EmergencyCause' }
+            raisedAt: { $ref: '#/components/schemas/Timestamp' }
+            reachedCount: { type: integer, description: Recipients whose phone has the alarm }
+            responders: { type: array, items: { $ref: '#/components/schemas/UserSummary' } }
+    AccessPoint:
+      type: object
+      required: [bssid, room, lat, lng, accuracyM]
+      properties:
+        bssid: { type: string, description: Six lower-case octets with colons }
+        room: { type: string }
+        floor: { type: integer }
+        lat: { type: number }
+        lng: { type: number }
+        accuracyM: { type: number }
+    LoneWorkerSettings:
+      type: object
+      required: [graceSec, maxIntervalMin, positionRetentionHours, accessPoints]
+      properties:
+        graceSec: { type: integer }
+        maxIntervalMin: { type: integer }
+        positionRetentionHours: { type: integer }
+        emergencyNumber: { type: string }
+        accessPoints: { type: array, items: { $ref: '#/components/schemas/AccessPoint' } }
+    SiteMap:
+      type: object
+      properties:
+        center: { $ref: '#/components/schemas/Coordinates' }
+        plan:
+          description: A GeoJSON FeatureCollection
+          type: object
+          required: [type, bbox, features]
+          properties:
+            type: { type: string, enum: [FeatureCollection] }
+            bbox: { type: array, minItems: 4, maxItems: 4, items: { type: number } }
+            features: { type: array, items: { type: object, additionalProperties: true } }
+    EmergencyFrame:
+      type: object
+      required: [type, actionId, occurredAt]
+      properties:
+        type: { type: string, enum: [emergency] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        fix: { $ref: '#/components/schemas/PositionFix' }
+        batteryLevel: { $ref: '#/components/schemas/BatteryLevel' }
+        missedCheckInId:
+          $ref: '#/components/schemas/Uuid'
+          description: The `actionId` of the start or check-in whose timer expired. Absent for an SOS.
+    EmergencyCancelFrame:
+      description: Reports a false alarm
+      type: object
+      required: [type, actionId, occurredAt, emergencyActionId]
+      properties:
+        type: { type: string, enum: [emergency.cancel] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        emergencyActionId: { $ref: '#/components/schemas/Uuid' }
+    CheckInFrame:
+      description: Starts the device's timer, or starts it again, from `occurredAt`
+      type: object
+      required: [type, actionId, occurredAt, intervalMin]
+      properties:
+        type: { type: string, enum: [loneWorker.checkIn] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        intervalMin: { type: integer, minimum: 5, maximum: 60 }
+    MonitoringStopFrame:
+      type: object
+      required: [type, actionId, occurredAt]
+      properties:
+        type: { type: string, enum: [loneWorker.stop] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
 
     # Settings and administration
 
@@ -1025,6 +1197,10 @@ components:
       oneOf:
         - $ref: '#/components/schemas/AlarmActionFrame'
         - $ref: '#/components/schemas/DutyFrame'
+        - $ref: '#/components/schemas/EmergencyFrame'
+        - $ref: '#/components/schemas/EmergencyCancelFrame'
+        - $ref: '#/components/schemas/CheckInFrame'
+        - $ref: '#/components/schemas/MonitoringStopFrame'
         - $ref: '#/components/schemas/TaskTransitionFrame'
         - $ref: '#/components/schemas/TaskLaunchFrame'
         - $ref: '#/components/schemas/AlarmRaiseFrame'

@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../src/shared/device';
 import { createFakeClock } from './clock';
 import { createFakeAlertServices } from './fakeAlertServices';
+import { createFakeLocation, FakeMapFrame } from './fakeLocation';
 import { createFakeVoiceServices } from './fakeVoiceServices';
 import { createFakeFileServices } from './files';
 import {
@@ -31,9 +32,11 @@ export function createFakeDevice() {
     crashReporter: createFakeCrashReporter(),
     deviceInfo: createFakeDeviceInfo(),
     haptics: createFakeHaptics(),
+    location: createFakeLocation(),
     network: createFakeNetwork(),
     permissions: createFakePermissions(),
     secureStore: createFakeSecureStore(),
+    MapFrame: FakeMapFrame,
   } satisfies Partial<DeviceServices>;
 }
 

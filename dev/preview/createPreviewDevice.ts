@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 import type { DeviceServices } from '../../src/shared/device';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createFakeDeviceInfo } from '../fakes/phone';
+import { IframeMapFrame } from './IframeMapFrame';
 import { createPreviewNetwork } from './network';
 import { createPreviewFileServices } from './photos';
 import { createPreviewSecureStore, openPreviewDatabase } from './storage';
@@ -17,6 +18,7 @@ export async function createPreviewDevice() {
     database: await openPreviewDatabase(),
     deviceInfo: createFakeDeviceInfo(navigator.language),
     secureStore: createPreviewSecureStore(),
+    MapFrame: IframeMapFrame,
     SheetTextInput: TextInput,
   } satisfies DeviceServices;
 }

@@ -16,7 +16,10 @@ const CONTENT_TYPES: Record<string, string> = {
 /** Maps each path in the Android app's assets to its source file. */
 function listMapFiles(): Map<string, string> {
   const assetsDirectory = join(PROJECT_DIRECTORY, 'assets');
-  const assetPaths = readdirSync(join(assetsDirectory, 'map'), { recursive: true, encoding: 'utf8' })
+  const assetPaths = readdirSync(join(assetsDirectory, 'map'), {
+    recursive: true,
+    encoding: 'utf8',
+  })
     .filter(path => extname(path) in CONTENT_TYPES)
     .map(path => `map/${path.replaceAll('\\', '/')}`)
     .concat('fonts/JetBrainsMono-Medium.ttf');

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vite';
+import { createMapFilesPlugin } from './mapFilesPlugin.mts';
 import { createWorkletsPlugin } from './workletsPlugin.mts';
 
 // Third-party UI libraries ship their browser renderers under these extensions.
@@ -15,7 +16,7 @@ export default defineConfig(({ mode }) => {
   return {
     root: fileURLToPath(new URL('.', import.meta.url)),
     define,
-    plugins: [createWorkletsPlugin()],
+    plugins: [createWorkletsPlugin(), createMapFilesPlugin()],
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],

@@ -7,6 +7,7 @@ import { openDatabase } from './database';
 import { createDeviceInfo } from './deviceInfo';
 import { createFileServices } from './files';
 import { createHaptics } from './haptics';
+import { createLocationServices } from './location';
 import { createNetworkMonitor } from './networkMonitor';
 import { createPermissions } from './permissions';
 import { createPhotoServices } from './photos';
@@ -15,13 +16,15 @@ import { openSocket } from './socket';
 import { createVoiceServices } from './voice';
 
 export function createNativeServices() {
+  const clock = createClock();
   return {
     ...createFileServices(),
+    ...createLocationServices(clock),
     ...createPhotoServices(),
     ...createVoiceServices(),
     appLifecycle: createAppLifecycle(),
     biometrics: createBiometrics(),
-    clock: createClock(),
+    clock,
     database: openDatabase(),
     deviceInfo: createDeviceInfo(),
     haptics: createHaptics(),

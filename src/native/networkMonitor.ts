@@ -45,7 +45,7 @@ export function createNetworkMonitor(): NetworkMonitor {
   }
 
   // The default probes a Google address. Only our own server's heartbeat decides what is online.
-  NetInfo.configure({ reachabilityShouldRun: () => false });
+  NetInfo.configure({ reachabilityShouldRun: () => false, shouldFetchWiFiSSID: true });
   NetInfo.addEventListener(nextRoute => {
     route = nextRoute;
     changes.emit(getState());

@@ -12,7 +12,9 @@ async function readBssid(): Promise<string | undefined> {
   return state.type === 'wifi' ? (state.details?.bssid ?? undefined) : undefined;
 }
 
-export function createLocationServices(clock: Clock): Pick<DeviceServices, 'location' | 'MapFrame'> {
+export function createLocationServices(
+  clock: Clock,
+): Pick<DeviceServices, 'location' | 'MapFrame'> {
   const positions = Platform.OS === 'ios' ? createIosLocation(clock) : createAndroidLocation(clock);
   return {
     location: { ...positions, readBssid },

@@ -5,6 +5,7 @@ import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { KeepScreenAwake, LevelMeter } from './levelMeter';
 import type { FileStorage } from './files';
+import type { LocationProvider, MapFrame } from './location';
 import type { NetworkMonitor, OpenSocket } from './network';
 import type { NotificationPresenter } from './notifications';
 import type { Permissions } from './permissions';
@@ -33,6 +34,7 @@ export interface DeviceServices {
   keepScreenAwake: KeepScreenAwake;
   levelMeter: LevelMeter;
   loadWebRtc: LoadWebRtc;
+  location: LocationProvider;
   lockScreen: LockScreen;
   network: NetworkMonitor;
   notifications: NotificationPresenter;
@@ -44,5 +46,7 @@ export interface DeviceServices {
   systemSettings: SystemSettings;
   /** Loads lazily, so it needs a `Suspense` boundary. */
   CameraView: ComponentType<CameraViewProps>;
+  /** Loads lazily, so it needs a `Suspense` boundary. */
+  MapFrame: MapFrame;
   SheetTextInput: ComponentType<TextInputProps>;
 }
