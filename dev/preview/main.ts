@@ -1,7 +1,13 @@
+const MIN_PANEL_WINDOW_WIDTH = 900;
+
 const rootElement = document.getElementById('root');
 if (!rootElement) throw new Error('index.html has no element with id "root"');
 
-const { mountApp } = await import('./mountApp');
-await mountApp(rootElement);
+const isAppOnly = new URLSearchParams(location.search).has('app');
+if (isAppOnly || innerWidth < MIN_PANEL_WINDOW_WIDTH) {
+  await (await import('./mountApp')).mountApp(rootElement);
+} else {
+  await (await import('./panel/mountPanel')).mountPanel(rootElement);
+}
 
 export {};

@@ -1,0 +1,5 @@
+export * from './Colleague';
+export * from './database';
+export * from './Installation';
+export * from './ServerCli';
+export * from './siteFile';

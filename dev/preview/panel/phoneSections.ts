@@ -1,0 +1,20 @@
+import { CELLULAR_STATE, OFFLINE_STATE, WIFI_STATE } from '../../fakes/phone';
+import type { PanelSection } from '../../panel/types';
+
+/** The dev panel's controls for the stand-ins of the phone in `phoneWindow`. */
+export function createPhoneSections(phoneWindow: Window): PanelSection[] {
+  const getDevice = () => phoneWindow.klaxa.device;
+  return [
+    {
+      title: 'This phone',
+      controls: {
+        'Go offline': () => getDevice().network.setState(OFFLINE_STATE),
+        'Wi-Fi': () => getDevice().network.setState(WIFI_STATE),
+        'Mobile data': () => getDevice().network.setState(CELLULAR_STATE),
+        'Enrol fingerprint': () => getDevice().biometrics.setOutcome('match'),
+        'Restart app': () => phoneWindow.location.reload(),
+        'Open a second phone': () => window.open('/', '_blank', 'noopener'),
+      },
+    },
+  ];
+}

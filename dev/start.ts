@@ -1,0 +1,118 @@
+/** `npm run dev`: starts both servers, Metro and the browser preview. `--reset` seeds again. */
+import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import credentials from './credentials.json';
+import {
+  createDatabase,
+  dropDatabase,
+  getDatabaseUrl,
+  hasDatabase,
+  Installation,
+  ServerCli,
+} from './installation';
+import { SERVER_DIRECTORY } from './installation/ServerProcess';
+import { createPanelApi } from './panel/panelApi';
+import { createServerSections } from './panel/serverSections';
+import { seedHospital } from './seed/seedHospital';
+
+const DATABASE_NAME = 'klaxa_dev';
+const STATE_DIRECTORY = join(__dirname, '.state');
+const PORTS = { primary: 4000, standby: 4001, metro: 8081, preview: 5173 };
+
+async function startInstallation(installation: Installation): Promise<void> {
+  if (process.argv.includes('--reset')) await dropDatabase(DATABASE_NAME);
+  const isNewDatabase = !(await hasDatabase(DATABASE_NAME));
+  if (isNewDatabase) await createDatabase(DATABASE_NAME);
+  try {
+    await mkdir(STATE_DIRECTORY, { recursive: true });
+    await installation.cli.run(['migrate']);
+    await Promise.all([installation.cli.installLicence('valid'), installation.applySite()]);
+    if (isNewDatabase) await installation.cli.addTestLogins();
+    await installation.start();
+    if (isNewDatabase) await seedHospital(installation);
+  } catch (error) {
+    // A partly seeded database would be taken for a complete one at the next start.
+    if (isNewDatabase) await dropDatabase(DATABASE_NAME);
+    throw error;
+  }
+}
+
+async function startPreview(installation: Installation): Promise<void> {
+  const { createServer } = await import('vite');
+  const panelApi = createPanelApi(createServerSections(installation));
+  const server = await createServer({
+    configFile: join(__dirname, 'preview/vite.config.mts'),
+    logLevel: 'warn',
+    server: { host: '127.0.0.1', port: PORTS.preview, strictPort: true },
+    plugins: [
+      {
+        name: 'dev-panel',
+        configureServer: ({ middlewares }) => {
+          middlewares.use('/dev-panel', panelApi);
+          middlewares.use('/never-answers', () => undefined);
+        },
+      },
+    ],
+  });
+  await server.listen();
+}
+
+function startMetro() {
+  const cliPath = require.resolve('react-native/cli.js');
+  return spawn(
+    process.execPath,
+    [cliPath, 'start', '--port', `${PORTS.metro}`, '--no-interactive'],
+    {
+      env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
+      stdio: ['ignore', 'ignore', 'inherit'],
+    },
+  );
+}
+
+function printAddresses({ primary, standby }: Installation): void {
+  const [login] = credentials.users;
+  console.log(`
+  Preview   http://localhost:${PORTS.preview}
+  Primary   ${primary.url}
+  Standby   ${standby.url}
+  Metro     http://localhost:${PORTS.metro}
+
+  Sign in to 127.0.0.1:${PORTS.primary} as ${login?.username} with PIN ${login?.pin}.
+  More logins and the API key are in dev/credentials.json.
+`);
+}
+
+async function main(): Promise<void> {
+  if (!existsSync(join(SERVER_DIRECTORY, 'node_modules'))) {
+    console.error("The server's packages are missing. Run: npm ci --prefix server");
+    process.exit(1);
+  }
+  const installation = new Installation({
+    cli: new ServerCli(getDatabaseUrl(DATABASE_NAME), STATE_DIRECTORY),
+    primaryPort: PORTS.primary,
+    standbyPort: PORTS.standby,
+    environment: {
+      CORS_ORIGINS: `http://localhost:${PORTS.preview},http://127.0.0.1:${PORTS.preview}`,
+    },
+  });
+  const metro = startMetro();
+  async function stopProcesses(exitCode: number): Promise<void> {
+    metro.kill();
+    await installation.stop();
+    process.exit(exitCode);
+  }
+  process.on('SIGINT', () => stopProcesses(0)).on('SIGTERM', () => stopProcesses(0));
+
+  try {
+    await startInstallation(installation);
+    await startPreview(installation);
+    printAddresses(installation);
+  } catch (error) {
+    console.error(error instanceof Error ? error.message : error);
+    await stopProcesses(1);
+  }
+}
+
+void main();

@@ -1,0 +1,58 @@
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+import {
+  createDatabase,
+  dropDatabase,
+  getDatabaseUrl,
+  Installation,
+  ServerCli,
+} from '../../dev/installation';
+
+export async function findFreePorts(count: number) {
+  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
+  await Promise.all(servers.map(server => once(server, 'listening')));
+  const ports = servers.map(server => (server.address() as AddressInfo).port);
+  await Promise.all(servers.map(server => once(server.close(), 'close')));
+  return ports;
+}
+
+/** Runs `useInstallation` with two real servers on a copy of the template database. */
+export async function runTestInstallation(
+  { siteSections = {}, serverEnvironment = {} },
+  useInstallation: (installation: Installation) => Promise<void>,
+) {
+  const databaseName = `klaxa_e2e_${randomBytes(6).toString('hex')}`;
+  await createDatabase(databaseName, process.env.E2E_TEMPLATE_DATABASE);
+  const [primaryPort, standbyPort] = await findFreePorts(2);
+  const installation = new Installation({
+    cli: new ServerCli(getDatabaseUrl(databaseName), process.env.E2E_STATE_DIRECTORY),
+    primaryPort,
+    standbyPort,
+    environment: {
+      LOG_LEVEL: 'error',
+      CORS_ORIGINS: process.env.E2E_PREVIEW_URL,
+      ...serverEnvironment,
+    },
+  });
+  try {
+    await installation.applySite(siteSections);
+    await installation.start();
+    await useInstallation(installation);
+  } finally {
+    await installation.stop();
+    await dropDatabase(databaseName);
+  }
+}
+
+/** Moves an alarm's next deadline (escalation, clearing limit or expiry) earlier. */
+export async function advanceAlarmDeadline(
+  installation: Installation,
+  alarmId: string,
+  seconds: number,
+) {
+  await installation.query(
+    'UPDATE alarms SET deadline_at = deadline_at - make_interval(secs => $2) WHERE id = $1',
+    [alarmId, seconds],
+  );
+}
