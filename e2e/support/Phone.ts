@@ -22,7 +22,7 @@ export class Phone {
   async submitSignIn({ address = this.serverUrl, username = 'm.keller', pin = undefined } = {}) {
     await this.getField('Server address').fill(address);
     await this.getField('Username').fill(username);
-    await this.getField('PIN').fill(pin ?? getTestLogin(username).pin);
+    await this.getField('PIN').fill(pin ?? getTestLogin(username.trim().toLowerCase()).pin);
     await this.press('Sign in');
   }
 
