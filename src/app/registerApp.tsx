@@ -1,28 +1,43 @@
-import { Suspense, use } from 'react';
+import { Suspense, use, type ComponentType } from 'react';
 import { AppRegistry } from 'react-native';
 import type { DeviceServices } from '../shared/device';
+import { useAlarmResponse } from '../widgets/alarm-actions';
+import { LockScreenAlarm } from '../widgets/incoming-alarm';
 import { AppProviders } from './AppProviders';
 import { AppShell } from './AppShell';
+import { ErrorBoundary } from './ErrorBoundary';
 import { createRuntime, type Runtime } from './runtime';
 
 export const APP_COMPONENT_NAME = 'Klaxa';
+/** The root of Android's `LockScreenActivity`. */
+export const LOCK_SCREEN_COMPONENT_NAME = 'KlaxaLockScreen';
 
-/** Starts the runtime at once, because a headless start mounts no component. */
-export function registerApp(device: DeviceServices): Promise<Runtime> {
-  const runtimePromise = createRuntime(device);
+function LockScreenShell() {
+  return <LockScreenAlarm onRespond={useAlarmResponse()} />;
+}
 
-  function StartedApp() {
+function registerRoot(name: string, Shell: ComponentType, runtimePromise: Promise<Runtime>): void {
+  function StartedRoot() {
     return (
       <AppProviders runtime={use(runtimePromise)}>
-        <AppShell />
+        <ErrorBoundary>
+          <Shell />
+        </ErrorBoundary>
       </AppProviders>
     );
   }
 
-  AppRegistry.registerComponent(APP_COMPONENT_NAME, () => () => (
+  AppRegistry.registerComponent(name, () => () => (
     <Suspense>
-      <StartedApp />
+      <StartedRoot />
     </Suspense>
   ));
+}
+
+/** Starts the runtime at once, because a headless start mounts no component. */
+export function registerApp(device: DeviceServices): Promise<Runtime> {
+  const runtimePromise = createRuntime(device);
+  registerRoot(APP_COMPONENT_NAME, AppShell, runtimePromise);
+  registerRoot(LOCK_SCREEN_COMPONENT_NAME, LockScreenShell, runtimePromise);
   return runtimePromise;
 }

@@ -10,6 +10,7 @@ import {
   type PermissionStatus as LibraryStatus,
 } from 'react-native-permissions';
 import type { PermissionName, Permissions, PermissionStatus } from '../shared/device';
+import alarmModule from './specs/NativeAlarmModule';
 
 type RuntimePermissionName = Exclude<PermissionName, 'notifications' | 'localNetwork'>;
 
@@ -40,16 +41,27 @@ const STATUSES: Record<LibraryStatus, PermissionStatus> = {
   unavailable: 'blocked',
 };
 
+// iOS has no API for this permission: it prompts at the first connection.
+function getLocalNetworkStatus(): PermissionStatus {
+  return !alarmModule || alarmModule.getDeviceStatus().hasLocalNetworkAccess
+    ? 'granted'
+    : 'requestable';
+}
+
+async function requestLocalNetworkAccess(): Promise<PermissionStatus> {
+  return !alarmModule || (await alarmModule.requestLocalNetworkAccess()) ? 'granted' : 'blocked';
+}
+
 export function createPermissions(): Permissions {
   const platformPermissions = Platform.OS === 'ios' ? IOS_PERMISSIONS : ANDROID_PERMISSIONS;
   return {
     getStatus: async name => {
-      if (name === 'localNetwork') return 'granted';
+      if (name === 'localNetwork') return getLocalNetworkStatus();
       if (name === 'notifications') return STATUSES[(await checkNotifications()).status];
       return STATUSES[await check(platformPermissions[name][0])];
     },
     requestAccess: async name => {
-      if (name === 'localNetwork') return 'granted';
+      if (name === 'localNetwork') return requestLocalNetworkAccess();
       if (name === 'notifications') {
         return STATUSES[(await requestNotifications(['alert', 'sound', 'badge'])).status];
       }

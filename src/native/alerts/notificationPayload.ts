@@ -16,6 +16,7 @@ import type {
   NotificationResponse,
   SoundName,
 } from '../../shared/device';
+import type { RouteTarget } from '../../shared/navigation';
 
 /** Android keeps a channel's sound and importance for ever. Increment this to change either. */
 const CHANNEL_VERSION = 1;
@@ -52,7 +53,10 @@ const CHANNEL_TRAITS: Record<NotificationChannel, ChannelTraits> = {
 };
 
 const payloadSchema = z.object({
-  route: z.object({ name: z.string(), params: z.looseObject({}).optional() }).optional(),
+  // The navigator ignores a route name that it does not know.
+  route: z
+    .custom<RouteTarget>(route => z.object({ name: z.string() }).safeParse(route).success)
+    .optional(),
   appOpeningActionIds: z.array(z.string()),
   data: z.record(z.string(), z.string()),
 });

@@ -3,6 +3,7 @@ import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-
 export type DeviceStatus = {
   canUseFullScreenIntent: boolean;
   canScheduleExactAlarms: boolean;
+  hasLocalNetworkAccess: boolean;
   isBatteryExempt: boolean;
   isBackgroundRestricted: boolean;
   isAlarmMutedByDoNotDisturb: boolean;
@@ -24,6 +25,7 @@ export interface Spec extends TurboModule {
   getElapsedRealtimeMs(): number;
   isCrashReportingConfigured(): boolean;
   requestSettingChange(name: string): Promise<void>;
+  requestLocalNetworkAccess(): Promise<boolean>;
   unlockAndOpenApp(): Promise<boolean>;
   closeLockScreen(): void;
   /** Emitted each second, also while JS timers are paused. */

@@ -36,6 +36,9 @@ export function createBackgroundService(
         else updateRunningHost();
       };
     },
+    stopIfUnused() {
+      if (requests.size === 0) host.stop();
+    },
     setStatus(nextStatus) {
       if (nextStatus.title === status?.title && nextStatus.text === status.text) return;
       status = nextStatus;

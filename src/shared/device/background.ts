@@ -19,6 +19,8 @@ export interface BackgroundHost {
 export interface BackgroundService {
   /** Keeps the app running, on or off duty, until every caller has called the returned function. */
   acquire(capability?: BackgroundCapability): Unsubscribe;
+  /** Stops a service that the OS restarted for requests that no longer exist. */
+  stopIfUnused(): void;
   /** Sets the text of the service's notification. */
   setStatus(status: BackgroundStatus): void;
 }

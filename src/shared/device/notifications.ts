@@ -1,4 +1,5 @@
 import type { Unsubscribe } from '../lib';
+import type { RouteTarget } from '../navigation';
 import type { SoundName } from './sound';
 
 /**
@@ -14,12 +15,6 @@ export interface NotificationAction {
   opensApp?: boolean;
 }
 
-/** A screen of the root navigator. `params` must survive JSON serialisation. */
-export interface NotificationRoute {
-  name: string;
-  params?: object;
-}
-
 export interface NotificationRequest {
   /** Posting or scheduling an id again replaces that notification. */
   id: string;
@@ -28,7 +23,7 @@ export interface NotificationRequest {
   title: string;
   body: string;
   /** Opens when the notification, or an `opensApp` action, is pressed. */
-  route?: NotificationRoute;
+  route?: RouteTarget;
   data?: Record<string, string>;
   actions?: NotificationAction[];
   sound?: SoundName;
@@ -45,7 +40,7 @@ export interface NotificationResponse {
   /** Absent if the notification itself was pressed. */
   actionId?: string;
   /** Present if the response opened the app and the request had a route. */
-  route?: NotificationRoute;
+  route?: RouteTarget;
   data: Record<string, string>;
 }
 

@@ -1,0 +1,2 @@
+export * from './model/resolveSound';
+export * from './model/soundRulesSlice';

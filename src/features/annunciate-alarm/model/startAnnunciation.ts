@@ -1,0 +1,49 @@
+import { isAwaitingResponse, sendReceipts, type AlarmView } from '../../../entities/alarm';
+import { selectSystems, systemSynchronised } from '../../../entities/system';
+import { combineUnsubscribes } from '../../../shared/lib';
+import { watchAction, watchState, type ProcessThunk } from '../../../shared/store';
+import { alarmsArrived } from './annunciationSlice';
+import { createAlarmNotifier } from './createAlarmNotifier';
+import { getSignalKey, selectSignalledAlarms, type AnnunciationState } from './selectors';
+import { startAlarmSound } from './startAlarmSound';
+
+/** Signals each alarm and round once, whichever paths delivered it, and then sends its receipt. */
+export function startAnnunciation(): ProcessThunk<AnnunciationState> {
+  return (dispatch, getState) => {
+    const stopSound = dispatch(startAlarmSound());
+    const notifier = dispatch(createAlarmNotifier());
+    // A stored information alarm has already sounded. A stored unanswered alarm must sound again.
+    let signalledKeys = new Set(
+      selectSignalledAlarms(getState())
+        .filter(alarm => !isAwaitingResponse(alarm))
+        .map(getSignalKey),
+    );
+
+    function sendSystemReceipts(systemId: string, alarms: AlarmView[]) {
+      const alarmIds = alarms.filter(alarm => alarm.systemId === systemId).map(alarm => alarm.id);
+      dispatch(sendReceipts(systemId, alarmIds));
+    }
+
+    function handleAlarms(alarms: AlarmView[]) {
+      const arrivedAlarms = alarms.filter(alarm => !signalledKeys.has(getSignalKey(alarm)));
+      signalledKeys = new Set(alarms.map(getSignalKey));
+      notifier.update(arrivedAlarms);
+      if (arrivedAlarms.length === 0) return;
+      dispatch(alarmsArrived(arrivedAlarms));
+      for (const system of selectSystems(getState())) sendSystemReceipts(system.id, arrivedAlarms);
+    }
+
+    handleAlarms(selectSignalledAlarms(getState()));
+    return combineUnsubscribes(
+      dispatch(watchState(selectSignalledAlarms, handleAlarms)),
+      // A receipt has no confirmation, so one that a dying socket lost is sent again.
+      dispatch(
+        watchAction(systemSynchronised, ({ payload }) =>
+          sendSystemReceipts(payload.systemId, selectSignalledAlarms(getState())),
+        ),
+      ),
+      notifier.stop,
+      stopSound,
+    );
+  };
+}

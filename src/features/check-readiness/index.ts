@@ -1,0 +1,4 @@
+export { countFailedChecks, type ReadinessCheck } from './model/readinessChecks';
+export * from './model/sendTestAlarm';
+export * from './model/showReadinessOnce';
+export * from './model/useReadiness';

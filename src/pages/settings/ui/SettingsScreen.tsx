@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import { selectSystems } from '../../../entities/system';
+import { Disc, ListRow, Page, SectionLabel } from '../../../shared/ui';
+import { LoudspeakerRow, NightVolumeRow, ReadinessRow, ServersRow } from './AlarmRows';
+import { SignOutRow } from './SignOutRow';
+
+export function SettingsScreen() {
+  const { t } = useTranslation();
+  const systems = useSelector(selectSystems);
+  return (
+    <Page title={t('settings.title')} isScrollable>
+      {systems.map(({ id, user, profile }) => (
+        <ListRow
+          key={id}
+          leading={<Disc name={user.name} />}
+          title={user.name}
+          subtitle={[user.department, profile.name].filter(Boolean).join(' · ')}
+        />
+      ))}
+      <SectionLabel label={t('settings.alarms')} />
+      <ReadinessRow />
+      <LoudspeakerRow />
+      <NightVolumeRow />
+      <ServersRow />
+      <SectionLabel label={t('settings.account')} />
+      <SignOutRow />
+    </Page>
+  );
+}

@@ -1,0 +1,2 @@
+export { IncomingAlarmLayer } from './ui/IncomingAlarmLayer';
+export * from './ui/LockScreenAlarm';

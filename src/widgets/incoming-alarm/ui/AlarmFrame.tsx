@@ -1,0 +1,132 @@
+import { useMemo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useSelector } from 'react-redux';
+import { getAlarmIcon, type AlarmView } from '../../../entities/alarm';
+import { selectSystemLabel, type SystemsState } from '../../../entities/system';
+import { getPriorityColors, SIZES, SPACING, THEMES, type Theme } from '../../../shared/config';
+import { blendColors } from '../../../shared/lib';
+import { ThemeContext, Typography } from '../../../shared/ui';
+import { PulsingIcon } from './PulsingIcon';
+import { SilenceButton } from './SilenceButton';
+
+interface AlarmFrameProps {
+  alarm: AlarmView;
+  queueLength: number;
+  /** Absent on the lock screen. */
+  message?: string;
+  /** The controls at the bottom. */
+  children: ReactNode;
+}
+
+/** Below this window height, divided by the font scale, the icon shrinks to leave room for the message. */
+const COMPACT_HEIGHT = 740;
+
+/** The same in every app theme, so that the colour alone tells the priority. */
+function createPriorityTheme(priority: number): Theme {
+  const { fill: background, onFill: foreground } = getPriorityColors(THEMES.light, priority);
+  const fill = blendColors(foreground, background, 0.25);
+  return {
+    ...THEMES.light,
+    isDark: priority === 1,
+    background,
+    foreground,
+    secondary: foreground,
+    fill,
+  };
+}
+
+/** Fills the screen with an alarm's priority colour, type and location. */
+export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrameProps) {
+  const { t } = useTranslation();
+  const { height, fontScale } = useWindowDimensions();
+  const { priority, level, location } = alarm;
+  const theme = useMemo(() => createPriorityTheme(priority), [priority]);
+  const systemLabel = useSelector((state: SystemsState) =>
+    selectSystemLabel(state, alarm.systemId),
+  );
+  const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const typeName = t(`alarms.type.${alarm.type}`);
+
+  return (
+    <ThemeContext value={theme}>
+      <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaView
+        role="alertdialog"
+        aria-modal
+        aria-label={typeName}
+        style={[StyleSheet.absoluteFill, { backgroundColor: theme.background }]}
+      >
+        <View style={styles.header}>
+          <Typography variant="metaBold" style={styles.priority}>
+            {`${t('alarms.priority', { priority })} · ${t('alarms.level', { level })}`}
+          </Typography>
+          {queueLength > 1 && (
+            <Typography variant="metaBold">
+              {t('annunciation.queuePosition', { total: queueLength })}
+            </Typography>
+          )}
+        </View>
+        <ScrollView contentContainerStyle={[styles.column, styles.summary]}>
+          <PulsingIcon icon={getAlarmIcon(alarm)} size={isCompact ? 64 : 148} />
+          <Typography
+            role="heading"
+            variant="title"
+            isCentered
+            numberOfLines={2}
+            adjustsFontSizeToFit
+            style={[styles.type, !isCompact && styles.largeType]}
+          >
+            {typeName}
+          </Typography>
+          {message ? (
+            <Typography variant="headline" isCentered numberOfLines={isCompact ? 3 : 4}>
+              {message}
+            </Typography>
+          ) : null}
+          {location ? (
+            <Typography variant={message ? 'bodyMedium' : 'headline'} isCentered>
+              {location}
+            </Typography>
+          ) : null}
+          {systemLabel ? (
+            <Typography variant="small" isCentered>
+              {systemLabel}
+            </Typography>
+          ) : null}
+        </ScrollView>
+        <View style={[styles.column, styles.controls]}>
+          {children}
+          <SilenceButton alarm={alarm} />
+        </View>
+      </SafeAreaView>
+    </ThemeContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.lg,
+  },
+  priority: { flex: 1, textTransform: 'uppercase' },
+  column: {
+    width: '100%',
+    maxWidth: SIZES.contentWidth,
+    alignSelf: 'center',
+    paddingHorizontal: SPACING.gutter,
+  },
+  summary: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.sm,
+  },
+  type: { textTransform: 'uppercase' },
+  largeType: { fontSize: 28, lineHeight: 40 },
+  controls: { gap: SPACING.sm, paddingVertical: SPACING.sm },
+});

@@ -1,0 +1,95 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { getAlarmMessage, type AlarmView } from '../../../entities/alarm';
+import {
+  dismissIncomingAlarms,
+  getSignalKey,
+  openAlarmDetail,
+  selectIncomingAlarms,
+} from '../../../features/annunciate-alarm';
+import { useAppDispatch } from '../../../shared/store';
+import { Button, ButtonRow, useBackButton } from '../../../shared/ui';
+import { useAlarmBanners } from '../model/useAlarmBanners';
+import { useIsArmed } from '../model/useIsArmed';
+import { AlarmFrame } from './AlarmFrame';
+import { EscalationCountdown } from './EscalationCountdown';
+
+export type RespondToAlarm = (alarm: AlarmView, type: 'ack' | 'reject') => Promise<unknown>;
+
+interface IncomingAlarmProps {
+  alarm: AlarmView;
+  queueLength: number;
+  onRespond: RespondToAlarm;
+}
+
+function IncomingAlarm({ alarm, queueLength, onRespond }: IncomingAlarmProps) {
+  const { t, i18n } = useTranslation();
+  const dispatch = useAppDispatch();
+  const isDisabled = !useIsArmed();
+  const message = getAlarmMessage(i18n, alarm);
+  const announcement = [t(`alarms.type.${alarm.type}`), message, alarm.location].join('. ');
+
+  useBackButton(true, () => dispatch(dismissIncomingAlarms()));
+  // The keyboard would cover the buttons. The field underneath stays mounted and keeps its text.
+  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+
+  return (
+    <AlarmFrame alarm={alarm} queueLength={queueLength} message={message}>
+      <EscalationCountdown alarm={alarm} />
+      <Button
+        icon="check"
+        label={t('alarms.action.acknowledge')}
+        isDisabled={isDisabled}
+        onPress={() => onRespond(alarm, 'ack')}
+      />
+      <ButtonRow>
+        <Button
+          variant="outline"
+          label={t('alarms.action.reject')}
+          isDisabled={isDisabled}
+          onPress={() => onRespond(alarm, 'reject')}
+        />
+        <Button
+          variant="outline"
+          label={t('annunciation.details')}
+          isDisabled={isDisabled}
+          onPress={() => dispatch(openAlarmDetail(alarm))}
+        />
+      </ButtonRow>
+    </AlarmFrame>
+  );
+}
+
+/** Covers `children` with the most urgent incoming alarm, and shows banners for less urgent ones. */
+export function IncomingAlarmLayer({
+  onRespond,
+  children,
+}: {
+  onRespond: RespondToAlarm;
+  children: ReactNode;
+}) {
+  const alarms = useSelector(selectIncomingAlarms);
+  const [alarm] = alarms;
+  useAlarmBanners(alarm === undefined);
+
+  return (
+    <>
+      <View aria-hidden={alarm !== undefined} collapsable={false} style={styles.fill}>
+        {children}
+      </View>
+      {alarm && (
+        <IncomingAlarm
+          key={getSignalKey(alarm)}
+          alarm={alarm}
+          queueLength={alarms.length}
+          onRespond={onRespond}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
