@@ -4,26 +4,33 @@ import { NotifierRoot } from 'react-native-notifier';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PinVerifySheet } from '../features/verify-pin';
 import { ConfirmationProvider } from '../shared/ui';
-import { RefusalDialog } from '../widgets/alarm-actions';
+import { RefusalDialog, useAlarmResponse } from '../widgets/alarm-actions';
 import { OffDutyStrips } from '../widgets/duty-status';
+import { IncomingAlarmLayer } from '../widgets/incoming-alarm';
+import { ErrorBoundary } from './ErrorBoundary';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { RootNavigator } from './navigation/RootNavigator';
 
 /** Stacks the app's layers from back to front: screens, sheets, dialogs, overlays, PIN Verify, banners. */
 export function AppShell() {
+  const respondToAlarm = useAlarmResponse();
   return (
     <NavigationProvider>
-      <ConfirmationProvider>
-        <BottomSheetModalProvider>
-          <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-            <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-              <OffDutyStrips />
-              <RootNavigator />
-            </SafeAreaView>
-          </KeyboardAvoidingView>
-        </BottomSheetModalProvider>
-        <RefusalDialog />
-      </ConfirmationProvider>
+      <IncomingAlarmLayer onRespond={respondToAlarm}>
+        <ErrorBoundary>
+          <ConfirmationProvider>
+            <BottomSheetModalProvider>
+              <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+                  <OffDutyStrips />
+                  <RootNavigator />
+                </SafeAreaView>
+              </KeyboardAvoidingView>
+            </BottomSheetModalProvider>
+            <RefusalDialog />
+          </ConfirmationProvider>
+        </ErrorBoundary>
+      </IncomingAlarmLayer>
       <BottomSheetModalProvider>
         <PinVerifySheet />
       </BottomSheetModalProvider>

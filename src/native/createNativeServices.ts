@@ -1,8 +1,10 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { DeviceServices } from '../shared/device';
+import { createAlertServices } from './alerts';
 import { createAppLifecycle } from './appLifecycle';
 import { createBiometrics } from './biometrics';
 import { createClock } from './clock';
+import { createCrashReporter } from './crashReporter';
 import { openDatabase } from './database';
 import { createDeviceInfo } from './deviceInfo';
 import { createFileServices } from './files';
@@ -15,16 +17,21 @@ import { createSecureStore } from './secureStore';
 import { openSocket } from './socket';
 import { createVoiceServices } from './voice';
 
-export function createNativeServices() {
+export function createNativeServices(): DeviceServices {
+  // First, so that it reports an error in any other adapter.
+  const crashReporter = createCrashReporter();
+  const appLifecycle = createAppLifecycle();
   const clock = createClock();
   return {
+    ...createAlertServices(appLifecycle, crashReporter),
     ...createFileServices(),
     ...createLocationServices(clock),
     ...createPhotoServices(),
     ...createVoiceServices(),
-    appLifecycle: createAppLifecycle(),
+    appLifecycle,
     biometrics: createBiometrics(),
     clock,
+    crashReporter,
     database: openDatabase(),
     deviceInfo: createDeviceInfo(),
     haptics: createHaptics(),
@@ -33,5 +40,5 @@ export function createNativeServices() {
     permissions: createPermissions(),
     secureStore: createSecureStore(),
     SheetTextInput: BottomSheetTextInput,
-  } satisfies Partial<DeviceServices>;
+  };
 }

@@ -1,15 +1,19 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 import { selectIsSignedIn } from '../../entities/system';
+import { showReadinessOnce } from '../../features/check-readiness';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { ServerEditorScreen, ServersScreen } from '../../pages/servers';
+import { ReadinessScreen } from '../../pages/readiness';
 import { SignInScreen } from '../../pages/sign-in';
 import type { StackRoutes } from '../../shared/navigation';
+import { useAppDispatch } from '../../shared/store';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
 export function RootNavigator() {
+  const dispatch = useAppDispatch();
   const isSignedIn = useSelector(selectIsSignedIn);
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -21,6 +25,9 @@ export function RootNavigator() {
           </Stack.Screen>
           <Stack.Screen name="Servers" component={ServersScreen} />
           <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />
+          <Stack.Screen name="Readiness">
+            {({ route }) => <ReadinessScreen {...route.params} />}
+          </Stack.Screen>
           <Stack.Screen name="AddSystem">
             {({ route, navigation }) => (
               <SignInScreen {...route.params} onSignedIn={navigation.goBack} />
@@ -29,7 +36,9 @@ export function RootNavigator() {
         </>
       ) : (
         <Stack.Screen name="SignIn">
-          {({ route }) => <SignInScreen {...route.params} />}
+          {({ route }) => (
+            <SignInScreen {...route.params} onSignedIn={() => dispatch(showReadinessOnce())} />
+          )}
         </Stack.Screen>
       )}
     </Stack.Navigator>

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { isAwaitingResponse, selectActiveAlarms } from '../../entities/alarm';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { AlarmInboxScreen } from '../../pages/alarm-inbox';
+import { SettingsScreen } from '../../pages/settings';
 import type { TabRoutes } from '../../shared/navigation';
 import { Icon, type IconName } from '../../shared/ui';
 import type { RootState } from '../runtime';
@@ -42,6 +43,11 @@ export function TabNavigator() {
         name="Alarms"
         component={AlarmsTab}
         options={createTabOptions(t('common.tabs.alarms'), 'alarmBell', unansweredAlarmCount)}
+      />
+      <Tabs.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions(t('common.tabs.settings'), 'cog')}
       />
     </Tabs.Navigator>
   );

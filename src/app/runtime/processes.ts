@@ -1,13 +1,19 @@
 import { loadSettings } from '../../entities/settings';
+import { loadSoundRules } from '../../entities/sound-rule';
+import { startAnnunciation } from '../../features/annunciate-alarm';
+import { startDeliverySupervision } from '../../features/supervise-delivery';
 import { restoreSessions, startRecordSync, startWifiFallback } from '../../features/sync-records';
 import { loadResponseRefusals, startSavingResponseRefusals } from '../../features/respond-to-alarm';
 import { loadPinLock, startPinCleanup } from '../../features/verify-pin';
 import type { AppThunk, ProcessThunk } from '../../shared/store';
 import type { RootState } from './rootReducer';
+import { startNotificationResponses } from './startNotificationResponses';
+import { startPushDelivery } from './startPushDelivery';
 
 /** Fill the store from the device's storage, in this order, before any process starts. */
 export const LOADERS: (() => AppThunk<RootState>)[] = [
   loadSettings,
+  loadSoundRules,
   loadPinLock,
   loadResponseRefusals,
   restoreSessions,
@@ -18,5 +24,9 @@ export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
   startPinCleanup,
   startSavingResponseRefusals,
   startRecordSync,
+  startPushDelivery,
+  startAnnunciation,
+  startNotificationResponses,
+  startDeliverySupervision,
   startWifiFallback,
 ];

@@ -16,6 +16,7 @@ export interface RecordListProps {
 export type TabRoutes = {
   Alarms: undefined;
   Safety: { section?: 'loneWorker' | 'babyPhone' } | undefined;
+  Settings: undefined;
 };
 
 export type StackRoutes = {
@@ -23,6 +24,7 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   AddSystem: { address?: string } | undefined;
   AlarmDetail: RecordReference;
+  Readiness: { isFirstRun?: boolean } | undefined;
   Servers: undefined;
   ServerEditor: { systemId: string; role: ServerRole };
 };

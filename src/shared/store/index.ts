@@ -1,4 +1,5 @@
 export * from './hooks';
+export * from './processes';
 export type * from './types';
 export * from './useClockValue';
 export * from './usePermission';

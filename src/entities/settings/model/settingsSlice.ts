@@ -1,4 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { SignalVolume } from '../../../shared/audio';
 import type { ThemeId } from '../../../shared/config';
 import { readStoredValue, writeStoredValue } from '../../../shared/db';
 import type { AppThunk } from '../../../shared/store';
@@ -7,6 +8,9 @@ import type { AppThunk } from '../../../shared/store';
 export interface Settings {
   theme: ThemeId | 'system';
   loudspeaker: boolean;
+  /** Applies to priorities 2 to 5. */
+  nightVolume: SignalVolume;
+  hasSeenReadiness: boolean;
   backgroundLocation: boolean;
   babyThresholdDb: number;
   /** Offered on Sign-in, so that the next user of a shared phone need not type it. */
@@ -22,6 +26,8 @@ const STORAGE_KEY = 'settings';
 const DEFAULT_SETTINGS: Settings = {
   theme: 'system',
   loudspeaker: true,
+  nightVolume: 'loud',
+  hasSeenReadiness: false,
   backgroundLocation: false,
   babyThresholdDb: 60,
   lastAddress: '',

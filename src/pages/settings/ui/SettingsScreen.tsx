@@ -24,7 +24,9 @@ export function SettingsScreen() {
       <NightVolumeRow />
       <ServersRow />
       <SectionLabel label={t('settings.account')} />
-      <SignOutRow />
+      {systems.map(system => (
+        <SignOutRow key={system.id} system={system} />
+      ))}
     </Page>
   );
 }

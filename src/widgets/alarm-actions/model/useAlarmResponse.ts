@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { getAlarmMessage, type AlarmActionType, type AlarmView } from '../../../entities/alarm';
-import { respondToAlarm } from '../../../features/respond-to-alarm';
-import { verifyIdentity } from '../../../features/verify-pin';
+import type { AlarmActionType, AlarmView } from '../../../entities/alarm';
 import { useAppDispatch, useDevice } from '../../../shared/store';
 import { showBanner } from '../../../shared/ui';
+import { verifyAndRespond } from './verifyAndRespond';
 
 type SendResponse = (alarm: AlarmView, type: AlarmActionType, comment?: string) => Promise<boolean>;
 
@@ -13,18 +12,12 @@ type SendResponse = (alarm: AlarmView, type: AlarmActionType, comment?: string) 
  */
 export function useAlarmResponse(): SendResponse {
   const dispatch = useAppDispatch();
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { crashReporter } = useDevice();
 
   return async (alarm, type, comment) => {
-    const { systemId, id: alarmId } = alarm;
-    const verificationMethod = alarm.requiresPin
-      ? await dispatch(verifyIdentity({ systemId, subject: getAlarmMessage(i18n, alarm) }))
-      : undefined;
     try {
-      const outcome = await dispatch(
-        respondToAlarm({ systemId, alarmId, type, comment, verificationMethod }),
-      );
+      const outcome = await dispatch(verifyAndRespond(alarm, type, comment));
       return outcome === 'queued' || outcome === 'duplicate';
     } catch (error) {
       crashReporter.reportError(error);
