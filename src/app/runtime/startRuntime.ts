@@ -61,6 +61,7 @@ export async function startRuntime<State>(
 
   for (const createLoader of loaders) await dispatch(createLoader());
   const stop = combineUnsubscribes(...processes.map(createProcess => dispatch(createProcess())));
+  device.backgroundService.stopIfUnused();
 
   return { store, dispatch, services, stop };
 }
