@@ -693,6 +693,7 @@ components:
             - priorityRaised
             - source
             - resolved
+            - falseAlarm
             - expired
         groupNames: { type: array, items: { type: string } }
         userCount:

@@ -2,6 +2,7 @@ import { createAlarmModule } from './alarms/alarmModule.js';
 import { createAuthModule } from './auth/authModule.js';
 import { createEscalationModule } from './escalation/escalationModule.js';
 import { createLicenceModule } from './licence/licenceModule.js';
+import { createLoneWorkerModule } from './lone-worker/loneWorkerModule.js';
 import { createMailModule } from './mail/mailModule.js';
 import { createPresenceModule } from './presence/presenceModule.js';
 import { createRealtimeModule } from './realtime/realtimeModule.js';
@@ -14,5 +15,6 @@ export const moduleFactories: ServerModuleFactory[] = [
   createLicenceModule,
   createAlarmModule,
   createEscalationModule,
+  createLoneWorkerModule,
   createMailModule,
 ];

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { nameSchema } from './sections/common.js';
 import { groupsSchema } from './sections/groups.js';
+import { loneWorkerSchema } from './sections/loneWorker.js';
+import { mapSchema } from './sections/map.js';
 import { policiesSchema } from './sections/policies.js';
 import { routingSchema } from './sections/routing.js';
 import { serversSchema } from './sections/servers.js';
@@ -14,6 +16,8 @@ export const siteSchema = z.strictObject({
   groups: groupsSchema,
   policies: policiesSchema,
   routing: routingSchema,
+  loneWorker: loneWorkerSchema,
+  map: mapSchema,
 });
 
 export type Site = z.output<typeof siteSchema>;
