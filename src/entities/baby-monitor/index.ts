@@ -1,0 +1,2 @@
+export * from './model/babyPhoneSlice';
+export * from './model/noiseDetector';

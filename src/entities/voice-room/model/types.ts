@@ -1,0 +1,62 @@
+import type { ApiSchemas } from '../../../shared/api';
+
+export type VoiceRoom = ApiSchemas['VoiceRoom'];
+export type VoiceRoomKind = ApiSchemas['VoiceRoomKind'];
+export type VoiceParticipant = ApiSchemas['VoiceParticipant'];
+export type SignalFrame = ApiSchemas['VoiceSignalFrame'];
+
+export interface RoomTarget {
+  systemId: string;
+  kind: VoiceRoomKind;
+  /** The id of the fire alarm, the group or the baby monitor. */
+  subjectId: string;
+  /** The alarm's location, the group's name or the monitor's location. */
+  title: string;
+}
+
+export interface PeerStatus {
+  state: 'connecting' | 'connected' | 'reconnecting';
+  isSpeaking: boolean;
+}
+
+/** The last three are the reasons why a press is not, or no longer, transmitted. */
+export type FloorState = 'idle' | 'requesting' | 'granted' | 'busy' | 'expired' | 'unreachable';
+
+export type MicrophoneFailure = 'microphoneDenied' | 'microphoneUnavailable';
+export type VoiceFailure = MicrophoneFailure | 'refused';
+
+/** What the user has chosen. */
+export interface VoiceControls {
+  isPressed: boolean;
+  /** "Open mic": transmits with no press. */
+  isMicrophoneLatched: boolean;
+  isSpeakerOn: boolean;
+}
+
+/** What the running session reports. */
+export interface VoiceStatus {
+  /** A call or a conference has taken over the audio session. */
+  isSuspended: boolean;
+  isServerReachable: boolean;
+  isBridgeConnected: boolean;
+  isTransmitting: boolean;
+  floor: FloorState;
+  peers: Record<string, PeerStatus>;
+  participantId?: string;
+  room?: VoiceRoom;
+  failure?: VoiceFailure;
+}
+
+export interface VoiceSessionState {
+  target: RoomTarget;
+  controls: VoiceControls;
+  status: VoiceStatus;
+}
+
+export interface VoiceState {
+  voice: {
+    sessions: Partial<Record<VoiceRoomKind, VoiceSessionState>>;
+    /** A conference that the user can join, but that the app did not join for them. */
+    offer?: RoomTarget;
+  };
+}
