@@ -123,15 +123,8 @@ export async function insertParent(
   );
 }
 
-/** Also expires the session's listen-in, which the voice module then removes from its room. */
 export async function deleteParent(db: Queryable, sessionId: string): Promise<void> {
-  await db.query(
-    `WITH parent AS (DELETE FROM baby_parents WHERE session_id = $1 RETURNING monitor_id)
-     UPDATE voice_participants SET expires_at = now(), session_id = gen_random_uuid()
-     FROM parent JOIN voice_rooms ON kind = 'babyPhone' AND key = parent.monitor_id::text
-     WHERE room_id = voice_rooms.id AND voice_participants.session_id = $1`,
-    [sessionId],
-  );
+  await db.query('DELETE FROM baby_parents WHERE session_id = $1', [sessionId]);
 }
 
 export function listParents(db: Queryable, monitorId: string): Promise<Parent[]> {

@@ -5,6 +5,8 @@ import type { Session } from '../auth/sessions.js';
 import type { Transaction } from '../db/database.js';
 import { Problem } from '../http/problem.js';
 import { sendToSessions } from '../realtime/sessionFrames.js';
+import { findParticipantId } from '../voice/roomRepository.js';
+import { leaveRoom } from '../voice/roomService.js';
 import { clearMonitorAlarms, raiseMonitorAlarm, type MonitorAlarmCause } from './monitorAlarms.js';
 import * as repository from './monitorRepository.js';
 
@@ -114,6 +116,9 @@ export class MonitorService {
     const monitor = await repository.lockMonitorOfParent(transaction, session.id);
     if (!monitor) return;
     await repository.deleteParent(transaction, session.id);
+    const roomKey = { kind: 'babyPhone', key: monitor.id } as const;
+    const participantId = await findParticipantId(transaction, roomKey, session);
+    if (participantId) await leaveRoom(transaction, { participantId, session });
     const { parents } = await publishMonitor(transaction, monitor.id);
     if (parents.length === 0) await clearMonitorAlarms(transaction, this.alarms, monitor);
   }

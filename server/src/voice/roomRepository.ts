@@ -145,6 +145,20 @@ export async function recordPresence(
   return row;
 }
 
+export async function findParticipantId(
+  db: Queryable,
+  { kind, key }: RoomKey,
+  session: Session,
+): Promise<string | undefined> {
+  const [row] = await queryRows<{ id: string }>(
+    db,
+    `SELECT voice_participants.id FROM voice_participants JOIN voice_rooms ON voice_rooms.id = room_id
+     WHERE kind = $1 AND key = $2 AND session_id = $3`,
+    [kind, key, session.id],
+  );
+  return row?.id;
+}
+
 export async function deleteParticipant(db: Queryable, participantId: string): Promise<void> {
   await db.query('DELETE FROM voice_participants WHERE id = $1', [participantId]);
 }
