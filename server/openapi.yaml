@@ -582,6 +582,10 @@ components:
       type: object
       properties:
         isTest: { type: boolean }
+        sessionIds:
+          description: Of the recipients' devices, only those with these sessions receive the alarm
+          type: array
+          items: { $ref: '#/components/schemas/Uuid' }
         emergency: { $ref: '#/components/schemas/EmergencyDetails' }
     Alarm:
       type: object
@@ -906,9 +910,8 @@ components:
           type: array
           items:
             type: object
-            required: [groupId, name, participantCount]
+            required: [name, participantCount]
             properties:
-              groupId: { $ref: '#/components/schemas/Uuid' }
               name: { type: string }
               participantCount: { type: integer }
     VoiceRoomKind: { type: string, enum: [conference, channel, babyPhone] }
@@ -919,8 +922,9 @@ components:
       properties:
         kind: { $ref: '#/components/schemas/VoiceRoomKind' }
         subjectId:
-          $ref: '#/components/schemas/Uuid'
-          description: The fire alarm, the group or the baby monitor
+          type: string
+          maxLength: 100
+          description: The fire alarm's id, the group's name or the baby monitor's id
         isBridgeUnreachable:
           type: boolean
           description: Moves the whole conference from the PBX bridge to the mesh

@@ -53,6 +53,7 @@ function sendAlarm(
 
   recipientIds.forEach((userId, index) => {
     for (const connection of connections.listByUser(userId)) {
+      if (snapshot.details?.sessionIds?.includes(connection.session.id) === false) continue;
       connection.sendEncoded(getEncodedFrame(index >= knownCount, responses.get(userId)));
     }
   });

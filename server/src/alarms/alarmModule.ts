@@ -23,8 +23,9 @@ export function createAlarmModule(context: ServerContext): ServerModule {
         storeReceipts(alarmIds.map(alarmId => ({ alarmId, userId }))),
       ),
     ],
-    async getSyncRecords({ session: { userId }, alarmVersions }) {
-      const rows = await findAlarmsToSync(db, userId, alarmVersions);
+    async getSyncRecords({ session, alarmVersions }) {
+      const { userId } = session;
+      const rows = await findAlarmsToSync(db, session, alarmVersions);
       const existingIds = new Set(rows.map(row => row.id));
       return {
         alarms: rows.flatMap(({ snapshot }) => (snapshot ? createAlarmView(snapshot, userId) : [])),

@@ -214,7 +214,7 @@ export async function findAlarmSnapshot(
 /** The user's active and listed alarms, most urgent first. Unchanged ones have no snapshot. */
 export function findAlarmsToSync(
   db: Queryable,
-  userId: string,
+  session: { id: string; userId: string },
   listedVersions: Record<string, number>,
 ): Promise<{ id: string; snapshot: AlarmSnapshot | null }[]> {
   return queryRows(
@@ -227,7 +227,8 @@ export function findAlarmsToSync(
        SELECT * FROM alarms
        WHERE id = ANY ($2) AND cleared_at IS NOT NULL AND $1 = ANY (recipient_ids)
      ) AS alarms
+     WHERE coalesce(details -> 'sessionIds' ? $4, true)
      ORDER BY priority, created_at DESC`,
-    [userId, Object.keys(listedVersions), JSON.stringify(listedVersions)],
+    [session.userId, Object.keys(listedVersions), JSON.stringify(listedVersions), session.id],
   );
 }

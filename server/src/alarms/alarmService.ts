@@ -6,6 +6,7 @@ import { loadRoster } from '../escalation/roster.js';
 import { selectPolicy } from '../escalation/routing.js';
 import { publishMessage } from '../realtime/topics.js';
 import type { SiteStore } from '../site/siteStore.js';
+import { addConferenceRoom } from '../voice/conferenceRoom.js';
 import { alarmTopic, createAlarmNotice } from './alarmDelivery.js';
 import type {
   AlarmChange,
@@ -91,7 +92,11 @@ export class AlarmService {
     inputs: NewAlarm[],
   ): Promise<(AlarmRecord | undefined)[]> {
     const records = inputs.map(input =>
-      createRecord(input, selectPolicy(this.site.current, input), transaction.now),
+      createRecord(
+        addConferenceRoom(this.site.current, input),
+        selectPolicy(this.site.current, input),
+        transaction.now,
+      ),
     );
     const changes = await beginChanges(transaction, records);
     changes.forEach(startPolicy);

@@ -11,6 +11,7 @@ export interface Session {
   id: string;
   userId: string;
   deviceId: string;
+  isGuest: boolean;
 }
 
 type Device = Pick<Schemas['SignInRequest'], 'deviceId' | 'deviceName' | 'appVersion'>;
@@ -35,6 +36,7 @@ export async function findSession(db: Queryable, token: string): Promise<Session
   const [row] = await queryRows<Session & { isRenewalDue: boolean }>(db, {
     name: 'find_session',
     text: `SELECT id, user_id AS "userId", device_id AS "deviceId",
+             (SELECT guest_expires_at IS NOT NULL FROM users WHERE id = user_id) AS "isGuest",
              last_used_at < now() - ${RENEWAL_INTERVAL} AS "isRenewalDue"
            FROM live_sessions WHERE token_hash = $1`,
     values: [hashSecret(token)],

@@ -1,4 +1,10 @@
-import { queryOne, runTransaction, type Database, type Queryable } from '../db/database.js';
+import {
+  queryOne,
+  runTransaction,
+  type Database,
+  type Queryable,
+  type Transaction,
+} from '../db/database.js';
 import { Problem } from '../http/problem.js';
 import { hashSecret } from './secrets.js';
 import { normaliseUsername } from './users.js';
@@ -46,6 +52,21 @@ export function recordAttempt(db: Database, keys: ThrottleKeys, isSuccess: boole
       await recordFailure(transaction, keys.account, ACCOUNT_LIMIT);
       await recordFailure(transaction, keys.address, ADDRESS_LIMIT);
     }
+  });
+}
+
+/** Limits guesses at another secret, such as a pairing code. `attempt` fails with undefined. */
+export function runThrottled<Result>(
+  db: Database,
+  key: string,
+  attempt: (transaction: Transaction) => Promise<Result | undefined>,
+): Promise<Result | undefined> {
+  return runTransaction(db, async transaction => {
+    await transaction.query('SELECT pg_advisory_xact_lock(hashtext($1))', [key]);
+    await assertNotThrottled(transaction, { account: key, address: key });
+    const result = await attempt(transaction);
+    if (result === undefined) await recordFailure(transaction, key, ACCOUNT_LIMIT);
+    return result;
   });
 }
 

@@ -15,7 +15,8 @@ export const USER_SUMMARY_JSON = `json_strip_nulls(json_build_object(
 /** SQL for the API's UserProfile, from a row of `users`. */
 export const USER_PROFILE_JSON = `json_strip_nulls(json_build_object(
   'id', users.id, 'username', users.username, 'name', users.name, 'extension', users.extension,
-  'department', users.department, 'groupNames', users.group_names, 'isOnDuty', users.is_on_duty))`;
+  'department', users.department, 'groupNames', users.group_names, 'isOnDuty', users.is_on_duty,
+  'isGuest', CASE WHEN users.guest_expires_at IS NOT NULL THEN true END))`;
 
 export function normaliseUsername(username: string): string {
   return username.normalize('NFKC').trim().toLowerCase();

@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { z } from 'zod';
 import { getErrorMessage } from '../lib/text.js';
 import { createApiKeyCommand } from './commands/apiKey.js';
+import { createGuestCommand } from './commands/guest.js';
 import { createLicenceCommand } from './commands/licence.js';
 import { createMigrateCommand } from './commands/migrate.js';
 import { createSiteCommand } from './commands/site.js';
@@ -12,6 +13,7 @@ const commands = [
   createLicenceCommand(),
   createSiteCommand(),
   createUserCommand(),
+  createGuestCommand(),
   createApiKeyCommand(),
 ];
 

@@ -4,6 +4,7 @@ import helmet from 'helmet';
 import { pinoHttp } from 'pino-http';
 import { API_DOCUMENT_PATH } from '../api/apiDocument.js';
 import { createAuthenticator, securityHandlers } from '../auth/authentication.js';
+import { restrictGuestRequests } from '../guests/guestAccess.js';
 import { sanitiseJsonValue } from '../lib/text.js';
 import { serialiseError } from '../logger.js';
 import type { ServerContext } from '../serverModule.js';
@@ -41,6 +42,7 @@ export function createApp(context: ServerContext, routers: Router[], options: Ap
   app.use(helmet());
   if (config.CORS_ORIGINS.length > 0) app.use(createCorsHandler(config.CORS_ORIGINS));
   app.use(createAuthenticator(deliveryDb));
+  app.use(restrictGuestRequests);
   app.use(express.json({ limit: MAX_JSON_BYTES, reviver: sanitiseJsonValue }));
   app.use(
     createValidator({

@@ -8,6 +8,7 @@ import { siteTopic } from '../site/siteStore.js';
 import { CloseCode } from './connections.js';
 import { defineFrame } from './frameHandlers.js';
 import { startHeartbeats } from './heartbeat.js';
+import { deliverSessionFrames, sessionFrameTopic } from './sessionFrames.js';
 import { publishMessage, userFrameTopic } from './topics.js';
 
 function createSystemRouter({ bus, licence, site, logger }: ServerContext): Router {
@@ -47,6 +48,7 @@ export function createRealtimeModule(context: ServerContext): ServerModule {
     );
   });
   bus.subscribe(siteTopic, () => site.refresh());
+  bus.subscribe(sessionFrameTopic, messages => deliverSessionFrames(connections, messages));
   bus.subscribe(userFrameTopic, messages => {
     for (const { userIds, text } of messages) {
       const data = Buffer.from(text);

@@ -1,5 +1,6 @@
 import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
+import { assertFrameAllowed } from '../guests/guestAccess.js';
 import { Problem } from '../http/problem.js';
 import { getErrorMessage, sanitiseJsonValue } from '../lib/text.js';
 import type { ServerContext, ServerModule } from '../serverModule.js';
@@ -122,6 +123,7 @@ export class SocketHandler {
     const { connection } = this;
     if (!connection || connection.isClosedByServer) return;
     try {
+      assertFrameAllowed(connection.session, frame.type);
       await handler.handle(frame, connection);
     } catch (error) {
       const code = getRefusalCode(error);

@@ -6,6 +6,7 @@ import { mapSchema } from './sections/map.js';
 import { policiesSchema } from './sections/policies.js';
 import { routingSchema } from './sections/routing.js';
 import { serversSchema } from './sections/servers.js';
+import { voiceSchema } from './sections/voice.js';
 
 /** One line per section. A new section is optional or has a default. */
 export const siteSchema = z.strictObject({
@@ -16,6 +17,7 @@ export const siteSchema = z.strictObject({
   groups: groupsSchema,
   policies: policiesSchema,
   routing: routingSchema,
+  voice: voiceSchema,
   loneWorker: loneWorkerSchema,
   map: mapSchema,
 });

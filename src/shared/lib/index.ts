@@ -2,4 +2,5 @@ export * from './color';
 export * from './duration';
 export * from './emitter';
 export * from './imageSize';
+export * from './repeatOnClock';
 export * from './text';

@@ -8,7 +8,7 @@ export type SignalFrame = ApiSchemas['VoiceSignalFrame'];
 export interface RoomTarget {
   systemId: string;
   kind: VoiceRoomKind;
-  /** The id of the fire alarm, the group or the baby monitor. */
+  /** The fire alarm's id, the group's name or the baby monitor's id. */
   subjectId: string;
   /** The alarm's location, the group's name or the monitor's location. */
   title: string;
