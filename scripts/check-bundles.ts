@@ -43,6 +43,10 @@ for (const platform of ['android', 'ios']) {
   const bundlePath = buildBundle(platform);
   assertReleaseSources(bundlePath);
   const bytecodePath = join(OUTPUT_DIRECTORY, `${platform}.hbc`);
-  execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], { stdio: 'inherit' });
-  console.log(`${platform}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB of Hermes bytecode`);
+  execFileSync(HERMESC_PATH, ['-O', '-w', '-emit-binary', '-out', bytecodePath, bundlePath], {
+    stdio: 'inherit',
+  });
+  console.log(
+    `${platform}: ${(statSync(bytecodePath).size / 1e6).toFixed(2)} MB of Hermes bytecode`,
+  );
 }

@@ -1,4 +1,4 @@
-import { Children, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ALERT_COLOR, ON_ALERT_COLOR, SIZES, SPACING, type Theme } from '../config';
 import { blendColors } from '../lib';
@@ -18,6 +18,8 @@ interface ButtonProps {
   isDisabled?: boolean;
   isBusy?: boolean;
 }
+
+const IsInRowContext = createContext(false);
 
 function getButtonColors(theme: Theme, variant: ButtonVariant | 'disabled') {
   const createFilled = (face: string, label: string) => ({
@@ -55,8 +57,8 @@ export function Button({
   isBusy,
 }: ButtonProps) {
   const { haptics } = useDevice();
+  const isInRow = useContext(IsInRowContext);
   const colors = getButtonColors(useTheme(), isDisabled ? 'disabled' : variant);
-  const isFilled = variant === 'primary' || variant === 'alert';
   return (
     <RaisedPressable
       aria-label={label}
@@ -69,8 +71,8 @@ export function Button({
       faceColor={colors.face}
       borderColor={colors.border}
       shadowColor={colors.shadow}
-      faceStyle={[styles.face, { minHeight: isFilled ? SIZES.button : SIZES.touchTarget }]}
-      style={styles.button}
+      faceStyle={styles.face}
+      style={isInRow ? styles.rowItem : styles.button}
     >
       {isBusy && <ActivityIndicator color={colors.label} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={colors.label} />}
@@ -85,11 +87,7 @@ export function Button({
 export function ButtonRow({ children }: { children: ReactNode }) {
   return (
     <View style={styles.row}>
-      {Children.toArray(children).map((child, index) => (
-        <View key={index} style={styles.rowItem}>
-          {child}
-        </View>
-      ))}
+      <IsInRowContext value>{children}</IsInRowContext>
     </View>
   );
 }
@@ -97,12 +95,13 @@ export function ButtonRow({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   button: { alignSelf: 'stretch' },
   face: {
+    minHeight: SIZES.button,
     flexDirection: 'row',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
   label: { flexShrink: 1 },
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   rowItem: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },
 });
