@@ -1,9 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 import { OFFLINE_STATE, WIFI_STATE } from '../../dev/fakes/phone';
 import { getTestLogin } from '../../dev/installation';
+import type { Settings } from '../../src/entities/settings';
 
 /** The app in one browser tab. Inside `page.evaluate`, `klaxa.device` controls its stand-ins. */
 export class Phone {
+  /** Whether signing in leads straight to the inbox, without the first run's readiness screen. */
+  skipsReadiness = true;
+
   constructor(
     readonly page: Page,
     private readonly serverUrl: string,
@@ -20,6 +24,7 @@ export class Phone {
   }
 
   async submitSignIn({ address = this.serverUrl, username = 'm.keller', pin = undefined } = {}) {
+    if (this.skipsReadiness) await this.updateSettings({ hasSeenReadiness: true });
     await this.getField('Server address').fill(address);
     await this.getField('Username').fill(username);
     await this.getField('PIN').fill(pin ?? getTestLogin(username.trim().toLowerCase()).pin);
@@ -79,6 +84,11 @@ export class Phone {
       state => window.klaxa.device.network.setState(state),
       isOffline ? OFFLINE_STATE : WIFI_STATE,
     );
+  }
+
+  async updateSettings(payload: Partial<Settings>) {
+    const action = { type: 'settings/settingsChanged', payload };
+    await this.page.evaluate(action => window.klaxa.runtime.dispatch(action), action);
   }
 
   async advanceClock(durationMs: number) {
