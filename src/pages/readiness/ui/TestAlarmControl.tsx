@@ -1,8 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
+import { isAwaitingResponse, selectActiveAlarms } from '../../../entities/alarm';
 import { selectSystems } from '../../../entities/system';
 import { sendTestAlarm, type TestAlarmResult } from '../../../features/check-readiness';
+import { respondToAlarm } from '../../../features/respond-to-alarm';
 import { useAppDispatch } from '../../../shared/store';
 import { Button, Typography } from '../../../shared/ui';
 
@@ -37,6 +39,10 @@ export function TestAlarmControl() {
   const [isTesting, setIsTesting] = useState(false);
   const [results, setResults] = useState<TestAlarmResult[]>([]);
 
+  const soundingAlarm = useSelector(selectActiveAlarms).find(
+    alarm => alarm.details?.isTest && isAwaitingResponse(alarm),
+  );
+
   async function testSystems() {
     setIsTesting(true);
     setResults([]);
@@ -56,12 +62,28 @@ export function TestAlarmControl() {
           systemName={systems.length > 1 ? systems[index]?.profile.name : undefined}
         />
       ))}
-      <Button
-        icon="alarmBell"
-        label={t('readiness.test.send')}
-        isBusy={isTesting}
-        onPress={testSystems}
-      />
+      {soundingAlarm ? (
+        <Button
+          icon="check"
+          label={t('readiness.test.confirm')}
+          onPress={() =>
+            dispatch(
+              respondToAlarm({
+                systemId: soundingAlarm.systemId,
+                alarmId: soundingAlarm.id,
+                type: 'ack',
+              }),
+            )
+          }
+        />
+      ) : (
+        <Button
+          icon="alarmBell"
+          label={t('readiness.test.send')}
+          isBusy={isTesting}
+          onPress={testSystems}
+        />
+      )}
     </>
   );
 }

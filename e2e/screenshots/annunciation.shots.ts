@@ -1,0 +1,47 @@
+import { captureScreen, expect, ROUTINE_CALL, SAMPLE_ALARMS, test } from '../support';
+
+test('incoming alarms', async ({ installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await phone.getTab('Settings').click();
+  await installation.raiseAlarm({ ...ROUTINE_CALL, message: 'Infusion finished' });
+  await expect(phone.page.getByRole('alert')).toBeVisible();
+  await captureScreen(phone, 'alarm-banner');
+
+  await installation.raiseAlarm({ ...SAMPLE_ALARMS.nurse, priority: 2 });
+  await expect(phone.getButton('Acknowledge')).toBeEnabled();
+  await captureScreen(phone, 'incoming-nurse-call');
+
+  await installation.raiseAlarm(SAMPLE_ALARMS.fire);
+  await expect(phone.getText('1 of 2')).toBeVisible();
+  await expect(phone.getButton('Acknowledge')).toBeEnabled();
+  await captureScreen(phone, 'incoming-fire');
+
+  await phone.page.evaluate(() => window.klaxa.showLockScreen());
+  await phone.press(/^Silence/);
+  await captureScreen(phone, 'lock-screen');
+});
+
+test('settings and readiness', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await phone.page.evaluate(() => {
+    Object.assign(window.klaxa.device.systemSettings.states, {
+      batteryExemption: false,
+      alarmVolume: false,
+    });
+  });
+  await phone.getTab('Settings').click();
+  await captureScreen(phone, 'settings');
+
+  await phone.getRow('Night volume').click();
+  await captureScreen(phone, 'night-volume');
+  await phone.page.getByRole('radio', { name: 'Loud' }).click();
+
+  await phone.getRow('Alarm readiness').click();
+  await captureScreen(phone, 'readiness-failed');
+
+  await phone.press('Allow background use');
+  await phone.press('Raise the volume');
+  await phone.press('Send me a test alarm');
+  await expect(phone.getText(/^Test alarm arrived/)).toBeVisible();
+  await captureScreen(phone, 'readiness-passed');
+});
