@@ -12,6 +12,7 @@ export function createPhoneSections(phoneWindow: Window): PanelSection[] {
         'Wi-Fi': () => getDevice().network.setState(WIFI_STATE),
         'Mobile data': () => getDevice().network.setState(CELLULAR_STATE),
         'Enrol fingerprint': () => getDevice().biometrics.setOutcome('match'),
+        'Show the alarm lock screen': () => phoneWindow.klaxa.showLockScreen(),
         'Restart app': () => phoneWindow.location.reload(),
         'Open a second phone': () => window.open('/', '_blank', 'noopener'),
       },
