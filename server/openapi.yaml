@@ -130,6 +130,69 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Building management
+  /webhooks/alertmanager:
+    post:
+      operationId: receiveAlerts
+      summary: Receives firing and resolved alerts from Alertmanager or Grafana
+      security: [{ apiKey: [] }]
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AlertmanagerWebhook' }
+      responses:
+        '204': { description: Every alert is stored }
+        default: { $ref: '#/components/responses/Problem' }
+  /alarms/{id}/point:
+    get:
+      operationId: getPointHistory
+      summary: Reads the latest value, the trend and the earlier alarms of an alarm's point
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '200':
+          description: The point's history
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PointHistory' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shelvings:
+    get:
+      operationId: listShelvings
+      summary: Lists the shelved points and the 50 shelvings that ended last
+      responses:
+        '200':
+          description: The shelvings
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShelvingList' }
+        default: { $ref: '#/components/responses/Problem' }
+  /shelvings/{id}:
+    put:
+      operationId: shelvePoint
+      summary: Shelves the point of an active alarm. The caller chooses the id
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ShelvingInput' }
+      responses:
+        '200':
+          description: The shelving
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Shelving' }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: unshelvePoint
+      summary: Ends a shelving early
+      parameters:
+        - $ref: '#/components/parameters/RecordId'
+      responses:
+        '204': { description: The shelving has ended }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Tasks and attachments
   /tasks:
@@ -577,11 +640,13 @@ components:
           maxItems: 100
           items: { type: string, maxLength: 100 }
         dedupeKey: { type: string, minLength: 1, maxLength: 200 }
+        plant: { $ref: '#/components/schemas/PlantDetails' }
     AlarmDetails:
       description: Data that only some kinds of alarm carry
       type: object
       properties:
         isTest: { type: boolean }
+        plant: { $ref: '#/components/schemas/PlantDetails' }
         sessionIds:
           description: Of the recipients' devices, only those with these sessions receive the alarm
           type: array
@@ -697,6 +762,8 @@ components:
             - priorityRaised
             - source
             - resolved
+            - returnedUnanswered
+            - shelved
             - falseAlarm
             - expired
         groupNames: { type: array, items: { type: string } }
@@ -713,6 +780,115 @@ components:
               items: { $ref: '#/components/schemas/TimelineEntry' }
 
     # Building management
+    PointCondition: { type: string, enum: [normal, alarm, high, low, fault, silent] }
+    PlantDetails:
+      description: What a technician needs to know about the equipment behind an alarm
+      type: object
+      additionalProperties: false
+      properties:
+        pointId:
+          type: string
+          format: uuid
+          readOnly: true
+          description: Present if a connector raised the alarm
+        condition: { $ref: '#/components/schemas/PointCondition' }
+        equipment: { type: string, maxLength: 200 }
+        value: { type: number }
+        unit: { type: string, maxLength: 20 }
+        lowLimit: { type: number }
+        highLimit: { type: number }
+        instructions:
+          type: array
+          maxItems: 20
+          items: { type: string, maxLength: 500 }
+        zone: { type: string, maxLength: 200 }
+        lift:
+          type: object
+          additionalProperties: false
+          required: [car]
+          properties:
+            car: { type: string, maxLength: 200 }
+            floor: { type: string, maxLength: 200 }
+            extension: { type: string, maxLength: 50, description: The car's emergency phone }
+    PointSample:
+      type: object
+      required: [sampledAt, value]
+      properties:
+        sampledAt: { $ref: '#/components/schemas/Timestamp' }
+        value: { type: number }
+    EarlierAlarm:
+      type: object
+      required: [id, createdAt, isAcknowledged]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        createdAt: { $ref: '#/components/schemas/Timestamp' }
+        clearedAt: { $ref: '#/components/schemas/Timestamp' }
+        isAcknowledged: { type: boolean }
+    PointHistory:
+      type: object
+      required: [trendEndAt, samples, earlierAlarms, earlierAlarmCount]
+      properties:
+        trendEndAt: { $ref: '#/components/schemas/Timestamp' }
+        latestSample: { $ref: '#/components/schemas/PointSample' }
+        samples: { type: array, items: { $ref: '#/components/schemas/PointSample' } }
+        earlierAlarms:
+          description: The five most recent
+          type: array
+          items: { $ref: '#/components/schemas/EarlierAlarm' }
+        earlierAlarmCount: { type: integer }
+    ShelvingInput:
+      type: object
+      additionalProperties: false
+      required: [alarmId, durationMin, reason]
+      properties:
+        alarmId: { $ref: '#/components/schemas/Uuid' }
+        durationMin: { type: integer, minimum: 1, maximum: 10080 }
+        reason: { type: string, minLength: 1, maxLength: 1000 }
+        verificationMethod: { $ref: '#/components/schemas/VerificationMethod' }
+    Shelving:
+      type: object
+      required: [id, pointName, source, condition, reason, shelvedBy, shelvedAt, shelvedUntil]
+      properties:
+        id: { $ref: '#/components/schemas/Uuid' }
+        pointName: { type: string }
+        location: { type: string }
+        source: { type: string }
+        condition: { $ref: '#/components/schemas/PointCondition' }
+        reason: { type: string }
+        shelvedBy: { $ref: '#/components/schemas/UserSummary' }
+        shelvedAt: { $ref: '#/components/schemas/Timestamp' }
+        shelvedUntil: { $ref: '#/components/schemas/Timestamp' }
+        endedAt: { $ref: '#/components/schemas/Timestamp' }
+        endedBy: { $ref: '#/components/schemas/UserSummary' }
+    ShelvingList:
+      type: object
+      required: [active, ended]
+      properties:
+        active: { type: array, items: { $ref: '#/components/schemas/Shelving' } }
+        ended: { type: array, items: { $ref: '#/components/schemas/Shelving' } }
+    AlertmanagerAlert:
+      type: object
+      required: [status, labels]
+      properties:
+        status: { type: string, enum: [firing, resolved] }
+        labels: { type: object, additionalProperties: { type: string } }
+        annotations: { type: [object, 'null'], additionalProperties: { type: string } }
+        fingerprint: { type: string }
+    AlertmanagerWebhook:
+      type: object
+      required: [alerts]
+      properties:
+        alerts: { type: array, items: { $ref: '#/components/schemas/AlertmanagerAlert' } }
+    WebhookEvent:
+      description: The body of an outgoing webhook
+      type: object
+      required: [type, timestamp, alarm]
+      properties:
+        type: { type: string, enum: [alarm.acknowledged, alarm.escalated, alarm.cleared] }
+        timestamp: { $ref: '#/components/schemas/Timestamp' }
+        cause: { type: string, description: The `cause` of the timeline entry }
+        userId: { $ref: '#/components/schemas/Uuid' }
+        alarm: { $ref: '#/components/schemas/Alarm' }
 
     # Tasks and attachments
     ParentType: { type: string, enum: [alarm, task] }

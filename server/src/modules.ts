@@ -1,15 +1,18 @@
 import { createAlarmModule } from './alarms/alarmModule.js';
 import { createAuthModule } from './auth/authModule.js';
 import { createBabyPhoneModule } from './baby-phone/babyPhoneModule.js';
+import { createConnectorModule } from './connectors/connectorModule.js';
 import { createEscalationModule } from './escalation/escalationModule.js';
 import { createGuestModule } from './guests/guests.js';
 import { createLicenceModule } from './licence/licenceModule.js';
 import { createLoneWorkerModule } from './lone-worker/loneWorkerModule.js';
 import { createMailModule } from './mail/mailModule.js';
+import { createPointModule } from './points/pointModule.js';
 import { createPresenceModule } from './presence/presenceModule.js';
 import { createRealtimeModule } from './realtime/realtimeModule.js';
 import type { ServerModuleFactory } from './serverModule.js';
 import { createVoiceModule } from './voice/voiceModule.js';
+import { createWebhookModule } from './webhooks/webhookModule.js';
 
 export const moduleFactories: ServerModuleFactory[] = [
   createRealtimeModule,
@@ -23,4 +26,7 @@ export const moduleFactories: ServerModuleFactory[] = [
   createVoiceModule,
   createBabyPhoneModule,
   createGuestModule,
+  createPointModule,
+  createConnectorModule,
+  createWebhookModule,
 ];

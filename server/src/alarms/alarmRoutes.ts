@@ -39,7 +39,7 @@ export function createAlarmRouter(context: ServerContext): Router {
 
   router.post('/alarms', async (request: ValidatedRequest<Schemas['AlarmInput']>, response) => {
     licence.assertValid();
-    const { body } = request;
+    const { plant, ...body } = request.body;
     if ((body.lat === undefined) !== (body.lng === undefined)) {
       throw new Problem(400, 'invalidRequest', 'lat and lng must be given together');
     }
@@ -51,6 +51,7 @@ export function createAlarmRouter(context: ServerContext): Router {
     const { alarm, isNew } = await acceptAlarm({
       input: {
         ...body,
+        details: plant && { plant },
         source: body.source ?? apiKey.name,
         groupNames: body.groupNames && resolveGroupNames(site.current, body.groupNames),
       },

@@ -186,6 +186,7 @@ export class AlarmService {
     }
     return this.changeLocked(transaction, [record], change => {
       change.alarm.repeatCount += 1;
+      if (input.details) change.alarm.details = { ...change.alarm.details, ...input.details };
       if (isMoreUrgent) reopenAlarm(change, { cause: 'priorityRaised' });
     });
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { nameSchema } from './sections/common.js';
+import { connectorsSchema } from './sections/connectors.js';
 import { groupsSchema } from './sections/groups.js';
 import { loneWorkerSchema } from './sections/loneWorker.js';
 import { mapSchema } from './sections/map.js';
@@ -7,6 +8,7 @@ import { policiesSchema } from './sections/policies.js';
 import { routingSchema } from './sections/routing.js';
 import { serversSchema } from './sections/servers.js';
 import { voiceSchema } from './sections/voice.js';
+import { webhooksSchema } from './sections/webhooks.js';
 
 /** One line per section. A new section is optional or has a default. */
 export const siteSchema = z.strictObject({
@@ -17,6 +19,8 @@ export const siteSchema = z.strictObject({
   groups: groupsSchema,
   policies: policiesSchema,
   routing: routingSchema,
+  connectors: connectorsSchema,
+  webhooks: webhooksSchema,
   voice: voiceSchema,
   loneWorker: loneWorkerSchema,
   map: mapSchema,

@@ -18,6 +18,7 @@ function describeEvent(t: TFunction, entry: TimelineEntry): string {
         ? t('alarms.timeline.escalatedTo', { groups: entry.groupNames.join(', ') })
         : t('alarms.timeline.escalated');
     case 'cleared':
+      if (entry.cause === 'shelved') return t('building.shelving.timelineEntry', { name });
       return entry.user ? t('alarms.timeline.resolved', { name }) : t('alarms.timeline.cleared');
     case 'commented':
       return name;
@@ -30,7 +31,8 @@ function describeEvent(t: TFunction, entry: TimelineEntry): string {
 export function describeEntry(t: TFunction, entry: TimelineEntry): string {
   const { cause, occurredAt, recordedAt } = entry;
   const parts = [describeEvent(t, entry)];
-  if (cause && cause !== 'resolved') parts.push(t(`alarms.timeline.cause.${cause}`));
+  if (cause && cause !== 'resolved' && cause !== 'shelved')
+    parts.push(t(`alarms.timeline.cause.${cause}`));
   if (recordedAt && Date.parse(recordedAt) - Date.parse(occurredAt) >= LATE_ARRIVAL_MS) {
     parts.push(t('alarms.timeline.recordedAt', { time: formatLogTime(recordedAt) }));
   }

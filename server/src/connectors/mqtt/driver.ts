@@ -1,0 +1,88 @@
+import { connect, type IPublishPacket } from 'mqtt';
+import {
+  PEER_DEVICE_KEY,
+  supervisePeer,
+  type ConnectorDriver,
+  type EventSink,
+  type RunningConnector,
+} from '../sourceEvent.js';
+import type { MqttConfig } from './schema.js';
+import { getPointKeyPrefix, toSourceEvent } from './toSourceEvent.js';
+
+const KEEPALIVE_SEC = 10;
+const RECONNECT_DELAY_MS = 2000;
+const ALIVE_INTERVAL_MS = 1000;
+
+function startConnector(config: MqttConfig, sink: EventSink): RunningConnector {
+  const client = connect(config.url, {
+    username: config.username,
+    password: config.password,
+    clientId: config.clientId ?? `klaxa-${config.name}`,
+    // The broker keeps QoS 1 messages while neither server is connected.
+    clean: false,
+    resubscribe: false,
+    keepalive: KEEPALIVE_SEC,
+    reconnectPeriod: RECONNECT_DELAY_MS,
+    reconnectOnConnackError: true,
+  });
+  let isSubscribed = false;
+
+  async function subscribeToTopics(): Promise<void> {
+    await client.subscribeAsync([...new Set(config.points.map(point => point.topic))], { qos: 1 });
+    isSubscribed = true;
+  }
+
+  async function reportMessage({ topic, payload, retain, dup }: IPublishPacket): Promise<void> {
+    const message = { topic, payload: Buffer.from(payload), isReplay: retain || dup };
+    for (const point of config.points) {
+      const event = toSourceEvent(point, message);
+      if (!event) continue;
+      // A retained message can be of any age, so it is no sign of life.
+      if (point.silenceTimeoutSec && !retain) sink.reportAlive(getPointKeyPrefix(point));
+      await sink.reportEvent(event);
+    }
+  }
+
+  // The library sends PUBACK only after `done`. Dropping the connection makes the broker redeliver.
+  client.handleMessage = (packet, done) => {
+    const { stream } = client;
+    reportMessage(packet).then(
+      () => done(),
+      (error: unknown) => {
+        sink.logger.warn({ err: error, topic: packet.topic }, 'MQTT message was not stored');
+        stream.destroy();
+      },
+    );
+  };
+  client.on('connect', () => {
+    subscribeToTopics().catch((error: unknown) => {
+      sink.logger.error({ err: error }, 'MQTT subscription failed');
+    });
+  });
+  client.on('close', () => (isSubscribed = false));
+  client.on('error', error => sink.logger.warn({ err: error }, 'MQTT connection failed'));
+
+  const aliveTimer = setInterval(() => {
+    if (isSubscribed) sink.reportAlive(PEER_DEVICE_KEY);
+  }, ALIVE_INTERVAL_MS);
+
+  return {
+    async stop() {
+      clearInterval(aliveTimer);
+      await client.endAsync(true);
+    },
+  };
+}
+
+export function createMqttDriver(config: MqttConfig): ConnectorDriver {
+  const supervisedPoints = config.points.flatMap(point => {
+    const { name, silenceTimeoutSec } = point;
+    return silenceTimeoutSec ? [{ key: getPointKeyPrefix(point), name, silenceTimeoutSec }] : [];
+  });
+  return {
+    supervisedDevices: [...supervisePeer(config), ...supervisedPoints],
+    hasPoint: pointKey =>
+      config.points.some(point => pointKey.startsWith(getPointKeyPrefix(point))),
+    start: sink => startConnector(config, sink),
+  };
+}

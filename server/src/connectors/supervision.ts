@@ -1,0 +1,24 @@
+import type { SourceEvent, SupervisedDevice } from './sourceEvent.js';
+
+const SUPERVISION_KEY_PREFIX = '$connection/';
+
+export function getSupervisionPointKey(device: SupervisedDevice): string {
+  return SUPERVISION_KEY_PREFIX + device.key;
+}
+
+export function isSupervisionPointKey(pointKey: string): boolean {
+  return pointKey.startsWith(SUPERVISION_KEY_PREFIX);
+}
+
+/** Clears the device's silence alarm and restarts its deadline. */
+export function createAliveEvent(
+  { silencePriority }: { silencePriority: number },
+  device: SupervisedDevice,
+): SourceEvent {
+  return {
+    pointKey: getSupervisionPointKey(device),
+    condition: 'normal',
+    silenceTimeoutSec: device.silenceTimeoutSec,
+    description: { name: device.name, priority: silencePriority, offDelaySec: 0 },
+  };
+}
