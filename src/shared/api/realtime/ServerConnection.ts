@@ -1,7 +1,7 @@
 import { isSessionRefusal } from '../protocol';
 import type { ApiSchemas, ConnectionProblem, ServerFrame, ServerRole } from '../types';
 import { AddressRace, type AddressFailure } from './AddressRace';
-import { getRetryDelayMs } from './backoff';
+import { getOpenTimeoutMs, getRetryDelayMs } from './backoff';
 import { diagnoseFailures } from './diagnoseFailures';
 import { selectMainProblem } from './problems';
 import { ServerSocket, type SocketFailure } from './ServerSocket';
@@ -145,6 +145,7 @@ export class ServerConnection {
     const socket: ServerSocket = new ServerSocket({
       device,
       url,
+      openTimeoutMs: getOpenTimeoutMs(this.failureCount),
       syncTimeoutMs: this.syncTimeoutMs,
       createHello,
       onFrame,

@@ -1,0 +1,61 @@
+import { getServerNowMs } from '../../src/entities/system';
+import { setUpTestBed, type TestBed } from '../link';
+
+const TEN_MINUTES_MS = 600_000;
+const FIVE_HOURS_MS = 18_000_000;
+
+let bed: TestBed;
+setUpTestBed(newBed => (bed = newBed), { isSignedIn: false });
+
+function getClockErrorMs(): number {
+  const estimateMs = bed.dispatch(getServerNowMs(bed.system.id));
+  return Math.abs(estimateMs - Date.parse(bed.system.getTimestamp()));
+}
+
+describe.each([TEN_MINUTES_MS, -TEN_MINUTES_MS])('with a phone clock error of %i ms', errorMs => {
+  it("derives ages and deadlines from the server's time", async () => {
+    bed.clock.shiftWallClock(errorMs);
+    await bed.signIn();
+
+    expect(getClockErrorMs()).toBeLessThan(1000);
+  });
+
+  it("stamps an offline action with the server's time, also after a restart", async () => {
+    bed.clock.shiftWallClock(errorMs);
+    const alarm = bed.system.raiseAlarm();
+    await bed.signIn();
+    Object.values(bed.proxies).forEach(proxy => proxy.setFault('reset'));
+    await bed.restartApp();
+    await bed.acknowledgeAlarm(alarm.id);
+
+    const occurredAtMs = Date.parse(bed.state.pendingActions[0]?.frame.occurredAt ?? '');
+    expect(Math.abs(occurredAtMs - Date.parse(bed.system.getTimestamp()))).toBeLessThan(1000);
+  });
+
+  it('corrects a jump at the next heartbeat, and keeps its sockets and the order', async () => {
+    await bed.signIn();
+    const olderAlarm = bed.system.raiseAlarm();
+    await bed.settle();
+    bed.clock.shiftWallClock(errorMs);
+    await bed.advanceTime(5000);
+    const newerAlarm = bed.system.raiseAlarm();
+    await bed.settle();
+
+    expect(getClockErrorMs()).toBeLessThan(1000);
+    expect(bed.proxies.standby.connectionCount).toBe(1);
+    expect(bed.alarmIds).toEqual([newerAlarm.id, olderAlarm.id]);
+  });
+});
+
+it("loses nothing after the server's clock is set back by 5 h", async () => {
+  const firstAlarm = bed.system.raiseAlarm({ priority: 1 });
+  await bed.signIn();
+  bed.runtime.stop();
+  bed.system.clockShiftMs = -FIVE_HOURS_MS;
+  bed.system.updateAlarm(firstAlarm.id, { state: 'escalated' });
+  const secondAlarm = bed.system.raiseAlarm({ priority: 2 });
+  await bed.restartApp();
+
+  expect(bed.alarmIds).toEqual([firstAlarm.id, secondAlarm.id]);
+  expect(bed.getAlarm(firstAlarm.id)?.state).toBe('escalated');
+});

@@ -1,0 +1,3 @@
+export * from './FaultProxy';
+export * from './setUpTestBed';
+export * from './TestBed';
