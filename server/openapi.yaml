@@ -284,6 +284,33 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Telephony
+  /telephony/settings:
+    get:
+      operationId: getTelephonySettings
+      summary: The dial plan and the caller's own SIP account
+      responses:
+        '200':
+          description: The settings
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TelephonySettings' }
+        default: { $ref: '#/components/responses/Problem' }
+  /directory:
+    get:
+      operationId: getDirectory
+      summary: The site's phone book, and who is on duty
+      parameters:
+        - name: revision
+          in: query
+          description: The revision that the caller holds. If it is current, `entries` is omitted
+          schema: { type: string, maxLength: 100 }
+      responses:
+        '200':
+          description: The directory
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Directory' }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Voice rooms and baby phone
   /voice/ice-configuration:
@@ -741,6 +768,7 @@ components:
             - reopened
             - repeated
             - callStarted
+            - callEnded
             - commented
             - cleared
         occurredAt: { $ref: '#/components/schemas/Timestamp' }
@@ -750,6 +778,7 @@ components:
         actionId: { $ref: '#/components/schemas/Uuid' }
         user: { $ref: '#/components/schemas/UserSummary' }
         text: { type: string, description: The user's own words }
+        call: { $ref: '#/components/schemas/TimelineCall' }
         cause:
           type: string
           enum:
@@ -1062,6 +1091,98 @@ components:
         occurredAt: { $ref: '#/components/schemas/Timestamp' }
 
     # Telephony
+    DialPlan:
+      type: object
+      required: [trunkPrefix, maxExtensionLength, externalFormat, numberRanges, emergencyNumbers]
+      properties:
+        country: { type: string, description: ISO 3166-1 alpha-2 }
+        trunkPrefix: { type: string }
+        maxExtensionLength: { type: integer }
+        externalFormat: { type: string, enum: [national, e164] }
+        numberRanges:
+          description: The site's public numbers, each of which reaches an extension
+          type: array
+          items:
+            type: object
+            required: [firstNumber, firstExtension, count]
+            properties:
+              firstNumber: { type: string, description: E.164 }
+              firstExtension: { type: string }
+              count: { type: integer }
+        emergencyNumbers:
+          description: The numbers that open the phone's own dialler
+          type: array
+          items: { type: string }
+    SipAccount:
+      type: object
+      required: [webSocketUrls, domain, realm, username, authUsername, ha1, displayName]
+      properties:
+        webSocketUrls: { type: array, minItems: 1, items: { type: string } }
+        domain: { type: string }
+        realm: { type: string }
+        username: { type: string }
+        authUsername: { type: string }
+        ha1: { type: string, description: 'The MD5 digest of `authUsername:realm:password`' }
+        displayName: { type: string }
+    TelephonySettings:
+      type: object
+      required: [dialPlan]
+      properties:
+        dialPlan: { $ref: '#/components/schemas/DialPlan' }
+        sipAccount: { $ref: '#/components/schemas/SipAccount' }
+    DirectoryEntryKind: { type: string, enum: [person, room, bedTerminal, lift, service] }
+    DirectoryEntry:
+      type: object
+      required: [id, kind, name, numbers]
+      properties:
+        id: { type: string }
+        kind: { $ref: '#/components/schemas/DirectoryEntryKind' }
+        name: { type: string }
+        numbers: { type: array, minItems: 1, items: { type: string } }
+        department: { type: string }
+        room: { type: string }
+        userId: { $ref: '#/components/schemas/Uuid' }
+        isFavourite: { type: boolean }
+    Directory:
+      type: object
+      required: [revision, onDutyUserIds]
+      properties:
+        revision: { type: string }
+        onDutyUserIds: { type: array, items: { $ref: '#/components/schemas/Uuid' } }
+        entries: { type: array, items: { $ref: '#/components/schemas/DirectoryEntry' } }
+    CallOutcome:
+      type: string
+      enum:
+        - answered
+        - answeredElsewhere
+        - missed
+        - cancelled
+        - busy
+        - noAnswer
+        - unknownNumber
+        - declined
+        - noConnection
+        - mobileNetwork
+    TimelineCall:
+      type: object
+      required: [number]
+      properties:
+        number: { type: string }
+        name: { type: string, description: The number's name in the directory }
+        outcome: { $ref: '#/components/schemas/CallOutcome' }
+        durationSec: { type: integer }
+    CallReportFrame:
+      description: Records the start of a call on an alarm's timeline or, with `outcome`, its end
+      type: object
+      required: [type, actionId, alarmId, occurredAt, number]
+      properties:
+        type: { type: string, enum: [call.report] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        alarmId: { $ref: '#/components/schemas/Uuid' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        number: { type: string, pattern: '^[0-9*#+ ]{1,200}$' }
+        outcome: { $ref: '#/components/schemas/CallOutcome' }
+        durationSec: { type: integer, minimum: 0, maximum: 1000000 }
 
     # Voice rooms and baby phone
     IceConfiguration:
@@ -1378,6 +1499,7 @@ components:
       oneOf:
         - $ref: '#/components/schemas/AlarmActionFrame'
         - $ref: '#/components/schemas/DutyFrame'
+        - $ref: '#/components/schemas/CallReportFrame'
         - $ref: '#/components/schemas/EmergencyFrame'
         - $ref: '#/components/schemas/EmergencyCancelFrame'
         - $ref: '#/components/schemas/CheckInFrame'

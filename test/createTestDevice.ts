@@ -4,8 +4,8 @@ import { createFakeDevice } from '../dev/fakes/createFakeDevice';
 import { createSqlJsDatabase } from '../dev/fakes/storage';
 import type { OpenSocket } from '../src/shared/device';
 
-export const openNodeSocket: OpenSocket = (url, handlers) => {
-  const socket = new WebSocket(url);
+export const openNodeSocket: OpenSocket = (url, handlers, subprotocol) => {
+  const socket = new WebSocket(url, subprotocol);
   let errorMessage = '';
   socket.on('open', () => handlers.onOpen());
   socket.on('message', data => handlers.onMessage(String(data)));

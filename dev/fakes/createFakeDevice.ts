@@ -2,6 +2,7 @@ import type { DeviceServices } from '../../src/shared/device';
 import { createFakeClock } from './clock';
 import { createFakeAlertServices } from './fakeAlertServices';
 import { createFakeLocation, FakeMapFrame } from './fakeLocation';
+import { createFakeTelephonyServices } from './fakeTelephony';
 import { createFakeVoiceServices } from './fakeVoiceServices';
 import { createFakeFileServices } from './files';
 import {
@@ -24,6 +25,7 @@ export function createFakeDevice() {
   const clock = createFakeClock({ isRunning: true });
   return {
     ...createFakeAlertServices(clock, appLifecycle),
+    ...createFakeTelephonyServices(clock),
     ...createFakeVoiceServices(),
     ...createFakeFileServices(),
     appLifecycle,

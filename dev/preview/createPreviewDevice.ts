@@ -1,6 +1,7 @@
 import { TextInput } from 'react-native';
 import type { DeviceServices } from '../../src/shared/device';
 import { createFakeDevice } from '../fakes/createFakeDevice';
+import { createDevTelephonyClient } from '../fakes/fakeTelephony';
 import { createFakeDeviceInfo } from '../fakes/phone';
 import { IframeMapFrame } from './IframeMapFrame';
 import { createPreviewNetwork } from './network';
@@ -10,11 +11,11 @@ import { createPreviewVoiceServices } from './voice';
 
 export async function createPreviewDevice() {
   const fakeDevice = createFakeDevice();
+  const sipDevice = { ...fakeDevice, ...createPreviewNetwork(), ...createPreviewVoiceServices() };
   return {
-    ...fakeDevice,
-    ...createPreviewNetwork(),
-    ...createPreviewVoiceServices(),
+    ...sipDevice,
     ...(await createPreviewFileServices()),
+    createTelephonyClient: createDevTelephonyClient(sipDevice, fakeDevice.pbx),
     database: await openPreviewDatabase(),
     deviceInfo: createFakeDeviceInfo(navigator.language),
     secureStore: createPreviewSecureStore(),

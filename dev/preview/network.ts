@@ -21,19 +21,23 @@ export function createPreviewNetwork() {
     }
   };
 
-  const openSocket: OpenSocket = (url, handlers) => {
+  const openSocket: OpenSocket = (url, handlers, subprotocol) => {
     if (isOffline()) {
       setTimeout(() => handlers.onClose(ABNORMAL_CLOSURE_CODE, 'Network is unreachable'));
       return { send: () => undefined, close: () => undefined };
     }
     const unsubscribe = network.subscribe(() => isOffline() && socket.close());
-    const socket = openWebSocket(url, {
-      ...handlers,
-      onClose: (code, reason) => {
-        unsubscribe();
-        handlers.onClose(code, reason);
+    const socket = openWebSocket(
+      url,
+      {
+        ...handlers,
+        onClose: (code, reason) => {
+          unsubscribe();
+          handlers.onClose(code, reason);
+        },
       },
-    });
+      subprotocol,
+    );
     return socket;
   };
 

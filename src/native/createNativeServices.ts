@@ -15,6 +15,7 @@ import { createPermissions } from './permissions';
 import { createPhotoServices } from './photos';
 import { createSecureStore } from './secureStore';
 import { openSocket } from './socket';
+import { createTelephonyServices } from './telephony';
 import { createVoiceServices } from './voice';
 
 export function createNativeServices(): DeviceServices {
@@ -22,12 +23,15 @@ export function createNativeServices(): DeviceServices {
   const crashReporter = createCrashReporter();
   const appLifecycle = createAppLifecycle();
   const clock = createClock();
+  const network = createNetworkMonitor();
+  const voiceServices = createVoiceServices();
   return {
     ...createAlertServices(appLifecycle, crashReporter),
     ...createFileServices(),
     ...createLocationServices(clock),
     ...createPhotoServices(),
-    ...createVoiceServices(),
+    ...createTelephonyServices({ ...voiceServices, clock, crashReporter, network, openSocket }),
+    ...voiceServices,
     appLifecycle,
     biometrics: createBiometrics(),
     clock,
@@ -35,7 +39,7 @@ export function createNativeServices(): DeviceServices {
     database: openDatabase(),
     deviceInfo: createDeviceInfo(),
     haptics: createHaptics(),
-    network: createNetworkMonitor(),
+    network,
     openSocket,
     permissions: createPermissions(),
     secureStore: createSecureStore(),

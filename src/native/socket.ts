@@ -2,8 +2,8 @@ import type { OpenSocket } from '../shared/device';
 
 const ABNORMAL_CLOSURE_CODE = 1006;
 
-export const openSocket: OpenSocket = (url, handlers) => {
-  const socket = new WebSocket(url);
+export const openSocket: OpenSocket = (url, handlers, subprotocol) => {
+  const socket = new WebSocket(url, subprotocol);
   let isCloseRequested = false;
 
   socket.onopen = () => {

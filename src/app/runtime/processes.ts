@@ -1,7 +1,9 @@
 import { loadSettings } from '../../entities/settings';
 import { loadSoundRules } from '../../entities/sound-rule';
 import { startAnnunciation } from '../../features/annunciate-alarm';
+import { startTelephony } from '../../features/start-call';
 import { startDeliverySupervision } from '../../features/supervise-delivery';
+import { loadFavourites, startContactSync } from '../../features/sync-contacts';
 import { restoreSessions, startRecordSync, startWifiFallback } from '../../features/sync-records';
 import { loadResponseRefusals, startSavingResponseRefusals } from '../../features/respond-to-alarm';
 import { loadPinLock, startPinCleanup } from '../../features/verify-pin';
@@ -13,6 +15,7 @@ import { startPushDelivery } from './startPushDelivery';
 /** Fill the store from the device's storage, in this order, before any process starts. */
 export const LOADERS: (() => AppThunk<RootState>)[] = [
   loadSettings,
+  loadFavourites,
   loadSoundRules,
   loadPinLock,
   loadResponseRefusals,
@@ -23,6 +26,8 @@ export const LOADERS: (() => AppThunk<RootState>)[] = [
 export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
   startPinCleanup,
   startSavingResponseRefusals,
+  startContactSync,
+  startTelephony,
   startRecordSync,
   startPushDelivery,
   startAnnunciation,

@@ -1,5 +1,7 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { alarmsSlice } from '../../entities/alarm';
+import { callsSlice } from '../../entities/call';
+import { contactsSlice } from '../../entities/contact';
 import { pendingActionsSlice } from '../../entities/pending-action';
 import { settingsSlice } from '../../entities/settings';
 import { soundRulesSlice } from '../../entities/sound-rule';
@@ -13,7 +15,9 @@ import { navigationSlice } from '../../shared/navigation';
 export const rootReducer = combineSlices(
   alarmsSlice,
   annunciationSlice,
+  callsSlice,
   connectionsSlice,
+  contactsSlice,
   navigationSlice,
   pendingActionsSlice,
   pinSlice,

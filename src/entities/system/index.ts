@@ -1,6 +1,7 @@
 export { siteVersionChanged, systemSignedOut, systemSynchronised } from '../../shared/api';
 export * from './lib/describeProblem';
 export * from './model/connectionsSlice';
+export * from './model/processes';
 export * from './model/selectors';
 export * from './model/serverClock';
 export * from './model/servers';

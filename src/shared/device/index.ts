@@ -13,4 +13,5 @@ export type * from './services';
 export type * from './sound';
 export type * from './storage';
 export type * from './systemSettings';
+export type * from './telephony';
 export type * from './webRtc';

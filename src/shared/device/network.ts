@@ -30,4 +30,4 @@ export interface Socket {
   close(): void;
 }
 
-export type OpenSocket = (url: string, handlers: SocketHandlers) => Socket;
+export type OpenSocket = (url: string, handlers: SocketHandlers, subprotocol?: string) => Socket;

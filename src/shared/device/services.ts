@@ -14,6 +14,12 @@ import type { CameraViewProps, PhotoLibrary } from './photos';
 import type { AlarmPlayer, AudioSession } from './sound';
 import type { SecureStore, SqlDatabase } from './storage';
 import type { LockScreen, SystemSettings } from './systemSettings';
+import type {
+  ContactsProvider,
+  CreateTelephonyClient,
+  OpenSystemDialler,
+  ReadClipboardText,
+} from './telephony';
 import type { LoadWebRtc } from './webRtc';
 
 /** Everything that the app needs from the device. The entry point builds it and passes it in. */
@@ -24,7 +30,9 @@ export interface DeviceServices {
   backgroundService: BackgroundService;
   biometrics: Biometrics;
   clock: Clock;
+  contacts: ContactsProvider;
   crashReporter: CrashReporter;
+  createTelephonyClient: CreateTelephonyClient;
   database: SqlDatabase;
   deviceInfo: DeviceInfo;
   /** The OS may delete these files when storage is low. */
@@ -39,9 +47,11 @@ export interface DeviceServices {
   network: NetworkMonitor;
   notifications: NotificationPresenter;
   openSocket: OpenSocket;
+  openSystemDialler: OpenSystemDialler;
   permissions: Permissions;
   photoLibrary: PhotoLibrary;
   pushGateway: PushGateway;
+  readClipboardText: ReadClipboardText;
   secureStore: SecureStore;
   systemSettings: SystemSettings;
   /** Loads lazily, so it needs a `Suspense` boundary. */

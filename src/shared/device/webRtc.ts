@@ -39,6 +39,10 @@ export interface StatsEntry {
   type: string;
   /** The peak amplitude, from 0 to 1. */
   audioLevel?: number;
+  packetsReceived?: number;
+  packetsLost?: number;
+  nominated?: boolean;
+  currentRoundTripTime?: number;
 }
 
 export type PeerConnectionState =

@@ -13,8 +13,11 @@ export interface RecordListProps {
   onSelect(record: RecordReference): void;
 }
 
+export type CallSection = 'phoneBook' | 'recent' | 'keypad' | 'talk';
+
 export type TabRoutes = {
   Alarms: undefined;
+  Call: { section?: CallSection } | undefined;
   Safety: { section?: 'loneWorker' | 'babyPhone' } | undefined;
   Settings: undefined;
 };
@@ -22,6 +25,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   SignIn: { address?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ActiveCall: undefined;
   AddSystem: { address?: string } | undefined;
   AlarmDetail: RecordReference;
   Readiness: { isFirstRun?: boolean } | undefined;

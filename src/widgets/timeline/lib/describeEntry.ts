@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import type { ApiSchemas } from '../../../shared/api';
 import { formatLogTime } from '../../../shared/i18n';
+import { describeCall } from './describeCall';
 
 type TimelineEntry = ApiSchemas['TimelineEntry'];
 
@@ -20,6 +21,9 @@ function describeEvent(t: TFunction, entry: TimelineEntry): string {
     case 'cleared':
       if (entry.cause === 'shelved') return t('building.shelving.timelineEntry', { name });
       return entry.user ? t('alarms.timeline.resolved', { name }) : t('alarms.timeline.cleared');
+    case 'callStarted':
+    case 'callEnded':
+      return describeCall(t, name, entry.call);
     case 'commented':
       return name;
     default:

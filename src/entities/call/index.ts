@@ -1,0 +1,3 @@
+export * from './model/callsSlice';
+export * from './model/rules';
+export type * from './model/types';

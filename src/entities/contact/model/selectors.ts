@@ -1,0 +1,58 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { FALLBACK_DIAL_PLAN, type DialPlan } from '../../../shared/dial-plan';
+import { buildPhoneBook } from './phoneBook';
+import { groupIntoSections } from './sections';
+import type { Contact, ContactsRootState } from './types';
+
+export interface PhoneBookState extends ContactsRootState {
+  calls: { lineBySystemId: Record<string, { dialPlan: DialPlan }> };
+}
+
+export const selectContactsAccess = (state: ContactsRootState) => state.contacts.access;
+
+export const selectPhoneBook = createSelector(
+  (state: PhoneBookState) => state.contacts.directoryBySystemId,
+  (state: PhoneBookState) => state.contacts.deviceContacts,
+  // The first system's plan decides which numbers of a device contact are duplicates.
+  (state: PhoneBookState) =>
+    Object.values(state.calls.lineBySystemId)[0]?.dialPlan ?? FALLBACK_DIAL_PLAN,
+  buildPhoneBook,
+);
+
+export const selectContactSections = createSelector(selectPhoneBook, groupIntoSections);
+
+function isFavourite(contact: Contact, overrides: Record<string, boolean>): boolean {
+  return overrides[contact.id] ?? contact.isDefaultFavourite;
+}
+
+export function selectIsFavourite(state: ContactsRootState, contact: Contact): boolean {
+  return isFavourite(contact, state.contacts.favouriteOverrides);
+}
+
+export const selectFavourites = createSelector(
+  selectPhoneBook,
+  (state: PhoneBookState) => state.contacts.favouriteOverrides,
+  (phoneBook, overrides) =>
+    phoneBook.map(({ contact }) => contact).filter(contact => isFavourite(contact, overrides)),
+);
+
+/** `undefined` if the contact is not a colleague, or if the status is not current. */
+export function selectIsContactOnDuty(
+  state: ContactsRootState,
+  { systemId, userId }: Contact,
+): boolean | undefined {
+  if (!systemId || !userId) return undefined;
+  return state.contacts.onDutyUserIdsBySystemId[systemId]?.includes(userId);
+}
+
+export function selectHasDirectoryFailed(state: ContactsRootState): boolean {
+  return state.contacts.failedSystemIds.length > 0;
+}
+
+export function selectHasDeviceReadFailed(state: ContactsRootState): boolean {
+  return state.contacts.hasDeviceReadFailed;
+}
+
+export function selectHasDirectory(state: ContactsRootState): boolean {
+  return Object.keys(state.contacts.directoryBySystemId).length > 0;
+}

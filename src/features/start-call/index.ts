@@ -1,0 +1,3 @@
+export * from './model/controlCall';
+export * from './model/startCall';
+export * from './processes/startTelephony';

@@ -1,0 +1,89 @@
+import {
+  endedCallDismissed,
+  hasCallFailed,
+  selectCurrentCall,
+  type Call,
+} from '../../../entities/call';
+import { selectIsOnDuty } from '../../../entities/system';
+import { combineUnsubscribes, type Unsubscribe } from '../../../shared/lib';
+import { selectCurrentRouteName } from '../../../shared/navigation';
+import { watchState, type ProcessThunk } from '../../../shared/store';
+import type { TelephonyState } from './types';
+
+/** Alarms of priority 1 and 2 sound instead of the ringtone; the others wait for it. */
+const RINGTONE_PRIORITY = 2.5;
+const RINGTONE_PAUSE_MS = 1500;
+const RINGBACK_INTERVAL_MS = 4000;
+const RECONNECT_TONE_INTERVAL_MS = 5000;
+const ENDED_CALL_DISPLAY_MS = 2000;
+const FAILED_CALL_DISPLAY_MS = 8000;
+
+function repeatTone(tone: 'ringback' | 'attention', intervalMs: number): ProcessThunk {
+  return (_dispatch, _getState, { audio, device }) => {
+    let cancelTimer: Unsubscribe;
+    function playTone() {
+      audio.playTone(tone);
+      cancelTimer = device.clock.setTimer(intervalMs, playTone);
+    }
+    playTone();
+    return () => cancelTimer();
+  };
+}
+
+function signalEnd(call: Call): ProcessThunk<TelephonyState> {
+  return (dispatch, getState, { audio, device }) => {
+    const hasFailed = hasCallFailed(call);
+    const wasRingingOnly = call.direction === 'incoming' && call.connectedAtMs === undefined;
+    if (!wasRingingOnly) audio.playTone(hasFailed ? 'busy' : 'ended');
+    // The conference screen shows the end of a bridge call, and dismisses it.
+    if (call.isConference) return () => undefined;
+    return device.clock.setTimer(hasFailed ? FAILED_CALL_DISPLAY_MS : ENDED_CALL_DISPLAY_MS, () => {
+      // The call screen keeps a failure, with its retry, until the user leaves.
+      const isRetryOffered = hasFailed && selectCurrentRouteName(getState()) === 'ActiveCall';
+      if (!isRetryOffered) dispatch(endedCallDismissed());
+    });
+  };
+}
+
+function signalPhase(call: Call): ProcessThunk<TelephonyState> {
+  return (dispatch, getState, { audio, device }) => {
+    switch (call.phase) {
+      case 'incoming':
+        return audio.startSignal({
+          priority: RINGTONE_PRIORITY,
+          sound: 'ringtone',
+          stream: selectIsOnDuty(getState(), call.systemId) ? 'alarm' : 'media',
+          repeatDelayMs: RINGTONE_PAUSE_MS,
+        });
+      case 'ringing':
+        return dispatch(repeatTone('ringback', RINGBACK_INTERVAL_MS));
+      case 'reconnecting':
+        return dispatch(repeatTone('attention', RECONNECT_TONE_INTERVAL_MS));
+      case 'ended':
+        return dispatch(signalEnd(call));
+      default:
+        if (call.phase === 'connected') device.haptics.play('success');
+        return () => undefined;
+    }
+  };
+}
+
+/** Makes each phase of a call audible, since the phone is at the user's ear or in their pocket. */
+export function startCallSignals(): ProcessThunk<TelephonyState> {
+  return (dispatch, getState) => {
+    let stopSignal: Unsubscribe | undefined;
+    return combineUnsubscribes(
+      dispatch(
+        watchState(
+          (state: TelephonyState) => selectCurrentCall(state)?.phase,
+          () => {
+            const call = selectCurrentCall(getState());
+            stopSignal?.();
+            stopSignal = call && dispatch(signalPhase(call));
+          },
+        ),
+      ),
+      () => stopSignal?.(),
+    );
+  };
+}

@@ -1,0 +1,2 @@
+export * from './parseDialString';
+export * from './resolveDialTarget';
