@@ -9,7 +9,7 @@ CREATE TABLE system_state (
 );
 INSERT INTO system_state DEFAULT VALUES;
 
--- Bus payloads that exceed the size limit of NOTIFY.
+-- Bus payloads that exceed the size limit of NOTIFY, and heartbeat probes.
 CREATE TABLE bus_messages (
   id uuid PRIMARY KEY,
   payload json NOT NULL,

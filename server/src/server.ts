@@ -17,6 +17,8 @@ import type { ServerContext } from './serverModule.js';
 import { SiteStore } from './site/siteStore.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
+/** Longer than the 60 s of common proxies, so that a request never meets a closing socket. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 /** Every phone reconnects at once after a restart. */
 const LISTEN_BACKLOG = 4096;
 
@@ -73,7 +75,10 @@ export async function startServer(
     stopSteps.push(startDeadlineJobs(jobs, logger));
 
     const routers = modules.flatMap(module => module.router ?? []);
-    const httpServer = createServer(createApp(context, routers, options));
+    const httpServer = createServer(
+      { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+      createApp(context, routers, options),
+    );
     const closeGateway = attachGateway(httpServer, context, modules);
     httpServer.listen({ port: config.PORT, host: config.HOST, backlog: LISTEN_BACKLOG });
     await once(httpServer, 'listening');

@@ -16,6 +16,8 @@ const { components } = z
 
 const ajv = new Ajv2020({ strict: false });
 ajvFormats.default(ajv);
+// The default format also accepts a `urn:uuid:` prefix, which PostgreSQL refuses.
+ajv.addFormat('uuid', z.regexes.guid);
 ajv.addSchema({ components }, 'api');
 
 const frameSchemaShape = z.object({

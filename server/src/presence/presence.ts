@@ -6,7 +6,7 @@ const DOWNTIME_THRESHOLD = `interval '8 seconds'`;
 
 export async function markUsersReachable(db: Queryable, userIds: string[]): Promise<void> {
   await db.query(
-    `INSERT INTO user_presence (user_id) SELECT DISTINCT unnest($1::uuid[]) ORDER BY 1
+    `INSERT INTO user_presence (user_id) SELECT id FROM users WHERE id = ANY ($1) ORDER BY id
      ON CONFLICT (user_id) DO UPDATE SET last_seen_at = now(), is_reachable = true`,
     [userIds],
   );

@@ -6,7 +6,7 @@ import { getClientConfig, queryOne, type Database } from '../db/database.js';
 import { createBatcher } from '../lib/batcher.js';
 import { groupBy } from '../lib/collections.js';
 import type { Logger } from '../logger.js';
-import { BUS_CHANNEL, defineTopic, publishMessage, type Topic } from './topics.js';
+import { BUS_CHANNEL, defineTopic, publishStoredMessage, type Topic } from './topics.js';
 
 const RECONNECT_DELAY_MS = 250;
 const PROBE_TIMEOUT_MS = 10_000;
@@ -89,7 +89,8 @@ export class Bus extends EventEmitter<{ interrupted: []; resumed: [] }> {
     try {
       await Promise.all([
         once(this.probes, probeId, { signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }),
-        publishMessage(this.db, probeTopic, probeId),
+        // NOTIFY alone writes no WAL, so it would succeed while commits wait for a replica.
+        publishStoredMessage(this.db, probeTopic, probeId),
       ]);
     } catch (error) {
       this.interrupt(client, error);
@@ -112,8 +113,8 @@ export class Bus extends EventEmitter<{ interrupted: []; resumed: [] }> {
       for (const subscriber of subscribers) await subscriber(payloads);
     }
     // Last, so that a probe also proves the delivery of every earlier message.
-    for (const { payload } of messagesByTopic.get(probeTopic.name) ?? []) {
-      this.probes.emit(probeTopic.schema.parse(payload));
+    for (const message of messagesByTopic.get(probeTopic.name) ?? []) {
+      this.probes.emit(probeTopic.schema.parse(await this.readPayload(message)));
     }
   }
 

@@ -30,6 +30,15 @@ export async function publishMessage<Payload>(
     await db.query('SELECT pg_notify($1, $2)', [BUS_CHANNEL, message]);
     return;
   }
+  await publishStoredMessage(db, topic, payload);
+}
+
+/** Stores the payload in a row, and sends the row's id. */
+export async function publishStoredMessage<Payload>(
+  db: Queryable,
+  topic: Topic<Payload>,
+  payload: Payload,
+): Promise<void> {
   const storedId = randomUUID();
   await db.query(
     `WITH stored AS (INSERT INTO bus_messages (id, payload) VALUES ($3, $4))
