@@ -86,7 +86,7 @@ it('sends a receipt for a signalled alarm', async () => {
 });
 
 it('field failure 10: after 100 low-priority alarms, a fire alarm shows and sounds', async () => {
-  for (let index = 0; index < 100; index++) phone.system.raiseAlarm({ priority: 4 });
+  for (let index = 0; index < 100; index++) phone.system.raiseAlarm({ type: 'nurse', priority: 4 });
 
   await phone.raiseAlarm({ type: 'fire', priority: 1 });
 

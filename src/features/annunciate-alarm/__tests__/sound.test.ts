@@ -3,7 +3,7 @@ import { waitUntil } from '../../../../test/waitUntil';
 import { updateSettings } from '../../../entities/settings';
 import { updateSoundRules } from '../../../entities/sound-rule';
 import { selectIsOnline } from '../../../entities/system';
-import { respondToAlarm } from '../../respond-to-alarm/model/respondToAlarm';
+import { respondToAlarm } from '../../respond-to-alarm';
 import { SILENCE_DURATION_MS, silenceAlarms } from '..';
 
 const FIRE = { type: 'fire', priority: 1, responseMode: 'all', location: 'Kitchen' } as const;

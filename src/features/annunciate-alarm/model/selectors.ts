@@ -28,18 +28,26 @@ export function isFullScreenAlarm(alarm: Alarm): boolean {
   return isAwaitingResponse(alarm) && alarm.priority <= LOWEST_FULL_SCREEN_PRIORITY;
 }
 
-// Oldest first, unlike the inbox: a new alarm of equal priority must not replace the one on screen.
-function compareByUrgency(first: Alarm, second: Alarm): number {
-  return (
-    first.priority - second.priority || Date.parse(first.createdAt) - Date.parse(second.createdAt)
-  );
-}
-
-/** Unanswered alarms and information alarms, most urgent first. */
-export const selectSignalledAlarms = createSelector([selectActiveAlarms], alarms =>
-  alarms
-    .filter(alarm => alarm.state === 'new' || alarm.state === 'escalated')
-    .sort(compareByUrgency),
+/**
+ * Unanswered alarms and information alarms by priority. Unlike in the inbox, the oldest comes first,
+ * so that a new alarm of equal priority never replaces the one that is sounding and on screen.
+ */
+export const selectSignalledAlarms = createSelector(
+  [selectActiveAlarms, (state: AlarmViewsState) => state.alarms],
+  (alarms, alarmsBySystemId) => {
+    // The alarms of one server transaction share createdAt. The store keeps their arrival order.
+    const storedIds = Object.values(alarmsBySystemId).flatMap(Object.keys);
+    const indexesById = new Map(storedIds.map((id, index) => [id, index]));
+    const getArrivalIndex = (alarm: Alarm) => indexesById.get(alarm.id) ?? 0;
+    return alarms
+      .filter(alarm => alarm.state === 'new' || alarm.state === 'escalated')
+      .sort(
+        (first, second) =>
+          first.priority - second.priority ||
+          Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
+          getArrivalIndex(first) - getArrivalIndex(second),
+      );
+  },
 );
 
 export const selectFullScreenAlarms = createSelector([selectSignalledAlarms], alarms =>
