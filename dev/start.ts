@@ -1,10 +1,10 @@
 /** `npm run dev`: starts both servers, Metro and the browser preview. `--reset` seeds again. */
 import { spawn } from 'node:child_process';
-import { existsSync } from 'node:fs';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import credentials from './credentials.json';
 import {
+  buildServer,
   createDatabase,
   dropDatabase,
   getDatabaseUrl,
@@ -12,7 +12,6 @@ import {
   Installation,
   ServerCli,
 } from './installation';
-import { SERVER_DIRECTORY } from './installation/ServerProcess';
 import { createPanelApi } from './panel/panelApi';
 import { createServerSections } from './panel/serverSections';
 import { seedHospital } from './seed/seedHospital';
@@ -85,10 +84,6 @@ function printAddresses({ primary, standby }: Installation): void {
 }
 
 async function main(): Promise<void> {
-  if (!existsSync(join(SERVER_DIRECTORY, 'node_modules'))) {
-    console.error("The server's packages are missing. Run: npm ci --prefix server");
-    process.exit(1);
-  }
   const installation = new Installation({
     cli: new ServerCli(getDatabaseUrl(DATABASE_NAME), STATE_DIRECTORY),
     primaryPort: PORTS.primary,
@@ -106,6 +101,7 @@ async function main(): Promise<void> {
   process.on('SIGINT', () => stopProcesses(0)).on('SIGTERM', () => stopProcesses(0));
 
   try {
+    await buildServer();
     await startInstallation(installation);
     await startPreview(installation);
     printAddresses(installation);

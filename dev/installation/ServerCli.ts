@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { stringify } from 'yaml';
 import credentials from '../credentials.json';
-import { SERVER_DIRECTORY } from './ServerProcess';
+import { SERVER_DIRECTORY } from './buildServer';
 
 const LICENCE_EXPIRY_DATES = { valid: '2099-01-01', expired: '2020-01-01' };
 
@@ -28,7 +28,7 @@ export class ServerCli {
   async run(commandArguments: string[], input = ''): Promise<string> {
     const execution = promisify(execFile)(
       process.execPath,
-      ['--import', 'tsx', 'src/cli/main.ts', ...commandArguments],
+      ['dist/cli/main.js', ...commandArguments],
       { cwd: SERVER_DIRECTORY, env: { ...process.env, ...this.environment } },
     );
     execution.child.stdin?.end(input);

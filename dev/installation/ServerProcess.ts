@@ -1,14 +1,13 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
-export const SERVER_DIRECTORY = join(__dirname, '../../server');
+import { SERVER_DIRECTORY } from './buildServer';
 
 const START_TIMEOUT_MS = 90_000;
 const POLL_INTERVAL_MS = 100;
 
-/** One Klaxa server, run from its sources as a child process. */
+/** One Klaxa server, run as a child process. */
 export class ServerProcess {
   readonly url: string;
   private child?: ChildProcess;
@@ -23,7 +22,7 @@ export class ServerProcess {
   /** Resolves once the server answers. */
   async start(): Promise<void> {
     if (this.isRunning()) return this.resume();
-    this.child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], {
+    this.child = spawn(process.execPath, ['dist/main.js'], {
       cwd: SERVER_DIRECTORY,
       env: { ...process.env, ...this.environment, PORT: String(this.port) },
       stdio: ['ignore', 'inherit', 'inherit'],

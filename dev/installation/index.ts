@@ -1,3 +1,4 @@
+export * from './buildServer';
 export * from './Colleague';
 export * from './database';
 export * from './Installation';

@@ -3,6 +3,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import {
+  buildServer,
   createDatabase,
   dropDatabase,
   getDatabaseUrl,
@@ -23,12 +24,13 @@ async function servePreview(outDir: string) {
 }
 
 async function fillTemplateDatabase(cli: ServerCli) {
+  await buildServer();
   await cli.run(['migrate']);
   await Promise.all([cli.installLicence('valid'), cli.applySite(readDevelopmentSite())]);
   await cli.addTestLogins();
 }
 
-/** Builds the preview and a template database, which each test copies. */
+/** Builds the server, the preview and a template database, which each test copies. */
 export default async function prepareTestRun() {
   const stateDirectory = await mkdtemp(join(tmpdir(), 'klaxa-e2e-'));
   const templateName = `klaxa_e2e_${randomBytes(6).toString('hex')}`;
