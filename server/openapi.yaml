@@ -769,6 +769,18 @@ components:
             - repeated
             - callStarted
             - callEnded
+            - photoAdded
+            - taskCreated
+            - accepted
+            - started
+            - suspended
+            - continued
+            - released
+            - closedPositive
+            - closedNegative
+            - rejectedByAll
+            - overdue
+            - managerNotified
             - commented
             - cleared
         occurredAt: { $ref: '#/components/schemas/Timestamp' }
@@ -777,6 +789,9 @@ components:
           description: When the server received an action that was made offline
         actionId: { $ref: '#/components/schemas/Uuid' }
         user: { $ref: '#/components/schemas/UserSummary' }
+        remoteKey:
+          $ref: '#/components/schemas/Uuid'
+          description: The image of a `photoAdded` entry
         text: { type: string, description: The user's own words }
         call: { $ref: '#/components/schemas/TimelineCall' }
         cause:
@@ -959,6 +974,7 @@ components:
         - notifyManager
         - isRecipient
         - isOverdue
+        - isRejectedByAll
         - offerRound
         - commentCount
         - photoCount
@@ -981,6 +997,8 @@ components:
         notifyManager: { type: boolean }
         isRecipient: { type: boolean, description: Whether the task is offered to the caller }
         isOverdue: { type: boolean }
+        isRejectedByAll:
+          { type: boolean, description: Every recipient who was on duty has rejected the task }
         offerRound: { type: integer, description: Starts at 1 and increases with each release }
         commentCount: { type: integer }
         photoCount: { type: integer }

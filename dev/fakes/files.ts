@@ -39,7 +39,10 @@ export function createFakeFileStorage(blobs: BlobStore = new Map<string, Blob>()
 
 export function createFakePhotoLibrary() {
   let selectedUris: string[] = [];
-  const library: PhotoLibrary = { pickPhotos: async () => selectedUris };
+  const library: PhotoLibrary = {
+    pickPhotos: async () => selectedUris,
+    deleteTemporaryPhoto: async uri => URL.revokeObjectURL(uri),
+  };
   return {
     ...library,
     setSelection(uris: string[]) {

@@ -47,6 +47,7 @@ const previewPhotoLibrary: PhotoLibrary = {
     });
     return Promise.all([...(input.files ?? [])].map(file => resizeImage(file, maxEdgePx)));
   },
+  deleteTemporaryPhoto: async uri => URL.revokeObjectURL(uri),
 };
 
 /** Files outlive a reload in the Cache API, in a cache that belongs to this browser tab. */

@@ -1,6 +1,8 @@
 import { createAlarmModule } from './alarms/alarmModule.js';
+import { createAttachmentModule } from './attachments/attachmentModule.js';
 import { createAuthModule } from './auth/authModule.js';
 import { createBabyPhoneModule } from './baby-phone/babyPhoneModule.js';
+import { createCommentModule } from './comments/commentModule.js';
 import { createConnectorModule } from './connectors/connectorModule.js';
 import { createEscalationModule } from './escalation/escalationModule.js';
 import { createGuestModule } from './guests/guests.js';
@@ -11,6 +13,8 @@ import { createPointModule } from './points/pointModule.js';
 import { createPresenceModule } from './presence/presenceModule.js';
 import { createRealtimeModule } from './realtime/realtimeModule.js';
 import type { ServerModuleFactory } from './serverModule.js';
+import { createTaskModule } from './tasks/taskModule.js';
+import { createTemplateModule } from './templates/templateModule.js';
 import { createVoiceModule } from './voice/voiceModule.js';
 import { createWebhookModule } from './webhooks/webhookModule.js';
 
@@ -23,6 +27,10 @@ export const moduleFactories: ServerModuleFactory[] = [
   createEscalationModule,
   createLoneWorkerModule,
   createMailModule,
+  createTaskModule,
+  createTemplateModule,
+  createCommentModule,
+  createAttachmentModule,
   createVoiceModule,
   createBabyPhoneModule,
   createGuestModule,

@@ -7,6 +7,7 @@ import { ConfirmationProvider } from '../shared/ui';
 import { RefusalDialog, useAlarmResponse } from '../widgets/alarm-actions';
 import { OffDutyStrips } from '../widgets/duty-status';
 import { IncomingAlarmLayer } from '../widgets/incoming-alarm';
+import { RecordRefusalDialog } from '../widgets/refusal-dialog';
 import { ErrorBoundary } from './ErrorBoundary';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -28,6 +29,7 @@ export function AppShell() {
               </KeyboardAvoidingView>
             </BottomSheetModalProvider>
             <RefusalDialog />
+            <RecordRefusalDialog />
           </ConfirmationProvider>
         </ErrorBoundary>
       </IncomingAlarmLayer>

@@ -13,6 +13,11 @@ import type { FileStorage } from '../shared/device';
 
 const DOWNLOAD_TIMEOUT_MS = 15_000;
 
+/** React Native's FormData takes a file as `{uri, name, type}`, which the DOM's types lack. */
+interface NativeFormData {
+  append(name: string, value: unknown): void;
+}
+
 function createFileStorage(rootDirectory: string): FileStorage {
   const resolvePath = (path: string) => `${rootDirectory}/${path}`;
   const getFileUri = (path: string) => `file://${resolvePath(path)}`;
@@ -55,7 +60,7 @@ function createFileStorage(rootDirectory: string): FileStorage {
         if (statusCode !== 200) throw new Error(`Download to ${path} gave status ${statusCode}`);
       }),
     findFileUri: async path => ((await exists(resolvePath(path))) ? getFileUri(path) : undefined),
-    appendFileToForm: async (form, fieldName, path) =>
+    appendFileToForm: async (form: NativeFormData, fieldName, path) =>
       form.append(fieldName, {
         uri: getFileUri(path),
         name: path.slice(path.lastIndexOf('/') + 1),

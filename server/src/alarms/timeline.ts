@@ -5,6 +5,15 @@ import { serialiseJson } from '../lib/text.js';
 import type { AlarmChange, NewTimelineEntry } from './alarmRecord.js';
 import { formatSqlTimestamp } from './alarmRepository.js';
 
+/** SQL for the API's TimelineEntry, from a row aliased `timeline` and its row of `users`. */
+export const TIMELINE_ENTRY_JSON = `data || jsonb_build_object(
+  'id', timeline.id::text,
+  'type', type,
+  'occurredAt', ${formatSqlTimestamp('occurred_at')},
+  'recordedAt', CASE WHEN recorded_at > occurred_at + interval '2 seconds'
+                     THEN ${formatSqlTimestamp('recorded_at')} END,
+  'user', CASE WHEN users.id IS NOT NULL THEN ${USER_SUMMARY_JSON} END)`;
+
 /** A phone's clock can be wrong, so its time is limited to the alarm's lifetime so far. */
 export function getEntryTime(change: AlarmChange, occurredAt: string | undefined): string {
   const reportedMs = Date.parse(occurredAt ?? '');
@@ -46,14 +55,8 @@ export async function readTimeline(
   const rows = await queryRows<{ entry: Schemas['TimelineEntry'] }>(
     db,
     `SELECT jsonb_strip_nulls(entry) AS entry FROM (
-       SELECT recorded_at, alarm_timeline.id AS position, data || jsonb_build_object(
-         'id', alarm_timeline.id::text,
-         'type', type,
-         'occurredAt', ${formatSqlTimestamp('occurred_at')},
-         'recordedAt', CASE WHEN recorded_at > occurred_at + interval '2 seconds'
-                            THEN ${formatSqlTimestamp('recorded_at')} END,
-         'user', CASE WHEN users.id IS NOT NULL THEN ${USER_SUMMARY_JSON} END) AS entry
-       FROM alarm_timeline LEFT JOIN users ON users.id = user_id WHERE alarm_id = $1
+       SELECT recorded_at, timeline.id AS position, ${TIMELINE_ENTRY_JSON} AS entry
+       FROM alarm_timeline AS timeline LEFT JOIN users ON users.id = user_id WHERE alarm_id = $1
        UNION ALL
        SELECT min(delivered_at), NULL, jsonb_build_object(
          'id', 'delivered-' || bucket,

@@ -66,6 +66,15 @@ export async function findUserProfiles(
   return rows.map(row => row.profile);
 }
 
+export async function getUserProfile(
+  db: Queryable,
+  userId: string,
+): Promise<Schemas['UserProfile']> {
+  const [profile] = await findUserProfiles(db, [userId]);
+  if (!profile) throw new Error(`No user has the userId ${userId}`);
+  return profile;
+}
+
 export async function findEnabledUser(
   db: Queryable,
   username: string,

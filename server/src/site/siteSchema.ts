@@ -7,6 +7,7 @@ import { mapSchema } from './sections/map.js';
 import { policiesSchema } from './sections/policies.js';
 import { routingSchema } from './sections/routing.js';
 import { serversSchema } from './sections/servers.js';
+import { alarmTemplatesSchema, taskTemplatesSchema } from './sections/templates.js';
 import { voiceSchema } from './sections/voice.js';
 import { webhooksSchema } from './sections/webhooks.js';
 
@@ -14,11 +15,14 @@ import { webhooksSchema } from './sections/webhooks.js';
 export const siteSchema = z.strictObject({
   name: nameSchema,
   contactEmail: z.email().optional(),
+  managerEmail: z.email().optional(),
   isBiometricsAllowed: z.boolean().default(true),
   servers: serversSchema,
   groups: groupsSchema,
   policies: policiesSchema,
   routing: routingSchema,
+  taskTemplates: taskTemplatesSchema,
+  alarmTemplates: alarmTemplatesSchema,
   connectors: connectorsSchema,
   webhooks: webhooksSchema,
   voice: voiceSchema,

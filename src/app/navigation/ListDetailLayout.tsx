@@ -16,7 +16,7 @@ interface ListDetailLayoutProps {
   List: ComponentType<RecordListProps>;
   Detail: ComponentType<RecordReference>;
   /** The route that shows `Detail` on a phone. */
-  detailRouteName: 'AlarmDetail';
+  detailRouteName: 'AlarmDetail' | 'TaskDetail';
   placeholderIcon: IconName;
 }
 

@@ -3,9 +3,14 @@ import { useSelector } from 'react-redux';
 import { selectIsSignedIn } from '../../entities/system';
 import { showReadinessOnce } from '../../features/check-readiness';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
+import { CameraScreen } from '../../pages/camera';
+import { NewTaskScreen } from '../../pages/new-task';
+import { PhotoViewerScreen } from '../../pages/photo-viewer';
+import { RaiseAlarmScreen } from '../../pages/raise-alarm';
 import { ServerEditorScreen, ServersScreen } from '../../pages/servers';
 import { ReadinessScreen } from '../../pages/readiness';
 import { SignInScreen } from '../../pages/sign-in';
+import { TaskDetailScreen } from '../../pages/task-detail';
 import type { StackRoutes } from '../../shared/navigation';
 import { useAppDispatch } from '../../shared/store';
 import { TabNavigator } from './TabNavigator';
@@ -22,6 +27,19 @@ export function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AlarmDetail">
             {({ route }) => <AlarmDetailScreen key={route.params.id} {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="TaskDetail">
+            {({ route }) => <TaskDetailScreen key={route.params.id} {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="NewTask">
+            {({ route }) => <NewTaskScreen key={route.params.id} {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="RaiseAlarm" component={RaiseAlarmScreen} />
+          <Stack.Screen name="Camera">
+            {({ route }) => <CameraScreen {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="PhotoViewer" options={{ gestureEnabled: false }}>
+            {({ route }) => <PhotoViewerScreen {...route.params} />}
           </Stack.Screen>
           <Stack.Screen name="Servers" component={ServersScreen} />
           <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />

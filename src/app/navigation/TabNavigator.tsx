@@ -2,9 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { isAwaitingResponse, selectActiveAlarms } from '../../entities/alarm';
+import { selectOfferedTaskCount } from '../../entities/task';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { AlarmInboxScreen } from '../../pages/alarm-inbox';
 import { SettingsScreen } from '../../pages/settings';
+import { TaskDetailScreen } from '../../pages/task-detail';
+import { TaskListScreen } from '../../pages/task-list';
 import type { TabRoutes } from '../../shared/navigation';
 import { Icon, type IconName } from '../../shared/ui';
 import type { RootState } from '../runtime';
@@ -34,15 +37,32 @@ function AlarmsTab() {
   );
 }
 
+function TasksTab() {
+  return (
+    <ListDetailLayout
+      List={TaskListScreen}
+      Detail={TaskDetailScreen}
+      detailRouteName="TaskDetail"
+      placeholderIcon="wrench"
+    />
+  );
+}
+
 export function TabNavigator() {
   const { t } = useTranslation();
   const unansweredAlarmCount = useSelector(selectUnansweredAlarmCount);
+  const offeredTaskCount = useSelector(selectOfferedTaskCount);
   return (
     <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       <Tabs.Screen
         name="Alarms"
         component={AlarmsTab}
         options={createTabOptions(t('common.tabs.alarms'), 'alarmBell', unansweredAlarmCount)}
+      />
+      <Tabs.Screen
+        name="Tasks"
+        component={TasksTab}
+        options={createTabOptions(t('common.tabs.tasks'), 'wrench', offeredTaskCount)}
       />
       <Tabs.Screen
         name="Settings"

@@ -1,16 +1,28 @@
+import { loadDrafts, startSavingDrafts } from '../../entities/draft';
 import { loadSettings } from '../../entities/settings';
 import { loadSoundRules } from '../../entities/sound-rule';
+import { loadTemplates, startSavingTemplates } from '../../entities/template';
+import { loadUploads, startSavingUploads } from '../../entities/upload';
+import { startUploadQueue } from '../../features/add-photos';
 import { startAnnunciation } from '../../features/annunciate-alarm';
+import { startTaskNotifications } from '../../features/notify-tasks';
+import {
+  loadRecordRefusals,
+  startRefusalReports,
+  startSavingRecordRefusals,
+} from '../../features/report-refusals';
 import { startTelephony } from '../../features/start-call';
 import { startDeliverySupervision } from '../../features/supervise-delivery';
 import { loadFavourites, startContactSync } from '../../features/sync-contacts';
 import { restoreSessions, startRecordSync, startWifiFallback } from '../../features/sync-records';
 import { loadResponseRefusals, startSavingResponseRefusals } from '../../features/respond-to-alarm';
+import { startTemplateSync } from '../../features/sync-templates';
 import { loadPinLock, startPinCleanup } from '../../features/verify-pin';
 import type { AppThunk, ProcessThunk } from '../../shared/store';
 import type { RootState } from './rootReducer';
 import { startNotificationResponses } from './startNotificationResponses';
 import { startPushDelivery } from './startPushDelivery';
+import { startTaskResponses } from './startTaskResponses';
 
 /** Fill the store from the device's storage, in this order, before any process starts. */
 export const LOADERS: (() => AppThunk<RootState>)[] = [
@@ -19,6 +31,10 @@ export const LOADERS: (() => AppThunk<RootState>)[] = [
   loadSoundRules,
   loadPinLock,
   loadResponseRefusals,
+  loadDrafts,
+  loadTemplates,
+  loadUploads,
+  loadRecordRefusals,
   restoreSessions,
 ];
 
@@ -26,6 +42,15 @@ export const LOADERS: (() => AppThunk<RootState>)[] = [
 export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
   startPinCleanup,
   startSavingResponseRefusals,
+  startSavingDrafts,
+  startSavingTemplates,
+  startSavingUploads,
+  startSavingRecordRefusals,
+  startRefusalReports,
+  startTemplateSync,
+  startUploadQueue,
+  startTaskNotifications,
+  startTaskResponses,
   startContactSync,
   startTelephony,
   startRecordSync,

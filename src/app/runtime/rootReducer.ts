@@ -2,11 +2,16 @@ import { combineSlices } from '@reduxjs/toolkit';
 import { alarmsSlice } from '../../entities/alarm';
 import { callsSlice } from '../../entities/call';
 import { contactsSlice } from '../../entities/contact';
+import { draftsSlice } from '../../entities/draft';
 import { pendingActionsSlice } from '../../entities/pending-action';
 import { settingsSlice } from '../../entities/settings';
 import { soundRulesSlice } from '../../entities/sound-rule';
 import { connectionsSlice, systemsSlice } from '../../entities/system';
+import { tasksSlice } from '../../entities/task';
+import { templatesSlice } from '../../entities/template';
+import { uploadProgressSlice, uploadsSlice } from '../../entities/upload';
 import { annunciationSlice } from '../../features/annunciate-alarm';
+import { recordRefusalsSlice } from '../../features/report-refusals';
 import { responseRefusalsSlice } from '../../features/respond-to-alarm';
 import { pinSlice } from '../../features/verify-pin';
 import { navigationSlice } from '../../shared/navigation';
@@ -18,13 +23,19 @@ export const rootReducer = combineSlices(
   callsSlice,
   connectionsSlice,
   contactsSlice,
+  draftsSlice,
   navigationSlice,
   pendingActionsSlice,
   pinSlice,
+  recordRefusalsSlice,
   responseRefusalsSlice,
   settingsSlice,
   soundRulesSlice,
   systemsSlice,
+  tasksSlice,
+  templatesSlice,
+  uploadProgressSlice,
+  uploadsSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

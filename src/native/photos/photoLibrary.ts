@@ -1,3 +1,4 @@
+import { unlink } from '@dr.pogodin/react-native-fs';
 import type { PhotoLibrary } from '../../shared/device';
 
 export function createPhotoLibrary(): PhotoLibrary {
@@ -17,5 +18,6 @@ export function createPhotoLibrary(): PhotoLibrary {
       if (errorCode) throw new Error(`The photo picker failed with ${errorCode}: ${errorMessage}`);
       return (assets ?? []).flatMap(asset => asset.uri ?? []);
     },
+    deleteTemporaryPhoto: uri => unlink(decodeURIComponent(uri)),
   };
 }

@@ -6,6 +6,8 @@ export interface PhotoLibrary {
    * `maxEdgePx`, or to none if the user cancels.
    */
   pickPhotos(options: { maxCount: number; maxEdgePx: number }): Promise<string[]>;
+  /** Deletes a temporary file from `pickPhotos` or `capturePhoto`. */
+  deleteTemporaryPhoto(uri: string): Promise<void>;
 }
 
 export interface CameraHandle {

@@ -1,2 +1,3 @@
+export type * from './media';
 export * from './navigationSlice';
 export type * from './routes';

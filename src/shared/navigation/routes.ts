@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { ServerRole } from '../api';
+import type { PhotoTarget, TaskLaunch } from './media';
 
 /** Identifies an alarm or a task. */
 export interface RecordReference {
@@ -17,6 +18,7 @@ export type CallSection = 'phoneBook' | 'recent' | 'keypad' | 'talk';
 
 export type TabRoutes = {
   Alarms: undefined;
+  Tasks: undefined;
   Call: { section?: CallSection } | undefined;
   Safety: { section?: 'loneWorker' | 'babyPhone' } | undefined;
   Settings: undefined;
@@ -28,6 +30,11 @@ export type StackRoutes = {
   ActiveCall: undefined;
   AddSystem: { address?: string } | undefined;
   AlarmDetail: RecordReference;
+  TaskDetail: RecordReference;
+  NewTask: RecordReference & { initialLaunch: TaskLaunch };
+  RaiseAlarm: undefined;
+  Camera: PhotoTarget;
+  PhotoViewer: { systemId: string; photoIds: string[]; initialIndex: number };
   Readiness: { isFirstRun?: boolean } | undefined;
   Servers: undefined;
   ServerEditor: { systemId: string; role: ServerRole };

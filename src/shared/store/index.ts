@@ -1,4 +1,6 @@
 export * from './hooks';
+export * from './ownedItems';
+export * from './persistSlice';
 export * from './processes';
 export type * from './types';
 export * from './useClockValue';

@@ -21,3 +21,4 @@ export * from './theme';
 export * from './ToggleRow';
 export * from './Typography';
 export * from './useBackButton';
+export * from './useSaveGuard';

@@ -1,2 +1,3 @@
 export * from './lib/describeEntry';
 export * from './ui/Timeline';
+export * from './model/useTimeline';

@@ -7,6 +7,7 @@ import {
   type ConnectionsState,
   type SystemsState,
 } from '../../../entities/system';
+import { selectUnsentUploadCount, type UploadsState } from '../../../entities/upload';
 import type { AppThunk } from '../../../shared/store';
 
 export interface SignOutImpact {
@@ -21,7 +22,7 @@ export function getSignOutImpact({
   id: systemId,
   user,
 }: AlarmSystem): AppThunk<
-  AlarmViewsState & ConnectionsState & SystemsState,
+  AlarmViewsState & ConnectionsState & SystemsState & UploadsState,
   Promise<SignOutImpact>
 > {
   return async (_dispatch, getState, { device }) => {
@@ -30,7 +31,8 @@ export function getSignOutImpact({
     const state = getState();
     const isOnline = selectIsOnline(state, systemId);
     return {
-      lostActionCount: actions.length,
+      lostActionCount:
+        actions.length + selectUnsentUploadCount(state, { systemId, userId: user.id }),
       withdrawalCount: isOnline ? selectAcknowledgedAlarmCount(state, systemId) : 0,
       isServerUninformed: !isOnline && selectSystem(state, systemId) !== undefined,
     };

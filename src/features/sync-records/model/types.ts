@@ -1,5 +1,6 @@
 import type { AlarmsState } from '../../../entities/alarm';
 import type { PendingActionsState } from '../../../entities/pending-action';
 import type { SystemsState } from '../../../entities/system';
+import type { TasksState } from '../../../entities/task';
 
-export type SyncRecordsState = AlarmsState & PendingActionsState & SystemsState;
+export type SyncRecordsState = AlarmsState & PendingActionsState & SystemsState & TasksState;

@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import type { RecordReference } from '../../../shared/navigation';
 import { EmptyState, LoadingState, Page } from '../../../shared/ui';
 import { AlarmActionBar } from '../../../widgets/alarm-actions';
+import { CommentComposer } from '../../../widgets/comment-composer';
 import { OfflineBanner } from '../../../widgets/connection-status';
+import { AlarmTasks } from '../../../widgets/launch-task';
+import { AddPhotoButton, PhotoGallery } from '../../../widgets/photo-gallery';
 import { Timeline } from '../../../widgets/timeline';
 import { useAlarmDetail } from '../model/useAlarmDetail';
 import { AlarmFacts } from './AlarmFacts';
@@ -12,7 +15,7 @@ import { AlarmResponders } from './AlarmResponders';
 
 export function AlarmDetailScreen(record: RecordReference) {
   const { t } = useTranslation();
-  const { alarm, timelineRows, timelineStatus } = useAlarmDetail(record);
+  const { alarm, timelineRows, timelineStatus, remoteKeys } = useAlarmDetail(record);
   const title = t('alarms.detail.title');
 
   if (!alarm) {
@@ -32,13 +35,27 @@ export function AlarmDetailScreen(record: RecordReference) {
   }
 
   const isReadOnly = alarm.state === 'cleared';
+  const parent = { systemId: alarm.systemId, parentType: 'alarm', parentId: alarm.id } as const;
+  const photoTarget = { parent, remoteKeys };
+  const footer = (
+    <>
+      <CommentComposer
+        parent={parent}
+        isDraftOnly={isReadOnly}
+        photoButton={<AddPhotoButton target={photoTarget} />}
+      />
+      {!isReadOnly && <AlarmActionBar alarm={alarm} />}
+    </>
+  );
   return (
-    <Page title={title} isScrollable footer={!isReadOnly && <AlarmActionBar alarm={alarm} />}>
+    <Page title={title} isScrollable footer={footer}>
       <OfflineBanner />
       <AlarmHeadline alarm={alarm} />
       <AlarmProgress alarm={alarm} />
       <AlarmFacts alarm={alarm} />
       <AlarmResponders alarm={alarm} />
+      <PhotoGallery target={photoTarget} />
+      <AlarmTasks alarm={alarm} />
       <Timeline entries={timelineRows} status={timelineStatus} />
     </Page>
   );

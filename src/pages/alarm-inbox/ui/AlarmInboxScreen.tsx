@@ -9,6 +9,7 @@ import type { RecordListProps } from '../../../shared/navigation';
 import { ChipBar, EmptyState, Notice, Page } from '../../../shared/ui';
 import { ConnectionLine, OfflineBanner } from '../../../widgets/connection-status';
 import { DutyButton } from '../../../widgets/duty-status';
+import { RaiseAlarmButton, RaisedAlarmStatus } from '../../../widgets/raise-alarm';
 import { useHeldValue } from '../model/useHeldValue';
 import { useTypeFilter } from '../model/useTypeFilter';
 import { AlarmRow } from './AlarmRow';
@@ -26,12 +27,13 @@ export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
   const showAllAlarms = () => filter.selectFilter('all');
 
   return (
-    <Page title={t('alarms.inbox.title')}>
+    <Page title={t('alarms.inbox.title')} headerActions={<RaiseAlarmButton />}>
       <View style={styles.statusLine}>
         <ConnectionLine />
         <DutyButton />
       </View>
       <OfflineBanner />
+      <RaisedAlarmStatus />
       {alarms.length === 0 ? (
         <EmptyInbox />
       ) : (

@@ -15,6 +15,7 @@ export function describeAction(t: TFunction, frame: ActionFrame): string {
   if (isAlarmActionFrame(frame)) return t(ALARM_ACTION_KEYS[frame.type]);
   if (frame.type === 'duty.set') return t(frame.isOnDuty ? 'alarms.duty.on' : 'alarms.duty.off');
   if (type === 'emergency') return t('connection.queue.emergency');
+  if (type === 'alarm.raise') return t('tasks.raise.title');
   if (type.startsWith('comment')) return t('connection.queue.comment');
   return t(type.startsWith('task') ? 'connection.queue.task' : 'connection.queue.other');
 }

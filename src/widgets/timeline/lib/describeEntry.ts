@@ -24,6 +24,21 @@ function describeEvent(t: TFunction, entry: TimelineEntry): string {
     case 'callStarted':
     case 'callEnded':
       return describeCall(t, name, entry.call);
+    case 'photoAdded':
+      return t(entry.user ? 'tasks.timeline.photoAdded' : 'tasks.timeline.snapshotAdded', { name });
+    case 'taskCreated':
+      return t(entry.user ? 'tasks.timeline.taskLaunched' : 'tasks.timeline.taskCreated', { name });
+    case 'accepted':
+    case 'started':
+    case 'suspended':
+    case 'continued':
+    case 'released':
+    case 'closedPositive':
+    case 'closedNegative':
+    case 'rejectedByAll':
+    case 'overdue':
+    case 'managerNotified':
+      return t(`tasks.timeline.${entry.type}`, { name });
     case 'commented':
       return name;
     default:

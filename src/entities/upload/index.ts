@@ -1,0 +1,3 @@
+export * from './model/photoFiles';
+export * from './model/uploadsSlice';
+export * from './lib/usePhoto';

@@ -1,0 +1,2 @@
+export * from './model/addPhotos';
+export { startUploadQueue } from './model/startUploadQueue';

@@ -1,0 +1,1 @@
+export { parseTaskResponse, startTaskNotifications } from './model/startTaskNotifications';

@@ -1,0 +1,55 @@
+import type { SystemsState } from '../../../entities/system';
+import type { TaskViewsState } from '../../../entities/task';
+import { readStoredValue, writeStoredValue } from '../../../shared/db';
+import type { NotificationResponse } from '../../../shared/device';
+import { watchState, type AppThunk, type ProcessThunk } from '../../../shared/store';
+import { createNotification, NOTIFICATION_ID_PREFIX, selectTaskNotices } from './taskNotices';
+
+type State = TaskViewsState & SystemsState;
+
+const STORAGE_KEY = 'notifiedTaskNoticeIds';
+
+/** Android drops an app's notifications beyond about 50, and alarms must always find room. */
+export const MAX_POSTED_COUNT = 10;
+
+function updateNotifications(): AppThunk<State> {
+  return async (_dispatch, getState, { device: { database, notifications }, i18n }) => {
+    const notices = selectTaskNotices(getState());
+    const notifiedIds = (await readStoredValue<string[]>(database, STORAGE_KEY)) ?? [];
+    const noticeIds = notices.map(notice => notice.id);
+    if (noticeIds.join() === notifiedIds.join()) return;
+
+    const shownNotices = notices.slice(0, MAX_POSTED_COUNT);
+    for (const id of await notifications.getPostedIds()) {
+      const isObsolete = !shownNotices.some(notice => notice.id === id);
+      if (id.startsWith(NOTIFICATION_ID_PREFIX) && isObsolete) await notifications.cancel(id);
+    }
+    for (const notice of shownNotices) {
+      if (notice.isOwnAction || notifiedIds.includes(notice.id)) continue;
+      await notifications.post(createNotification(i18n.t, notice));
+    }
+    await writeStoredValue(database, STORAGE_KEY, noticeIds);
+  };
+}
+
+/** Posts each task notice once, across restarts, and removes it when it no longer applies. */
+export function startTaskNotifications(): ProcessThunk<State> {
+  return (dispatch, _getState, { device }) => {
+    let lastUpdate = Promise.resolve();
+    const queueUpdate = () => {
+      lastUpdate = lastUpdate
+        .then(() => dispatch(updateNotifications()))
+        .catch(device.crashReporter.reportError);
+    };
+    queueUpdate();
+    return dispatch(watchState(selectTaskNotices, queueUpdate));
+  };
+}
+
+/** Returns the task and the answer if `response` is a button of a task notification. */
+export function parseTaskResponse({ actionId, data: { systemId, taskId } }: NotificationResponse) {
+  if (!systemId || !taskId) return undefined;
+  const record = { systemId, id: taskId };
+  if (actionId === 'task.accept') return { record, action: 'accept' } as const;
+  return actionId === 'task.reject' ? ({ record, action: 'reject' } as const) : undefined;
+}

@@ -1,0 +1,3 @@
+export * from './model/describeRefusal';
+export * from './model/refusalsSlice';
+export * from './model/startRefusalReports';

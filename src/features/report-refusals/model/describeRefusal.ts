@@ -1,0 +1,30 @@
+import type { TFunction } from 'i18next';
+import type { Refusal } from './refusalsSlice';
+
+const EXPLAINED_CODES = [
+  'taskTaken',
+  'taskClosed',
+  'taskNotFound',
+  'alarmNotFound',
+  'invalidTransition',
+  'notRecipient',
+  'verificationRequired',
+  'templateNotFound',
+  'raiseNotAllowed',
+] as const;
+
+export function describeRefusal(t: TFunction, { kind, code, subject, holderName, texts }: Refusal) {
+  const cause = EXPLAINED_CODES.find(candidate => candidate === code) ?? 'other';
+  const isTaken = cause === 'taskTaken' && holderName !== undefined;
+  const paragraphs = [
+    subject,
+    t(`tasks.refusal.cause.${cause}`),
+    kind === 'launch' && t('tasks.refusal.draftKept'),
+    kind === 'raise' && t('tasks.raise.useAnotherWay'),
+    texts.length > 0 && t('tasks.refusal.textKept', { text: texts.join('\n') }),
+  ];
+  return {
+    title: isTaken ? t('tasks.heldBy', { name: holderName }) : t(`tasks.refusal.title.${kind}`),
+    message: paragraphs.filter(Boolean).join('\n\n'),
+  };
+}

@@ -1,0 +1,1 @@
+export { CameraScreen } from './ui/CameraScreen';

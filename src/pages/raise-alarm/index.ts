@@ -1,0 +1,1 @@
+export { RaiseAlarmScreen } from './ui/RaiseAlarmScreen';

@@ -1,0 +1,3 @@
+export * from './ui/CommentComposer';
+export * from './ui/DraftField';
+export * from './ui/UnsentDraftNotice';

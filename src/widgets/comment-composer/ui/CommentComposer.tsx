@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { addComment } from '../../../features/add-comment';
+import type { ParentReference } from '../../../shared/navigation';
+import { useAppDispatch, useDevice } from '../../../shared/store';
+import { IconButton, useSaveGuard } from '../../../shared/ui';
+import { DraftField, useDraftText } from './DraftField';
+
+interface CommentComposerProps {
+  parent: ParentReference;
+  /** Shown until there is text to send. */
+  photoButton?: ReactNode;
+  /** Renders nothing unless there is a draft: for a record that has ended. */
+  isDraftOnly?: boolean;
+}
+
+export function CommentComposer({ parent, photoButton, isDraftOnly }: CommentComposerProps) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const guardSave = useSaveGuard();
+  const { haptics } = useDevice();
+  const record = { systemId: parent.systemId, id: parent.parentId };
+  const { text, isBlank, isTooLong } = useDraftText(record);
+  if (isDraftOnly && text === '') return null;
+
+  async function sendComment() {
+    haptics.play('impact');
+    await guardSave(dispatch(addComment(parent)));
+  }
+
+  const sendButton = (
+    <IconButton
+      icon="send"
+      label={t('media.comment.send')}
+      isDisabled={isTooLong}
+      onPress={sendComment}
+    />
+  );
+  return (
+    <DraftField
+      record={record}
+      label={t('media.comment.label')}
+      isLabelHidden
+      placeholder={t('media.comment.placeholder')}
+      numberOfLines={isBlank ? 1 : undefined}
+      trailing={isBlank ? photoButton : sendButton}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export * from './ui/AlarmTasks';
+export * from './ui/NewTaskSheet';
+export * from './ui/TemplateSheet';

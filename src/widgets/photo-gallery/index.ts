@@ -1,0 +1,2 @@
+export * from './ui/AddPhotoButton';
+export * from './ui/PhotoGallery';

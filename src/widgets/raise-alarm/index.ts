@@ -1,0 +1,2 @@
+export * from './ui/RaiseAlarmButton';
+export * from './ui/RaisedAlarmStatus';

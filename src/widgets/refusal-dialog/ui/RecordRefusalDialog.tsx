@@ -1,0 +1,31 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+import {
+  describeRefusal,
+  refusalDismissed,
+  selectNextRefusal,
+} from '../../../features/report-refusals';
+import { useAppDispatch } from '../../../shared/store';
+import { useConfirmation } from '../../../shared/ui';
+
+/** Tells the user about each refused task action, comment or raised alarm. */
+export function RecordRefusalDialog() {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const requestConfirmation = useConfirmation();
+  const refusal = useSelector(selectNextRefusal);
+
+  const showRefusal = useEffectEvent(async () => {
+    if (!refusal) return;
+    await requestConfirmation({
+      ...describeRefusal(t, refusal),
+      confirmLabel: t('alarms.refusal.dismiss'),
+      cancelLabel: null,
+    });
+    dispatch(refusalDismissed(refusal.id));
+  });
+  useEffect(() => void showRefusal(), [refusal?.id]);
+
+  return null;
+}
