@@ -63,6 +63,10 @@ export const babyPhoneSlice = createSlice({
     monitorUnpaired(state) {
       state.parent = undefined;
     },
+    /** The server no longer knows the paired monitor. */
+    monitorEnded({ parent }) {
+      if (parent) parent.monitor.state = 'stopped';
+    },
     monitorReceived({ listener, parent }, { payload }: PayloadAction<MonitorReference>) {
       const { monitor } = payload;
       if (listener && isNewer(payload, listener)) listener.monitor = monitor;
@@ -92,6 +96,7 @@ export const {
   listeningStarted,
   listeningStopped,
   microphoneActivityChanged,
+  monitorEnded,
   monitorPaired,
   monitorReceived,
   monitorUnpaired,

@@ -21,7 +21,7 @@ export interface RoomConnectionOptions extends Pick<
 > {
   target: RoomTarget;
   onRoom?(room: VoiceRoom): void;
-  onReachabilityChange?(isServerReachable: boolean): void;
+  onServerTimeout?(): void;
   onRefusal?(): void;
 }
 
@@ -178,14 +178,13 @@ export class RoomConnection {
     this.room = room;
     this.restartServerTimeout();
     this.mesh.setRoom(room, this.ice.configuration);
-    this.options.onReachabilityChange?.(true);
     this.options.onRoom?.(room);
   }
 
   private restartServerTimeout(): void {
     this.cancelServerTimeout?.();
     this.cancelServerTimeout = this.services.device.clock.setTimer(SERVER_TIMEOUT_MS, () =>
-      this.options.onReachabilityChange?.(false),
+      this.options.onServerTimeout?.(),
     );
   }
 }

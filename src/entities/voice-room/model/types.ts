@@ -12,6 +12,8 @@ export interface RoomTarget {
   subjectId: string;
   /** The alarm's location, the group's name or the monitor's location. */
   title: string;
+  /** Alarms with the same value share a conference. */
+  conferenceRoom?: string;
 }
 
 export interface PeerStatus {
@@ -22,8 +24,7 @@ export interface PeerStatus {
 /** The last three are the reasons why a press is not, or no longer, transmitted. */
 export type FloorState = 'idle' | 'requesting' | 'granted' | 'busy' | 'expired' | 'unreachable';
 
-export type MicrophoneFailure = 'microphoneDenied' | 'microphoneUnavailable';
-export type VoiceFailure = MicrophoneFailure | 'refused';
+export type VoiceFailure = 'microphoneDenied' | 'microphoneUnavailable' | 'refused';
 
 /** What the user has chosen. */
 export interface VoiceControls {
@@ -38,7 +39,8 @@ export interface VoiceStatus {
   /** A call or a conference has taken over the audio session. */
   isSuspended: boolean;
   isServerReachable: boolean;
-  isBridgeConnected: boolean;
+  /** The call to the PBX bridge, for a room that has one. */
+  bridge: 'connecting' | 'connected' | 'failed';
   isTransmitting: boolean;
   floor: FloorState;
   peers: Record<string, PeerStatus>;

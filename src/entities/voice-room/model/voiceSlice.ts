@@ -7,7 +7,7 @@ export const VOICE_ROOM_KINDS = ['conference', 'channel', 'babyPhone'] as const;
 export const INITIAL_VOICE_STATUS: VoiceStatus = {
   isSuspended: false,
   isServerReachable: true,
-  isBridgeConnected: false,
+  bridge: 'connecting',
   isTransmitting: false,
   floor: 'idle',
   peers: {},

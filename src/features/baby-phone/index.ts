@@ -1,0 +1,3 @@
+export * from './model/startBabyPhone';
+export { loadBabyPhonePairing } from './model/startParentProcess';
+export * from './model/thunks';

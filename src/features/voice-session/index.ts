@@ -1,0 +1,2 @@
+export * from './model/conference';
+export * from './model/startVoiceSessions';
