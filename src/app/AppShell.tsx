@@ -8,6 +8,7 @@ import { RefusalDialog, useAlarmResponse } from '../widgets/alarm-actions';
 import { OffDutyStrips } from '../widgets/duty-status';
 import { IncomingAlarmLayer } from '../widgets/incoming-alarm';
 import { RecordRefusalDialog } from '../widgets/refusal-dialog';
+import { VoiceActivityStrips } from '../widgets/voice-activity';
 import { ErrorBoundary } from './ErrorBoundary';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -24,6 +25,7 @@ export function AppShell() {
               <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                 <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
                   <OffDutyStrips />
+                  <VoiceActivityStrips />
                   <RootNavigator />
                 </SafeAreaView>
               </KeyboardAvoidingView>

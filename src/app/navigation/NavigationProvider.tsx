@@ -9,6 +9,7 @@ import { useSelector } from 'react-redux';
 import {
   routeChanged,
   routeRequestHandled,
+  sectionChanged,
   selectCurrentRouteName,
   selectRequestedRoute,
 } from '../../shared/navigation';
@@ -26,7 +27,8 @@ export function NavigationProvider({ children }: { children: ReactNode }) {
   useEffect(() => {
     if (!requestedRoute || !navigationRef.isReady()) return;
     if (navigationRef.getRootState()?.routeNames.includes(requestedRoute.name)) {
-      navigationRef.dispatch(CommonActions.navigate(requestedRoute.name, requestedRoute.params));
+      const { name, params } = requestedRoute;
+      navigationRef.dispatch(CommonActions.navigate(name, params, { pop: name === 'Tabs' }));
       dispatch(routeRequestHandled());
     }
   }, [requestedRoute, currentRouteName, navigationRef, dispatch]);
@@ -36,7 +38,11 @@ export function NavigationProvider({ children }: { children: ReactNode }) {
     () => ({ ...DefaultTheme, dark: isDark, colors: { ...DefaultTheme.colors, background } }),
     [background, isDark],
   );
-  const reportRoute = () => dispatch(routeChanged(navigationRef.getCurrentRoute()?.name));
+  function reportRoute() {
+    const { name, params } = navigationRef.getCurrentRoute() ?? {};
+    dispatch(routeChanged(name));
+    dispatch(sectionChanged(params && 'section' in params ? String(params.section) : undefined));
+  }
 
   return (
     <NavigationContainer

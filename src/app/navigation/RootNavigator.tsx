@@ -4,6 +4,7 @@ import { selectIsSignedIn } from '../../entities/system';
 import { showReadinessOnce } from '../../features/check-readiness';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { CameraScreen } from '../../pages/camera';
+import { ConferenceScreen } from '../../pages/conference';
 import { NewTaskScreen } from '../../pages/new-task';
 import { PhotoViewerScreen } from '../../pages/photo-viewer';
 import { RaiseAlarmScreen } from '../../pages/raise-alarm';
@@ -41,6 +42,7 @@ export function RootNavigator() {
           <Stack.Screen name="PhotoViewer" options={{ gestureEnabled: false }}>
             {({ route }) => <PhotoViewerScreen {...route.params} />}
           </Stack.Screen>
+          <Stack.Screen name="Conference" component={ConferenceScreen} />
           <Stack.Screen name="Servers" component={ServersScreen} />
           <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />
           <Stack.Screen name="Readiness">

@@ -5,6 +5,7 @@ import { loadTemplates, startSavingTemplates } from '../../entities/template';
 import { loadUploads, startSavingUploads } from '../../entities/upload';
 import { startUploadQueue } from '../../features/add-photos';
 import { startAnnunciation } from '../../features/annunciate-alarm';
+import { loadBabyPhonePairing, startBabyPhone } from '../../features/baby-phone';
 import { startTaskNotifications } from '../../features/notify-tasks';
 import {
   loadRecordRefusals,
@@ -18,8 +19,10 @@ import { restoreSessions, startRecordSync, startWifiFallback } from '../../featu
 import { loadResponseRefusals, startSavingResponseRefusals } from '../../features/respond-to-alarm';
 import { startTemplateSync } from '../../features/sync-templates';
 import { loadPinLock, startPinCleanup } from '../../features/verify-pin';
+import { startConferenceJoining, startVoiceSessions } from '../../features/voice-session';
 import type { AppThunk, ProcessThunk } from '../../shared/store';
 import type { RootState } from './rootReducer';
+import { startConferenceBridge } from './startConferenceBridge';
 import { startNotificationResponses } from './startNotificationResponses';
 import { startPushDelivery } from './startPushDelivery';
 import { startTaskResponses } from './startTaskResponses';
@@ -36,6 +39,7 @@ export const LOADERS: (() => AppThunk<RootState>)[] = [
   loadUploads,
   loadRecordRefusals,
   restoreSessions,
+  loadBabyPhonePairing,
 ];
 
 /** Run for the life of the JS runtime, with or without a screen. */
@@ -59,4 +63,8 @@ export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
   startNotificationResponses,
   startDeliverySupervision,
   startWifiFallback,
+  startVoiceSessions,
+  startConferenceJoining,
+  startConferenceBridge,
+  startBabyPhone,
 ];

@@ -1,5 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { alarmsSlice } from '../../entities/alarm';
+import { babyPhoneSlice } from '../../entities/baby-monitor';
 import { callsSlice } from '../../entities/call';
 import { contactsSlice } from '../../entities/contact';
 import { draftsSlice } from '../../entities/draft';
@@ -10,6 +11,7 @@ import { connectionsSlice, systemsSlice } from '../../entities/system';
 import { tasksSlice } from '../../entities/task';
 import { templatesSlice } from '../../entities/template';
 import { uploadProgressSlice, uploadsSlice } from '../../entities/upload';
+import { voiceSlice } from '../../entities/voice-room';
 import { annunciationSlice } from '../../features/annunciate-alarm';
 import { recordRefusalsSlice } from '../../features/report-refusals';
 import { responseRefusalsSlice } from '../../features/respond-to-alarm';
@@ -18,6 +20,7 @@ import { navigationSlice } from '../../shared/navigation';
 
 // prettier-ignore
 export const rootReducer = combineSlices(
+  babyPhoneSlice,
   alarmsSlice,
   annunciationSlice,
   callsSlice,
@@ -36,6 +39,7 @@ export const rootReducer = combineSlices(
   templatesSlice,
   uploadProgressSlice,
   uploadsSlice,
+  voiceSlice,
 );
 
 export type RootState = ReturnType<typeof rootReducer>;

@@ -1,3 +1,4 @@
 export type * from './media';
 export * from './navigationSlice';
 export type * from './routes';
+export * from './sectionRoutes';

@@ -30,6 +30,7 @@ export type StackRoutes = {
   ActiveCall: undefined;
   AddSystem: { address?: string } | undefined;
   AlarmDetail: RecordReference;
+  Conference: undefined;
   TaskDetail: RecordReference;
   NewTask: RecordReference & { initialLaunch: TaskLaunch };
   RaiseAlarm: undefined;

@@ -1,3 +1,4 @@
+export * from './ensurePermission';
 export * from './hooks';
 export * from './ownedItems';
 export * from './persistSlice';

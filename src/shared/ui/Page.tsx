@@ -27,6 +27,11 @@ export function useIsTablet(): boolean {
   return useWindowDimensions().width >= SIZES.tabletWidth;
 }
 
+/** The main actions under a page's content, for a section that brings its own. */
+export function PageFooter({ children }: { children: ReactNode }) {
+  return <View style={styles.footer}>{children}</View>;
+}
+
 /** The frame of every screen. The app shell handles the top inset and the keyboard. */
 export function Page({ title, headerActions, footer, isScrollable, children }: PageProps) {
   const { t } = useTranslation();
@@ -67,7 +72,7 @@ export function Page({ title, headerActions, footer, isScrollable, children }: P
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      {footer ? <View style={styles.footer}>{footer}</View> : null}
+      {footer ? <PageFooter>{footer}</PageFooter> : null}
     </View>
   );
 }

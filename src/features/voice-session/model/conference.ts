@@ -3,6 +3,7 @@ import {
   actionResultReceived,
   selectPendingActions,
   type ActionResult,
+  type PendingActionsState,
 } from '../../../entities/pending-action';
 import {
   getServerNowMs,
@@ -32,7 +33,7 @@ import {
 const MAX_AUTOMATIC_JOIN_DELAY_MS = 10_000;
 const OFFER_NOTIFICATION_ID = 'conference-offer';
 
-type State = VoiceState & AlarmViewsState & ConnectionsState & SystemsState;
+type State = VoiceState & PendingActionsState & AlarmViewsState & ConnectionsState & SystemsState;
 type ConferenceAlarm = Pick<Alarm, 'systemId' | 'id' | 'location' | 'conferenceRoom'>;
 
 function createTarget({ systemId, id, location, conferenceRoom }: ConferenceAlarm): RoomTarget {

@@ -12,6 +12,7 @@ import { AlarmFacts } from './AlarmFacts';
 import { AlarmHeadline } from './AlarmHeadline';
 import { AlarmProgress } from './AlarmProgress';
 import { AlarmResponders } from './AlarmResponders';
+import { JoinConferenceButton } from './JoinConferenceButton';
 
 export function AlarmDetailScreen(record: RecordReference) {
   const { t } = useTranslation();
@@ -44,7 +45,12 @@ export function AlarmDetailScreen(record: RecordReference) {
         isDraftOnly={isReadOnly}
         photoButton={<AddPhotoButton target={photoTarget} />}
       />
-      {!isReadOnly && <AlarmActionBar alarm={alarm} />}
+      {!isReadOnly && (
+        <AlarmActionBar
+          alarm={alarm}
+          contactButton={alarm.conferenceRoom ? <JoinConferenceButton alarm={alarm} /> : undefined}
+        />
+      )}
     </>
   );
   return (

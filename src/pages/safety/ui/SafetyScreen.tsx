@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import type { TabRoutes } from '../../../shared/navigation';
 import { ChipBar, Page } from '../../../shared/ui';
+import { BabyPhone } from '../../../widgets/baby-phone';
 
 export function SafetyScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Safety'>) {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function SafetyScreen({ route, navigation }: BottomTabScreenProps<TabRout
         selectedValue={section}
         onSelect={selectedSection => navigation.setParams({ section: selectedSection })}
       />
+      {section === 'babyPhone' && <BabyPhone />}
     </Page>
   );
 }
