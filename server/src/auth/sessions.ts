@@ -99,7 +99,7 @@ export async function isDeviceAllowed(
     [deviceId],
   );
   if (knownRows.length > 0) return true;
-  // Serialises new devices, so that two of them cannot both take the last seat.
+  // Serialises new devices, so that concurrent sign-ins cannot exceed deviceLimit.
   await transaction.query(`SELECT pg_advisory_xact_lock(hashtext('device limit'))`);
   const { deviceCount } = await queryOne<{ deviceCount: number }>(
     transaction,
