@@ -1,4 +1,3 @@
-import { sendReceipts } from '../../src/entities/alarm';
 import { systemSynchronised } from '../../src/entities/system';
 import { setUpTestBed, type Fault, type TestBed } from '../link';
 
@@ -89,14 +88,17 @@ it('delivers the next alarm while a receipt is delayed by 30 s', async () => {
   bed.system.standby.dropFrames();
   bed.system.primary.delayFrames(30_000, frame => frame.type === 'receipt');
   const firstAlarm = bed.system.raiseAlarm({ priority: 1 });
-  await bed.settle();
-  bed.dispatch(sendReceipts(bed.system.id, [firstAlarm.id]));
   await bed.advanceTime(29_000);
 
   const secondAlarm = bed.system.raiseAlarm({ priority: 2 });
   await bed.settle();
 
   expect(bed.alarmIds).toEqual([firstAlarm.id, secondAlarm.id]);
+  await bed.advanceTime(1000);
+  expect(bed.system.primary.receivedFrames).toContainEqual({
+    type: 'receipt',
+    alarmIds: [firstAlarm.id],
+  });
 });
 
 describe('with 2 s latency at 50 kbit/s', () => {

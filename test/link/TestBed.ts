@@ -47,7 +47,7 @@ async function createDevice(clock: FakeClock) {
  * All of them share one manual clock, so results do not depend on the speed of the machine.
  */
 export class TestBed {
-  /** Every Redux action since the start, across restarts. */
+  /** Every Redux action after the loaders, across restarts. */
   readonly actions: Action[] = [];
   device!: Awaited<ReturnType<typeof createDevice>>;
   runtime!: LinkRuntime;
@@ -113,11 +113,7 @@ export class TestBed {
   }
 
   async startApp(): Promise<void> {
-    this.runtime = await startLinkRuntime(this.device);
-    this.runtime.services.listeners.startListening({
-      predicate: () => true,
-      effect: action => void this.actions.push(action),
-    });
+    this.runtime = await startLinkRuntime(this.device, action => this.actions.push(action));
   }
 
   /** Discards everything in memory, and keeps the database and the secure store. */

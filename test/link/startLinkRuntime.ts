@@ -1,23 +1,42 @@
-import { combineSlices } from '@reduxjs/toolkit';
+import { combineSlices, type Action } from '@reduxjs/toolkit';
 import { startRuntime } from '../../src/app/runtime/startRuntime';
 import { alarmsSlice } from '../../src/entities/alarm';
 import { pendingActionsSlice } from '../../src/entities/pending-action';
+import { settingsSlice } from '../../src/entities/settings';
+import { soundRulesSlice } from '../../src/entities/sound-rule';
 import { connectionsSlice, systemsSlice } from '../../src/entities/system';
+import { annunciationSlice, startAnnunciation } from '../../src/features/annunciate-alarm';
 import {
   restoreSessions,
   startRecordSync,
   startWifiFallback,
 } from '../../src/features/sync-records';
 import type { DeviceServices } from '../../src/shared/device';
+import { navigationSlice } from '../../src/shared/navigation';
+import type { ProcessThunk } from '../../src/shared/store';
 
-const reducer = combineSlices(alarmsSlice, connectionsSlice, pendingActionsSlice, systemsSlice);
+const reducer = combineSlices(
+  alarmsSlice,
+  annunciationSlice,
+  connectionsSlice,
+  navigationSlice,
+  pendingActionsSlice,
+  settingsSlice,
+  soundRulesSlice,
+  systemsSlice,
+);
 
-/** The app's runtime with only the connection features, so that it runs in plain Node. */
-export function startLinkRuntime(device: DeviceServices) {
+/** The app's runtime with only the connection and annunciation features, so that it runs in Node. */
+export function startLinkRuntime(device: DeviceServices, onAction: (action: Action) => void) {
+  const startRecordingActions =
+    (): ProcessThunk =>
+    (_dispatch, _getState, { listeners }) =>
+      listeners.startListening({ predicate: () => true, effect: action => onAction(action) });
+
   return startRuntime(device, {
     reducer,
     loaders: [restoreSessions],
-    processes: [startRecordSync, startWifiFallback],
+    processes: [startRecordingActions, startRecordSync, startWifiFallback, startAnnunciation],
   });
 }
 

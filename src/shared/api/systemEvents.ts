@@ -5,7 +5,7 @@ import type { SessionRefusal } from './types';
 
 export type SignOutReason = 'user' | SessionRefusal;
 
-/** A system came online, or replaced its only connection, and all its records are current. */
+/** A system came online, or replaced a connection, and all its records are current. */
 export const systemSynchronised = createAction<{ systemId: string }>('system/synchronised');
 
 /** The site file changed, so cached site data is stale. */

@@ -55,8 +55,8 @@ async function getDeviceId(database: SqlDatabase): Promise<string> {
 }
 
 function classifyError({ code, status, problem }: ApiError): SignInOutcome {
-  if (/enrolment/i.test(code)) return { status: 'enrolmentRequired' };
-  if (/device.?limit/i.test(code)) return { status: 'deviceLimitReached' };
+  if (code.startsWith('enrolment')) return { status: 'enrolmentRequired' };
+  if (code === 'deviceLimitReached') return { status: 'deviceLimitReached' };
   if (status === 401) return { status: 'wrongCredentials' };
   if (status === 429) return { status: 'throttled', retryAfterSec: problem?.retryAfterSec };
   return { status: problem ? 'serverError' : 'unreachable' };

@@ -2,8 +2,9 @@ import { OFFLINE_STATE } from '../../../../dev/fakes/phone';
 import { createApiAlarm } from '../../../../test/apiFactories';
 import { setUpTestBed, type TestBed } from '../../../../test/link';
 import { alarmsChanged, readClearedAlarms, selectActiveAlarms } from '../../../entities/alarm';
-import { siteVersionChanged } from '../../../entities/system';
+import { siteVersionChanged, systemSynchronised } from '../../../entities/system';
 import type { ApiSchemas } from '../../../shared/api';
+import { alarmsArrived } from '../../annunciate-alarm';
 
 let bed: TestBed;
 setUpTestBed(newBed => (bed = newBed));
@@ -21,12 +22,13 @@ function sendSyncPage(alarms: ApiSchemas['Alarm'][]) {
   return bed.settle();
 }
 
-it('stores an alarm that both servers deliver with one store update', async () => {
+it('stores and signals an alarm once although both servers deliver it', async () => {
   bed.actions.length = 0;
   bed.system.raiseAlarm();
   await bed.settle();
 
   expect(bed.actions.filter(alarmsChanged.match)).toHaveLength(1);
+  expect(bed.actions.filter(alarmsArrived.match)).toHaveLength(1);
 });
 
 it('keeps the highest version', async () => {
@@ -58,8 +60,8 @@ it('makes one store update for each sync page', async () => {
   bed.runtime.stop();
   for (let index = 0; index < 250; index += 1) bed.system.raiseAlarm();
   bed.proxies.standby.setFault('reset');
-  await bed.startApp();
   bed.actions.length = 0;
+  await bed.startApp();
   await bed.advanceUntil(() => bed.status.state === 'online');
 
   const pages = bed.actions.filter(alarmsChanged.match);
@@ -131,6 +133,15 @@ describe('after a database restore', () => {
 
     expect(bed.getAlarm(alarm.id)).toMatchObject({ state: 'escalated', version: 2 });
   });
+});
+
+it('announces the first synchronisation once, and again after a reconnection', async () => {
+  expect(bed.actions.filter(systemSynchronised.match)).toHaveLength(1);
+
+  bed.proxies.primary.resetConnections();
+  await bed.advanceTime(1000);
+
+  expect(bed.actions.filter(systemSynchronised.match)).toHaveLength(2);
 });
 
 it('announces a new site version once', async () => {

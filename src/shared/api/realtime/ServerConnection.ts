@@ -20,7 +20,7 @@ export interface ServerConnectionOptions {
   delegate: Pick<ConnectionDelegate, 'getPreferredUrl' | 'onUrlSelected' | 'onRefusal'>;
   createHello(): ApiSchemas['HelloFrame'];
   onFrame(frame: ServerFrame): void;
-  onSynchronised(): void;
+  onSynchronised(hadFailed: boolean): void;
   onChange(): void;
 }
 
@@ -162,6 +162,7 @@ export class ServerConnection {
 
   private adoptSocket(socket: ServerSocket): void {
     const { device, delegate } = this.options;
+    const hadFailed = this.problem !== undefined;
     this.race?.sockets.delete(socket);
     this.cancelAttempt();
     this.socket?.close();
@@ -169,8 +170,8 @@ export class ServerConnection {
     this.problem = undefined;
     this.connectedAtMs ??= device.clock.getMonotonicMs();
     this.syncTimeoutMs = INITIAL_SYNC_TIMEOUT_MS;
+    this.options.onSynchronised(hadFailed);
     delegate.onUrlSelected(this.role, device.network.getState().type, socket.url);
-    this.options.onSynchronised();
   }
 
   private handleConnectionLoss(url: string, failure: SocketFailure): void {

@@ -40,13 +40,13 @@ export class SystemConnection {
             role === target.role && urls.join() === target.urls.join(),
         ) ?? this.createConnection(target),
     );
-    for (const connection of previousConnections) {
-      if (!this.connections.includes(connection)) connection.close();
-    }
-    for (const connection of this.connections) {
-      if (!previousConnections.includes(connection)) connection.reconnect();
-    }
-    this.updateStatus();
+    const removedConnections = previousConnections.filter(
+      entry => !this.connections.includes(entry),
+    );
+    const addedConnections = this.connections.filter(entry => !previousConnections.includes(entry));
+    removedConnections.forEach(connection => connection.close());
+    addedConnections.forEach(connection => connection.reconnect());
+    if (removedConnections.length + addedConnections.length > 0) this.updateStatus();
   }
 
   handleNetworkChange(previousType: NetworkType): void {
@@ -132,7 +132,7 @@ export class SystemConnection {
         ...delegate.getSyncState(),
       }),
       onFrame: frame => this.handleFrame(frame, target.role),
-      onSynchronised: () => this.handleSynchronised(target.role),
+      onSynchronised: hadFailed => this.handleSynchronised(target.role, hadFailed),
       onChange: () => this.updateStatus(),
     });
   }
@@ -148,10 +148,11 @@ export class SystemConnection {
     if (!this.isClosed) this.options.delegate.onFrame(frame);
   }
 
-  private handleSynchronised(role: ServerRole): void {
+  private handleSynchronised(role: ServerRole, hadFailed: boolean): void {
     const { delegate } = this.options;
     const { handOver } = this;
-    const isFirstConnection = this.status.state !== 'online' || handOver !== undefined;
+    // The second server of a start or a hand-over adds nothing that features must react to.
+    const isRedundant = this.status.state === 'online' && !handOver && !hadFailed;
     this.handOver = undefined;
     // The head may have gone into a socket that no longer works.
     this.actionSender.restart(role);
@@ -164,7 +165,7 @@ export class SystemConnection {
         durationMs: Math.round(this.device.clock.getMonotonicMs() - handOver.startedAtMs),
       });
     }
-    if (isFirstConnection) delegate.onSynchronised();
+    if (!isRedundant) delegate.onSynchronised();
   }
 
   private updateStatus(): void {
