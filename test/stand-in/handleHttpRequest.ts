@@ -68,6 +68,11 @@ export async function handleHttpRequest(
   request: IncomingMessage,
   response: ServerResponse,
 ): Promise<void> {
+  // The browser preview runs on another origin.
+  response.setHeader('Access-Control-Allow-Origin', '*');
+  response.setHeader('Access-Control-Allow-Headers', 'Authorization, Content-Type');
+  if (request.method === 'OPTIONS') return void response.writeHead(204).end();
+
   const { status = 200, body } = await createReply(system, basePath, request);
   const contentType = status < 400 ? 'application/json' : 'application/problem+json';
   response.writeHead(status, { 'Content-Type': contentType, Connection: 'close' });

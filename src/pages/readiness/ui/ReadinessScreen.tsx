@@ -7,8 +7,8 @@ import {
 } from '../../../features/check-readiness';
 import { useDevice } from '../../../shared/store';
 import { Button, Gutter, LoadingState, Notice, Page, SectionLabel } from '../../../shared/ui';
+import { TestAlarmControl } from '../../../widgets/test-alarm';
 import { CheckRow } from './CheckRow';
-import { TestAlarmControl } from './TestAlarmControl';
 
 function Summary({ failedCount }: { failedCount: number }) {
   const { t } = useTranslation();

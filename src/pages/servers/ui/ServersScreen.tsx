@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectForcedSignOuts, selectSystems } from '../../../entities/system';
 import { IconButton, Page } from '../../../shared/ui';
+import { TestAlarmControl } from '../../../widgets/test-alarm';
 import { AddSheet } from './AddSheet';
 import { ConnectionLog } from './ConnectionLog';
 import { PendingActionList } from './PendingActionList';
@@ -18,6 +19,7 @@ export function ServersScreen() {
     <Page
       title={t('connection.servers.title')}
       isScrollable
+      footer={<TestAlarmControl />}
       headerActions={
         <IconButton
           icon="plus"

@@ -1,0 +1,41 @@
+import { captureScreen, expect, ROUTINE_CALL } from '../support';
+import { addSystem, openServers, test } from '../support/secondSystem';
+
+test('servers', async ({ clinic, installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await installation.raiseAlarm(ROUTINE_CALL);
+  await openServers(phone);
+  await captureScreen(phone, 'servers');
+  await phone.getRow(installation.standby.url).click();
+  await phone.getField('External address (optional)').fill(clinic.primary.url);
+  await phone.press('Test connection');
+  await expect(phone.getText(/Answers in/)).toBeVisible();
+  await captureScreen(phone, 'server-editor');
+  await phone.press('Back');
+  await phone.press('Discard');
+
+  await addSystem(phone, clinic);
+  await phone.press('Add');
+  await captureScreen(phone, 'servers-add');
+  await phone.page.mouse.click(20, 20);
+  await clinic.primary.stop();
+  await installation.primary.kill();
+  await installation.primary.start();
+  await expect(phone.getText(/Back to the primary in 0:5/)).toBeVisible({ timeout: 30_000 });
+  await captureScreen(phone, 'servers-failover');
+  await phone.press('Back');
+  await captureScreen(phone, 'inbox-one-system-down');
+
+  clinic.isLicenceValid = false;
+  await clinic.primary.start();
+  await expect(phone.getText('Signed out of Lakeside Clinic')).toBeVisible({ timeout: 30_000 });
+  await phone.setOffline(true);
+  await phone.getRow(ROUTINE_CALL.message).click();
+  await phone.press('Acknowledge');
+  await phone.press('Back');
+  await captureScreen(phone, 'inbox-offline-and-signed-out');
+  await openServers(phone);
+  await captureScreen(phone, 'servers-offline');
+  await phone.getRow('Signed in as').click();
+  await captureScreen(phone, 'servers-sign-out');
+});

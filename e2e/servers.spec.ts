@@ -1,0 +1,113 @@
+import { createFakeClock } from '../dev/fakes/clock';
+import { CELLULAR_STATE } from '../dev/fakes/phone';
+import { FaultProxy } from '../test/link/FaultProxy';
+import { expect, ROUTINE_CALL } from './support';
+import { addSystem, openServers, test } from './support/secondSystem';
+
+test('Servers shows the failover and counts down to the primary', async ({
+  installation,
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  await openServers(phone);
+  await expect(phone.getRow(installation.primary.url)).toContainText(/IN USE.*Connected · \d+ ms/s);
+
+  await installation.primary.kill();
+  await expect(phone.getRow(installation.standby.url)).toContainText('IN USE');
+  await expect(phone.getRow(installation.primary.url)).toContainText('Down · last seen');
+  await installation.primary.start();
+
+  await expect(phone.getText(/Back to the primary in 0:5\d/)).toBeVisible({ timeout: 30_000 });
+  await expect(phone.getText('Now on the standby')).toBeVisible();
+});
+
+test('an alarm that a dead Wi-Fi missed arrives over the external address', async ({
+  installation,
+  openPhone,
+}) => {
+  const onSiteProxy = await FaultProxy.start(installation.primary.url, createFakeClock());
+  try {
+    const externalUrl = installation.primary.url;
+    await installation.applySite({
+      servers: [{ name: 'Primary', role: 'primary', url: onSiteProxy.url, externalUrl }],
+    });
+    const phone = await openPhone('m.keller');
+    onSiteProxy.setFault('blackHole');
+    await installation.raiseAlarm(ROUTINE_CALL);
+
+    await phone.page.evaluate(state => window.klaxa.device.network.setState(state), CELLULAR_STATE);
+
+    await expect(phone.getRow(ROUTINE_CALL.message)).toHaveCount(1);
+    await openServers(phone);
+    await expect(phone.getRow(externalUrl)).toContainText('Connected');
+    await expect(phone.getText('Wi-Fi → Mobile data')).toBeVisible();
+  } finally {
+    await onSiteProxy.stop();
+  }
+});
+
+test('the banner names a second system that is down, and the first keeps working', async ({
+  clinic,
+  installation,
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  await openServers(phone);
+  await addSystem(phone, clinic);
+  await phone.press('Back');
+  clinic.raiseAlarm({ priority: 3, message: 'Door left open' });
+  await expect(phone.getRow('Door left open')).toContainText('Lakeside Clinic');
+
+  await clinic.primary.stop();
+  await installation.raiseAlarm(ROUTINE_CALL);
+
+  await expect(phone.getText("Lakeside Clinic: alarms can't arrive")).toBeVisible();
+  await expect(phone.getRow(ROUTINE_CALL.message)).toBeVisible();
+});
+
+test('a standby can be deleted and added again, but not from another system', async ({
+  clinic,
+  installation,
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  await openServers(phone);
+  await phone.getRow(installation.standby.url).click();
+  await phone.press('Delete server');
+  await phone.press('Delete');
+  await expect(phone.getRow(installation.standby.url)).toHaveCount(0);
+
+  await phone.press('Add');
+  await phone.getRow('A standby server').click();
+  await phone.getField('On-site address').fill(clinic.primary.url);
+  await phone.press('Save');
+  await expect(phone.getText('This server belongs to another system')).toBeVisible();
+  await phone.press('Back');
+  await expect(phone.getText('Discard your changes?')).toBeVisible();
+  await phone.press('Cancel');
+
+  await phone.getField('On-site address').fill(` ${new URL(installation.standby.url).host}/ `);
+  await phone.press('Test connection');
+  await expect(phone.getText(/Answers in \d+ ms/)).toBeVisible();
+  await phone.press('Save');
+  await expect(phone.getRow(installation.standby.url)).toContainText('Connected');
+});
+
+test('signing out lists the pending actions and says that they will be lost', async ({
+  installation,
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  await installation.raiseAlarm(ROUTINE_CALL);
+  await phone.getRow(ROUTINE_CALL.message).click();
+  await phone.setOffline(true);
+  await phone.press('Acknowledge');
+  await phone.getRow('1 action waiting').click();
+  await expect(phone.getText(`Acknowledge · ${ROUTINE_CALL.message}`)).toBeVisible();
+
+  await phone.getRow('Sign out and remove').click();
+  await expect(phone.getText('1 action that is not sent yet will be lost.')).toBeVisible();
+  await phone.press('Sign out');
+
+  await expect(phone.getField('Server address')).toBeVisible();
+});
