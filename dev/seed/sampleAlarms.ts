@@ -17,6 +17,8 @@ export const SAMPLE_ALARMS = {
     message: 'Panic button pressed',
     location: 'Emergency department · Reception',
     source: 'Panic buttons',
+    lat: 47.39985,
+    lng: 8.49919,
   },
   nurse: {
     type: 'nurse',

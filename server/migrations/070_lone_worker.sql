@@ -23,6 +23,7 @@ CREATE TABLE emergency_triggers (
   device_id text NOT NULL,
   -- NULL for an SOS.
   missed_check_in_id uuid,
+  occurred_at timestamptz NOT NULL,
   alarm_id uuid NOT NULL REFERENCES alarms ON DELETE CASCADE,
   is_position_erased boolean NOT NULL DEFAULT false,
   PRIMARY KEY (user_id, id)

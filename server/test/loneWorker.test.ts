@@ -248,6 +248,20 @@ describe('false alarm', () => {
     expect((await getStatus()).emergency).toMatchObject({ id: second.actionId });
   });
 
+  it('clears nothing if a check-in was missed after the worker reported it offline', async () => {
+    const { worker, sendEmergency } = await createScenario();
+    const sos = await sendEmergency();
+    await sendEmergency({ missedCheckInId: randomUUID() });
+
+    const result = await worker.client.sendAction({
+      type: 'emergency.cancel',
+      emergencyActionId: sos.actionId,
+      occurredAt: new Date(Date.now() - 600_000).toISOString(),
+    });
+
+    expect(result).toMatchObject({ status: 'refused', code: 'laterEmergency' });
+  });
+
   it("refuses another user's emergency", async () => {
     const { responder, sendEmergency, cancelEmergency } = await createScenario();
 

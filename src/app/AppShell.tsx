@@ -9,6 +9,7 @@ import { OffDutyStrips } from '../widgets/duty-status';
 import { IncomingAlarmLayer } from '../widgets/incoming-alarm';
 import { RecordRefusalDialog } from '../widgets/refusal-dialog';
 import { VoiceActivityStrips } from '../widgets/voice-activity';
+import { GraceAlarmLayer, LoneWorkerStrip } from '../widgets/lone-worker';
 import { ErrorBoundary } from './ErrorBoundary';
 import { NavigationProvider } from './navigation/NavigationProvider';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -18,23 +19,26 @@ export function AppShell() {
   const respondToAlarm = useAlarmResponse();
   return (
     <NavigationProvider>
-      <IncomingAlarmLayer onRespond={respondToAlarm}>
-        <ErrorBoundary>
-          <ConfirmationProvider>
-            <BottomSheetModalProvider>
-              <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-                  <OffDutyStrips />
-                  <VoiceActivityStrips />
-                  <RootNavigator />
-                </SafeAreaView>
-              </KeyboardAvoidingView>
-            </BottomSheetModalProvider>
-            <RefusalDialog />
-            <RecordRefusalDialog />
-          </ConfirmationProvider>
-        </ErrorBoundary>
-      </IncomingAlarmLayer>
+      <GraceAlarmLayer>
+        <IncomingAlarmLayer onRespond={respondToAlarm}>
+          <ErrorBoundary>
+            <ConfirmationProvider>
+              <BottomSheetModalProvider>
+                <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                  <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+                    <OffDutyStrips />
+                    <LoneWorkerStrip />
+                    <VoiceActivityStrips />
+                    <RootNavigator />
+                  </SafeAreaView>
+                </KeyboardAvoidingView>
+              </BottomSheetModalProvider>
+              <RefusalDialog />
+              <RecordRefusalDialog />
+            </ConfirmationProvider>
+          </ErrorBoundary>
+        </IncomingAlarmLayer>
+      </GraceAlarmLayer>
       <BottomSheetModalProvider>
         <PinVerifySheet />
       </BottomSheetModalProvider>

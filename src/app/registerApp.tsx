@@ -1,8 +1,11 @@
 import { Suspense, use, type ComponentType } from 'react';
 import { AppRegistry } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectIsInGrace } from '../features/protect-lone-worker';
 import type { DeviceServices } from '../shared/device';
 import { useAlarmResponse } from '../widgets/alarm-actions';
 import { LockScreenAlarm } from '../widgets/incoming-alarm';
+import { GraceAlarm } from '../widgets/lone-worker';
 import { AppProviders } from './AppProviders';
 import { AppShell } from './AppShell';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -13,7 +16,9 @@ export const APP_COMPONENT_NAME = 'Klaxa';
 export const LOCK_SCREEN_COMPONENT_NAME = 'KlaxaLockScreen';
 
 function LockScreenShell() {
-  return <LockScreenAlarm onRespond={useAlarmResponse()} />;
+  const respondToAlarm = useAlarmResponse();
+  const isInGrace = useSelector(selectIsInGrace);
+  return isInGrace ? <GraceAlarm /> : <LockScreenAlarm onRespond={respondToAlarm} />;
 }
 
 function registerRoot(name: string, Shell: ComponentType, runtimePromise: Promise<Runtime>): void {

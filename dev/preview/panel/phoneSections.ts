@@ -1,3 +1,4 @@
+import { LOCATION_SCENARIOS } from '../../fakes/fakeLocation';
 import { CELLULAR_STATE, OFFLINE_STATE, WIFI_STATE } from '../../fakes/phone';
 import type { PanelSection } from '../../panel/types';
 
@@ -15,6 +16,17 @@ export function createPhoneSections(phoneWindow: Window): PanelSection[] {
         'Show the alarm lock screen': () => phoneWindow.klaxa.showLockScreen(),
         'Restart app': () => phoneWindow.location.reload(),
         'Open a second phone': () => window.open('/', '_blank', 'noopener'),
+      },
+    },
+    {
+      title: 'Location',
+      controls: {
+        'Outdoors (GPS)': () => getDevice().location.setScenario(LOCATION_SCENARIOS.outdoors),
+        'Boiler room (Wi-Fi)': () =>
+          getDevice().location.setScenario(LOCATION_SCENARIOS.boilerRoom),
+        'Off site': () => getDevice().location.setScenario(LOCATION_SCENARIOS.offSite),
+        'No signal': () => getDevice().location.setScenario(LOCATION_SCENARIOS.noSignal),
+        'Skip 5 minutes': () => getDevice().clock.advance(5 * 60_000),
       },
     },
   ];

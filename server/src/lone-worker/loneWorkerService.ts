@@ -29,7 +29,7 @@ import {
   findActiveTrigger,
   findMissedCheckInTrigger,
   findTrigger,
-  hasLaterSos,
+  hasLaterTrigger,
   insertTrigger,
   type Trigger,
 } from './triggerRepository.js';
@@ -86,9 +86,10 @@ export class LoneWorkerService {
     const timer = await lockTimer(transaction, worker);
     if (timer && timer.checkInId === missedCheckInId) await deleteTimer(transaction, worker);
     const report = normaliseReport(frame, frame.occurredAt, transaction.now);
+    const occurredAt = limitToPresent(frame.occurredAt, transaction.now);
     await this.raiseEmergency(
       transaction,
-      { ...worker, id: frame.actionId, missedCheckInId },
+      { ...worker, id: frame.actionId, missedCheckInId, occurredAt },
       mergeReports(timer?.report ?? {}, report),
     );
   }
@@ -105,13 +106,17 @@ export class LoneWorkerService {
     }
     // The lock orders this check against an SOS that the other server is applying.
     await lockAlarm(transaction, trigger.alarmId);
-    if (await hasLaterSos(transaction, trigger)) {
-      throw new Problem(409, 'laterEmergency', `An SOS followed actionId ${emergencyActionId}`);
+    const cancelledAt = limitToPresent(frame.occurredAt, transaction.now);
+    if (await hasLaterTrigger(transaction, trigger, cancelledAt)) {
+      throw new Problem(
+        409,
+        'laterEmergency',
+        `An emergency followed actionId ${emergencyActionId}`,
+      );
     }
-    const occurredAt = limitToPresent(frame.occurredAt, transaction.now).toISOString();
     await this.alarms.clear(transaction, trigger.alarmId, {
       userId,
-      occurredAt,
+      occurredAt: cancelledAt.toISOString(),
       cause: 'falseAlarm',
     });
   }
@@ -132,9 +137,9 @@ export class LoneWorkerService {
   async expireNextTimer(transaction: Transaction): Promise<boolean> {
     const timer = await lockNextDueTimer(transaction);
     if (!timer) return false;
-    const { userId, deviceId, checkInId, report } = timer;
+    const { userId, deviceId, checkInId, deadlineAt: occurredAt, report } = timer;
     await deleteTimer(transaction, timer);
-    const trigger = { userId, deviceId, id: checkInId, missedCheckInId: checkInId };
+    const trigger = { userId, deviceId, id: checkInId, missedCheckInId: checkInId, occurredAt };
     await this.raiseEmergency(transaction, trigger, report);
     return true;
   }

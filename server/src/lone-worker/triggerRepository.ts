@@ -5,6 +5,7 @@ import type { Worker } from './timerRepository.js';
 export interface Trigger extends Worker {
   id: string;
   missedCheckInId?: string | null;
+  occurredAt: Date;
 }
 
 export interface StoredTrigger extends Trigger {
@@ -14,7 +15,8 @@ export interface StoredTrigger extends Trigger {
 async function selectTrigger(db: Queryable, clauses: string, values: unknown[]) {
   const statement = `
     SELECT user_id AS "userId", device_id AS "deviceId", emergency_triggers.id,
-           missed_check_in_id AS "missedCheckInId", alarm_id AS "alarmId"
+           missed_check_in_id AS "missedCheckInId", occurred_at AS "occurredAt",
+           alarm_id AS "alarmId"
     FROM emergency_triggers ${clauses} LIMIT 1`;
   return (await queryRows<StoredTrigger>(db, statement, values))[0];
 }
@@ -38,21 +40,30 @@ export function findActiveTrigger(db: Queryable, { userId, deviceId }: Worker) {
   );
 }
 
-export async function hasLaterSos(db: Queryable, trigger: StoredTrigger): Promise<boolean> {
+/** Whether an SOS followed `trigger`, or another check-in was missed after `cancelledAt`. */
+export async function hasLaterTrigger(
+  db: Queryable,
+  trigger: StoredTrigger,
+  cancelledAt: Date,
+): Promise<boolean> {
   const laterTrigger = await selectTrigger(
     db,
-    `WHERE alarm_id = $3 AND missed_check_in_id IS NULL
-       AND sequence > (SELECT sequence FROM emergency_triggers WHERE user_id = $1 AND id = $2)`,
-    [trigger.userId, trigger.id, trigger.alarmId],
+    `WHERE alarm_id = $3
+       AND sequence > (SELECT sequence FROM emergency_triggers WHERE user_id = $1 AND id = $2)
+       AND (missed_check_in_id IS NULL
+            OR missed_check_in_id IS DISTINCT FROM $4 AND occurred_at > $5)`,
+    [trigger.userId, trigger.id, trigger.alarmId, trigger.missedCheckInId, cancelledAt],
   );
   return laterTrigger !== undefined;
 }
 
 export async function insertTrigger(db: Queryable, trigger: StoredTrigger): Promise<void> {
+  const { userId, id, deviceId, missedCheckInId, occurredAt, alarmId } = trigger;
   await db.query(
-    `INSERT INTO emergency_triggers (user_id, id, device_id, missed_check_in_id, alarm_id)
-     VALUES ($1, $2, $3, $4, $5) ON CONFLICT DO NOTHING`,
-    [trigger.userId, trigger.id, trigger.deviceId, trigger.missedCheckInId, trigger.alarmId],
+    `INSERT INTO emergency_triggers
+       (user_id, id, device_id, missed_check_in_id, occurred_at, alarm_id)
+     VALUES ($1, $2, $3, $4, $5, $6) ON CONFLICT DO NOTHING`,
+    [userId, id, deviceId, missedCheckInId, occurredAt, alarmId],
   );
 }
 

@@ -8,6 +8,7 @@ import { ConferenceScreen } from '../../pages/conference';
 import { NewTaskScreen } from '../../pages/new-task';
 import { PhotoViewerScreen } from '../../pages/photo-viewer';
 import { RaiseAlarmScreen } from '../../pages/raise-alarm';
+import { MapScreen } from '../../pages/map';
 import { ServerEditorScreen, ServersScreen } from '../../pages/servers';
 import { ReadinessScreen } from '../../pages/readiness';
 import { SignInScreen } from '../../pages/sign-in';
@@ -43,6 +44,7 @@ export function RootNavigator() {
             {({ route }) => <PhotoViewerScreen {...route.params} />}
           </Stack.Screen>
           <Stack.Screen name="Conference" component={ConferenceScreen} />
+          <Stack.Screen name="Map" component={MapScreen} />
           <Stack.Screen name="Servers" component={ServersScreen} />
           <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />
           <Stack.Screen name="Readiness">

@@ -5,6 +5,7 @@ import { isAwaitingResponse, selectActiveAlarms } from '../../entities/alarm';
 import { selectOfferedTaskCount } from '../../entities/task';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { AlarmInboxScreen } from '../../pages/alarm-inbox';
+import { SafetyScreen } from '../../pages/safety';
 import { SettingsScreen } from '../../pages/settings';
 import { TaskDetailScreen } from '../../pages/task-detail';
 import { TaskListScreen } from '../../pages/task-list';
@@ -63,6 +64,11 @@ export function TabNavigator() {
         name="Tasks"
         component={TasksTab}
         options={createTabOptions(t('common.tabs.tasks'), 'wrench', offeredTaskCount)}
+      />
+      <Tabs.Screen
+        name="Safety"
+        component={SafetyScreen}
+        options={createTabOptions(t('common.tabs.safety'), 'guard')}
       />
       <Tabs.Screen
         name="Settings"

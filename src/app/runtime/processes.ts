@@ -13,11 +13,13 @@ import {
   startSavingRecordRefusals,
 } from '../../features/report-refusals';
 import { startTelephony } from '../../features/start-call';
+import { loadLoneWorker, startLoneWorkerProtection } from '../../features/protect-lone-worker';
 import { startDeliverySupervision } from '../../features/supervise-delivery';
 import { loadFavourites, startContactSync } from '../../features/sync-contacts';
 import { restoreSessions, startRecordSync, startWifiFallback } from '../../features/sync-records';
 import { loadResponseRefusals, startSavingResponseRefusals } from '../../features/respond-to-alarm';
 import { startTemplateSync } from '../../features/sync-templates';
+import { loadSiteData, startSiteDataSync } from '../../features/sync-site-data';
 import { loadPinLock, startPinCleanup } from '../../features/verify-pin';
 import { startConferenceJoining, startVoiceSessions } from '../../features/voice-session';
 import type { AppThunk, ProcessThunk } from '../../shared/store';
@@ -39,6 +41,8 @@ export const LOADERS: (() => AppThunk<RootState>)[] = [
   loadUploads,
   loadRecordRefusals,
   restoreSessions,
+  loadSiteData,
+  loadLoneWorker,
   loadBabyPhonePairing,
 ];
 
@@ -62,6 +66,8 @@ export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
   startAnnunciation,
   startNotificationResponses,
   startDeliverySupervision,
+  startSiteDataSync,
+  startLoneWorkerProtection,
   startWifiFallback,
   startVoiceSessions,
   startConferenceJoining,

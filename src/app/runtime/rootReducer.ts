@@ -6,6 +6,7 @@ import { contactsSlice } from '../../entities/contact';
 import { draftsSlice } from '../../entities/draft';
 import { pendingActionsSlice } from '../../entities/pending-action';
 import { settingsSlice } from '../../entities/settings';
+import { siteDataSlice } from '../../entities/site-data';
 import { soundRulesSlice } from '../../entities/sound-rule';
 import { connectionsSlice, systemsSlice } from '../../entities/system';
 import { tasksSlice } from '../../entities/task';
@@ -14,6 +15,7 @@ import { uploadProgressSlice, uploadsSlice } from '../../entities/upload';
 import { voiceSlice } from '../../entities/voice-room';
 import { annunciationSlice } from '../../features/annunciate-alarm';
 import { recordRefusalsSlice } from '../../features/report-refusals';
+import { loneWorkerSlice } from '../../features/protect-lone-worker';
 import { responseRefusalsSlice } from '../../features/respond-to-alarm';
 import { pinSlice } from '../../features/verify-pin';
 import { navigationSlice } from '../../shared/navigation';
@@ -27,12 +29,14 @@ export const rootReducer = combineSlices(
   connectionsSlice,
   contactsSlice,
   draftsSlice,
+  loneWorkerSlice,
   navigationSlice,
   pendingActionsSlice,
   pinSlice,
   recordRefusalsSlice,
   responseRefusalsSlice,
   settingsSlice,
+  siteDataSlice,
   soundRulesSlice,
   systemsSlice,
   tasksSlice,

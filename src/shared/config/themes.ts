@@ -67,3 +67,17 @@ export function getPriorityColors(theme: Theme, priority: number): PriorityColor
     tint: blendColors(fill, theme.background, 0.13),
   };
 }
+
+/** The same in every app theme, so that the colour alone tells the priority. */
+export function createPriorityTheme(priority: number): Theme {
+  const { fill: background, onFill: foreground } = getPriorityColors(THEMES.light, priority);
+  const fill = blendColors(foreground, background, 0.25);
+  return {
+    ...THEMES.light,
+    isDark: priority === 1,
+    background,
+    foreground,
+    secondary: foreground,
+    fill,
+  };
+}

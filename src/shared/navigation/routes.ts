@@ -1,5 +1,5 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
-import type { ServerRole } from '../api';
+import type { ApiSchemas, ServerRole } from '../api';
 import type { PhotoTarget, TaskLaunch } from './media';
 
 /** Identifies an alarm or a task. */
@@ -15,6 +15,10 @@ export interface RecordListProps {
 }
 
 export type CallSection = 'phoneBook' | 'recent' | 'keypad' | 'talk';
+
+export type MapPosition = Pick<ApiSchemas['PositionFix'], 'lat' | 'lng' | 'floor'> & {
+  accuracyM?: number;
+};
 
 export type TabRoutes = {
   Alarms: undefined;
@@ -37,6 +41,8 @@ export type StackRoutes = {
   Camera: PhotoTarget;
   PhotoViewer: { systemId: string; photoIds: string[]; initialIndex: number };
   Readiness: { isFirstRun?: boolean } | undefined;
+  /** Without `alarm`, shows the user's own position. */
+  Map: { systemId: string; alarm?: ApiSchemas['Alarm'] };
   Servers: undefined;
   ServerEditor: { systemId: string; role: ServerRole };
 };

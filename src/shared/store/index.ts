@@ -6,5 +6,6 @@ export * from './processes';
 export type * from './types';
 export * from './useClockValue';
 export * from './usePermission';
+export * from './useRemainingMs';
 export * from './useRemoteData';
 export * from './watchers';

@@ -8,8 +8,10 @@ import { AlarmTasks } from '../../../widgets/launch-task';
 import { AddPhotoButton, PhotoGallery } from '../../../widgets/photo-gallery';
 import { Timeline } from '../../../widgets/timeline';
 import { useAlarmDetail } from '../model/useAlarmDetail';
+import { AlarmEmergency } from './AlarmEmergency';
 import { AlarmFacts } from './AlarmFacts';
 import { AlarmHeadline } from './AlarmHeadline';
+import { AlarmMap } from './AlarmMap';
 import { AlarmProgress } from './AlarmProgress';
 import { AlarmResponders } from './AlarmResponders';
 import { JoinConferenceButton } from './JoinConferenceButton';
@@ -58,6 +60,8 @@ export function AlarmDetailScreen(record: RecordReference) {
       <OfflineBanner />
       <AlarmHeadline alarm={alarm} />
       <AlarmProgress alarm={alarm} />
+      <AlarmEmergency alarm={alarm} />
+      <AlarmMap alarm={alarm} />
       <AlarmFacts alarm={alarm} />
       <AlarmResponders alarm={alarm} />
       <PhotoGallery target={photoTarget} />

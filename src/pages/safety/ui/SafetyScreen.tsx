@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TabRoutes } from '../../../shared/navigation';
 import { ChipBar, Page } from '../../../shared/ui';
 import { BabyPhone } from '../../../widgets/baby-phone';
+import { LoneWorkerSection } from './LoneWorkerSection';
 
 export function SafetyScreen({ route, navigation }: BottomTabScreenProps<TabRoutes, 'Safety'>) {
   const { t } = useTranslation();
@@ -18,6 +19,7 @@ export function SafetyScreen({ route, navigation }: BottomTabScreenProps<TabRout
         onSelect={selectedSection => navigation.setParams({ section: selectedSection })}
       />
       {section === 'babyPhone' && <BabyPhone />}
+      {section === 'loneWorker' && <LoneWorkerSection />}
     </Page>
   );
 }

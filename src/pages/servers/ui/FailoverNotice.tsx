@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { RETURN_TO_PRIMARY_DELAY_MS, type SystemStatus } from '../../../shared/api';
 import { SPACING } from '../../../shared/config';
 import { formatTimer } from '../../../shared/lib';
+import { useRemainingMs } from '../../../shared/store';
 import { Notice, SegmentedBar, useTheme } from '../../../shared/ui';
-import { useRemainingMs } from '../lib/useRemainingMs';
 
 export function FailoverNotice({ status }: { status: SystemStatus }) {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import {
   type SystemStatus,
 } from '../../../shared/api';
 import { formatDuration, formatTime } from '../../../shared/i18n';
+import { useRemainingMs } from '../../../shared/store';
 import { Disc, ListRow, StatusLine, Tag, Typography } from '../../../shared/ui';
-import { useRemainingMs } from '../lib/useRemainingMs';
 
 const TONES = { connected: 'success', connecting: 'warning', down: 'danger' } as const;
 

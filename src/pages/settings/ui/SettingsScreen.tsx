@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectSystems } from '../../../entities/system';
 import { Disc, ListRow, Page, SectionLabel } from '../../../shared/ui';
+import { BackgroundLocationRow } from '../../../widgets/lone-worker';
 import { LoudspeakerRow, NightVolumeRow, ReadinessRow, ServersRow } from './AlarmRows';
 import { SignOutRow } from './SignOutRow';
 
@@ -23,6 +24,8 @@ export function SettingsScreen() {
       <LoudspeakerRow />
       <NightVolumeRow />
       <ServersRow />
+      <SectionLabel label={t('common.tabs.safety')} />
+      <BackgroundLocationRow />
       <SectionLabel label={t('settings.account')} />
       {systems.map(system => (
         <SignOutRow key={system.id} system={system} />

@@ -5,8 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import { getAlarmIcon, type AlarmView } from '../../../entities/alarm';
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
-import { getPriorityColors, SIZES, SPACING, THEMES, type Theme } from '../../../shared/config';
-import { blendColors } from '../../../shared/lib';
+import { createPriorityTheme, SIZES, SPACING } from '../../../shared/config';
 import { ThemeContext, Typography } from '../../../shared/ui';
 import { PulsingIcon } from './PulsingIcon';
 import { SilenceButton } from './SilenceButton';
@@ -22,20 +21,6 @@ interface AlarmFrameProps {
 
 /** Below this window height, divided by the font scale, the icon shrinks to leave room for the message. */
 const COMPACT_HEIGHT = 740;
-
-/** The same in every app theme, so that the colour alone tells the priority. */
-function createPriorityTheme(priority: number): Theme {
-  const { fill: background, onFill: foreground } = getPriorityColors(THEMES.light, priority);
-  const fill = blendColors(foreground, background, 0.25);
-  return {
-    ...THEMES.light,
-    isDark: priority === 1,
-    background,
-    foreground,
-    secondary: foreground,
-    fill,
-  };
-}
 
 /** Fills the screen with an alarm's priority colour, type and location. */
 export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrameProps) {

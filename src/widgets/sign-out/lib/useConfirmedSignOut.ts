@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { AlarmSystem } from '../../../entities/system';
+import { getSignOutObstacle, LONE_WORKER_ROUTE } from '../../../features/protect-lone-worker';
 import { getSignOutImpact, signOut } from '../../../features/sign-out';
+import { routeRequested } from '../../../shared/navigation';
 import { useAppDispatch } from '../../../shared/store';
 import { useConfirmation } from '../../../shared/ui';
 
@@ -11,6 +13,17 @@ export function useConfirmedSignOut(): (system: AlarmSystem) => Promise<void> {
   const requestConfirmation = useConfirmation();
 
   return async system => {
+    const obstacle = dispatch(getSignOutObstacle(system.id));
+    if (obstacle === 'monitoring' || obstacle === 'emergency') {
+      const isOpenRequested = await requestConfirmation({
+        title: t('loneWorker.signOut.title'),
+        message: t(`loneWorker.signOut.${obstacle}`),
+        confirmLabel: t('loneWorker.signOut.open'),
+      });
+      if (isOpenRequested) dispatch(routeRequested(LONE_WORKER_ROUTE));
+      return;
+    }
+
     const { lostActionCount, withdrawalCount, isServerUninformed } = await dispatch(
       getSignOutImpact(system),
     );
@@ -18,6 +31,7 @@ export function useConfirmedSignOut(): (system: AlarmSystem) => Promise<void> {
       t('connection.signOut.message'),
       lostActionCount > 0 && t('connection.signOut.lostActions', { count: lostActionCount }),
       withdrawalCount > 0 && t('alarms.duty.confirmWithdrawal', { count: withdrawalCount }),
+      obstacle === 'unconfirmed' && t('loneWorker.signOut.unconfirmed'),
       isServerUninformed && t('connection.signOut.offline'),
     ];
     const isConfirmed = await requestConfirmation({

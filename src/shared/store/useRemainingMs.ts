@@ -1,4 +1,5 @@
-import { useClockValue, useDevice } from '../../../shared/store';
+import { useDevice } from './hooks';
+import { useClockValue } from './useClockValue';
 
 /** The time until a deadline on the monotonic clock, rounded up to whole seconds. */
 export function useRemainingMs(deadlineMonotonicMs: number | undefined): number | undefined {

@@ -1,0 +1,2 @@
+export * from './model/geography';
+export * from './model/siteDataSlice';

@@ -1,0 +1,102 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import {
+  checkIn,
+  selectMonitoringStatus,
+  selectTimer,
+  selectWorkerSettings,
+  startMonitoring,
+  stopMonitoring,
+  type CheckInTimer,
+} from '../../../features/protect-lone-worker';
+import { SPACING } from '../../../shared/config';
+import { Button, Disc, Gutter, ToggleRow, Typography, useTheme } from '../../../shared/ui';
+import { Countdown, useWorkerAction } from '../../../widgets/lone-worker';
+import { MonitoringNotices } from './MonitoringNotices';
+import { IntervalRow, SystemRow } from './MonitoringOptions';
+import { WorkerPosition } from './WorkerPosition';
+
+function TimerBlock({ timer }: { timer: CheckInTimer }) {
+  const { t } = useTranslation();
+  const theme = useTheme();
+  const runAction = useWorkerAction();
+  return (
+    <View style={styles.block}>
+      <View>
+        <Typography variant="metaBold" tone="secondary" isCentered style={styles.label}>
+          {t('loneWorker.nextCheckIn')}
+        </Typography>
+        <Countdown
+          deadlineMonotonicMs={timer.nextCheckAtMonotonicMs}
+          durationMs={timer.intervalMin * 60_000}
+          color={timer.phase === 'running' ? undefined : theme.danger}
+        />
+      </View>
+      <Button icon="check" label={t('loneWorker.checkIn')} onPress={() => runAction(checkIn())} />
+    </View>
+  );
+}
+
+function Introduction() {
+  const { t } = useTranslation();
+  const runAction = useWorkerAction();
+  return (
+    <View style={styles.block}>
+      <View style={styles.introduction}>
+        <Disc icon="guard" size={88} />
+        <Typography role="heading" variant="bodyBold" isCentered>
+          {t('loneWorker.intro.title')}
+        </Typography>
+        <Typography variant="small" tone="secondary" isCentered>
+          {t('loneWorker.intro.description')}
+        </Typography>
+      </View>
+      <Button label={t('loneWorker.intro.start')} onPress={() => runAction(startMonitoring())} />
+    </View>
+  );
+}
+
+interface MonitoringViewProps {
+  canStart: boolean;
+  accessNotice: ReactNode;
+}
+
+export function MonitoringView({ canStart, accessNotice }: MonitoringViewProps) {
+  const { t } = useTranslation();
+  const runAction = useWorkerAction();
+  const timer = useSelector(selectTimer);
+  const status = useSelector(selectMonitoringStatus);
+  const { positionRetentionHours } = useSelector(selectWorkerSettings);
+  return (
+    <>
+      <ToggleRow
+        icon="guard"
+        title={t('loneWorker.monitoring.title')}
+        subtitle={t(`loneWorker.monitoring.${status}`)}
+        isOn={timer !== undefined}
+        isDisabled={!timer && !canStart}
+        onChange={isOn => runAction(isOn ? startMonitoring() : stopMonitoring())}
+      />
+      <MonitoringNotices />
+      {timer ? <TimerBlock timer={timer} /> : canStart && <Introduction />}
+      {accessNotice}
+      <IntervalRow />
+      <SystemRow />
+      {timer && <WorkerPosition />}
+      <Gutter>
+        <Typography variant="meta" tone="secondary" style={styles.privacy}>
+          {t('loneWorker.position.privacy', { count: positionRetentionHours })}
+        </Typography>
+      </Gutter>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: { gap: SPACING.gutter, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
+  label: { textTransform: 'uppercase' },
+  introduction: { alignItems: 'center', gap: SPACING.sm },
+  privacy: { paddingTop: SPACING.sm },
+});

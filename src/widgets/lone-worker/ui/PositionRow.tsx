@@ -1,0 +1,41 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useServerClockValue } from '../../../entities/system';
+import type { PositionFix } from '../../../features/protect-lone-worker';
+import { formatDuration } from '../../../shared/i18n';
+import { ListRow } from '../../../shared/ui';
+
+interface PositionRowProps {
+  systemId: string;
+  fix: PositionFix | undefined;
+  /** Shown while there is no fix. */
+  emptyText: string;
+}
+
+function describeRoom(t: TFunction, { room, floor }: PositionFix): string | undefined {
+  return room && floor !== undefined
+    ? t('loneWorker.position.roomAndFloor', { room, floor })
+    : room;
+}
+
+/** The room, source, accuracy and age of a fix. */
+export function PositionRow({ systemId, fix, emptyText }: PositionRowProps) {
+  const { t } = useTranslation();
+  const summary = useServerClockValue(
+    systemId,
+    nowMs =>
+      fix &&
+      t('loneWorker.position.summary', {
+        source: t(`loneWorker.position.${fix.source}`),
+        accuracyM: Math.round(fix.accuracyM),
+        age: formatDuration(t, fix.measuredAt ? nowMs - Date.parse(fix.measuredAt) : 0),
+      }),
+  );
+  return (
+    <ListRow
+      icon="locationPin"
+      title={(fix && describeRoom(t, fix)) ?? t('loneWorker.position.title')}
+      subtitle={summary ?? emptyText}
+    />
+  );
+}
