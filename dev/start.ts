@@ -59,15 +59,11 @@ async function startPreview(installation: Installation): Promise<void> {
 }
 
 function startMetro() {
-  const cliPath = require.resolve('react-native/cli.js');
-  return spawn(
-    process.execPath,
-    [cliPath, 'start', '--port', `${PORTS.metro}`, '--no-interactive'],
-    {
-      env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    },
-  );
+  const options = ['--dev-client', '--offline', '--port', String(PORTS.metro)];
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...options], {
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
 }
 
 function printAddresses({ primary, standby }: Installation): void {

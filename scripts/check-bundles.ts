@@ -13,12 +13,13 @@ const HERMESC_PATH = join(
   'hermesc',
 );
 
+/** Runs the command that the Gradle and Xcode projects run. */
 function buildBundle(platform: string): string {
   const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.js`);
   execFileSync(
     process.execPath,
     [
-      ...[require.resolve('react-native/cli.js'), 'bundle', '--entry-file', 'index.js'],
+      ...[require.resolve('expo/bin/cli'), 'export:embed', '--entry-file', 'index.js'],
       ...['--platform', platform, '--dev', 'false', '--minify', 'false'],
       ...['--bundle-output', bundlePath, '--sourcemap-output', `${bundlePath}.map`],
       '--sourcemap-use-absolute-path',

@@ -1,9 +1,9 @@
 import type { SeedContext } from './seedHospital';
 import { SAMPLE_ALARMS } from './sampleAlarms';
 
-// Fire and emergency alarms signal every recipient until they answer, so all of them have answered.
+// Fire, emergency and information alarms signal each recipient, so all of them have answered.
 const RESPONDER_USERNAMES: [keyof typeof SAMPLE_ALARMS, string[]][] = [
-  ['other', []],
+  ['other', ['m.keller', 'b.okafor', 's.lindqvist', 'j.weber', 'a.costa', 't.novak']],
   ['it', ['j.weber']],
   ['video', ['a.costa']],
   ['bms', ['j.weber']],

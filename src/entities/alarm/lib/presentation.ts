@@ -7,7 +7,7 @@ type AlarmRecord = ApiSchemas['Alarm'];
 
 const TYPE_ICONS: Record<ApiSchemas['AlarmType'], IconName> = {
   fire: 'fire',
-  emergency: 'lifebuoy',
+  emergency: 'siren',
   nurse: 'firstAid',
   bms: 'thermometer',
   lift: 'lift',

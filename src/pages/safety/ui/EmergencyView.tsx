@@ -42,7 +42,7 @@ export function EmergencyView({ emergency, accessNotice }: EmergencyViewProps) {
   return (
     <>
       <View accessible role="alert" aria-live="assertive" style={styles.summary}>
-        <Icon name="lifebuoy" size={56} tone="onAlert" />
+        <Icon name="siren" size={56} tone="onAlert" />
         <Typography variant="metaBold" tone="onAlert" isCentered style={styles.cause}>
           {t(`loneWorker.emergency.cause.${cause}`)}
         </Typography>

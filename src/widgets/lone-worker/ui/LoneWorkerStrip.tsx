@@ -34,7 +34,7 @@ export function LoneWorkerStrip() {
   if (routeName === 'Safety' && section !== 'babyPhone') return null;
   if (emergencyCause) {
     const title = t(`loneWorker.emergency.cause.${emergencyCause}`);
-    return <StatusStrip isAlert icon="lifebuoy" title={title} onPress={openScreen} />;
+    return <StatusStrip isAlert icon="siren" title={title} onPress={openScreen} />;
   }
   return timer && <TimerStrip timer={timer} onPress={openScreen} />;
 }
