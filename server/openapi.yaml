@@ -1516,6 +1516,7 @@ components:
       description: A queued user action. The server applies each `actionId` once.
       oneOf:
         - $ref: '#/components/schemas/AlarmActionFrame'
+        - $ref: '#/components/schemas/AcknowledgeAllFrame'
         - $ref: '#/components/schemas/DutyFrame'
         - $ref: '#/components/schemas/CallReportFrame'
         - $ref: '#/components/schemas/EmergencyFrame'
@@ -1576,6 +1577,23 @@ components:
           type: string
           maxLength: 1000
           description: The reason for a rejection, or the note on a resolution
+    AcknowledgeAllFrame:
+      description: Acknowledges the alarms of a flood. Those that require a PIN are skipped
+      type: object
+      required: [type, actionId, targets, occurredAt]
+      properties:
+        type: { type: string, enum: [ackAll] }
+        actionId: { $ref: '#/components/schemas/Uuid' }
+        occurredAt: { $ref: '#/components/schemas/Timestamp' }
+        targets:
+          type: array
+          maxItems: 100
+          items:
+            type: object
+            required: [alarmId, signalRound]
+            properties:
+              alarmId: { $ref: '#/components/schemas/Uuid' }
+              signalRound: { type: integer, minimum: 1 }
     DutyFrame:
       type: object
       required: [type, actionId, isOnDuty, occurredAt]
@@ -1659,6 +1677,10 @@ components:
         actionId: { $ref: '#/components/schemas/Uuid' }
         status: { type: string, enum: [applied, refused] }
         code: { type: string, description: The cause of a refusal }
+        alarms:
+          description: The records of an `ackAll`
+          type: array
+          items: { $ref: '#/components/schemas/Alarm' }
         detail: { type: string, description: Names the invalid field of a malformed action }
         alarm: { $ref: '#/components/schemas/Alarm' }
         task: { $ref: '#/components/schemas/Task' }

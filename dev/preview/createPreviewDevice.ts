@@ -3,6 +3,7 @@ import type { DeviceServices } from '../../src/shared/device';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createDevTelephonyClient } from '../fakes/fakeTelephony';
 import { createFakeDeviceInfo } from '../fakes/phone';
+import { HtmlVideoView } from './HtmlVideoView';
 import { IframeMapFrame } from './IframeMapFrame';
 import { createPreviewNetwork } from './network';
 import { createPreviewFileServices } from './photos';
@@ -21,6 +22,7 @@ export async function createPreviewDevice() {
     secureStore: createPreviewSecureStore(),
     MapFrame: IframeMapFrame,
     SheetTextInput: TextInput,
+    VideoView: HtmlVideoView,
   } satisfies DeviceServices;
 }
 

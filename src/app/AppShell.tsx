@@ -4,7 +4,7 @@ import { NotifierRoot } from 'react-native-notifier';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PinVerifySheet } from '../features/verify-pin';
 import { ConfirmationProvider } from '../shared/ui';
-import { RefusalDialog, useAlarmResponse } from '../widgets/alarm-actions';
+import { RefusalDialog, useAlarmResponse, useFloodAcknowledgement } from '../widgets/alarm-actions';
 import { OffDutyStrips } from '../widgets/duty-status';
 import { IncomingAlarmLayer } from '../widgets/incoming-alarm';
 import { RecordRefusalDialog } from '../widgets/refusal-dialog';
@@ -17,10 +17,11 @@ import { RootNavigator } from './navigation/RootNavigator';
 /** Stacks the app's layers from back to front: screens, sheets, dialogs, overlays, PIN Verify, banners. */
 export function AppShell() {
   const respondToAlarm = useAlarmResponse();
+  const acknowledgeFlood = useFloodAcknowledgement();
   return (
     <NavigationProvider>
       <GraceAlarmLayer>
-        <IncomingAlarmLayer onRespond={respondToAlarm}>
+        <IncomingAlarmLayer onRespond={respondToAlarm} onAcknowledgeFlood={acknowledgeFlood}>
           <ErrorBoundary>
             <ConfirmationProvider>
               <BottomSheetModalProvider>

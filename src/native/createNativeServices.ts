@@ -16,6 +16,7 @@ import { createPhotoServices } from './photos';
 import { createSecureStore } from './secureStore';
 import { openSocket } from './socket';
 import { createTelephonyServices } from './telephony';
+import { createVideoServices } from './video';
 import { createVoiceServices } from './voice';
 
 export function createNativeServices(): DeviceServices {
@@ -31,6 +32,7 @@ export function createNativeServices(): DeviceServices {
     ...createLocationServices(clock),
     ...createPhotoServices(),
     ...createTelephonyServices({ ...voiceServices, clock, crashReporter, network, openSocket }),
+    ...createVideoServices(),
     ...voiceServices,
     appLifecycle,
     biometrics: createBiometrics(),

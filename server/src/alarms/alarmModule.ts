@@ -7,6 +7,7 @@ import { startAlarmDelivery } from './alarmDelivery.js';
 import { findAlarmsToSync } from './alarmRepository.js';
 import { createAlarmRouter } from './alarmRoutes.js';
 import { createAlarmView } from './alarmView.js';
+import { createBulkAcknowledgementHandler } from './bulkAcknowledgement.js';
 import { insertReceipts, type Receipt } from './receipts.js';
 
 export function createAlarmModule(context: ServerContext): ServerModule {
@@ -19,6 +20,7 @@ export function createAlarmModule(context: ServerContext): ServerModule {
     router: createAlarmRouter(context),
     frameHandlers: [
       createAlarmActionHandler(context),
+      createBulkAcknowledgementHandler(context),
       defineFrame('ReceiptFrame', ({ alarmIds }, { session: { userId } }) =>
         storeReceipts(alarmIds.map(alarmId => ({ alarmId, userId }))),
       ),

@@ -160,6 +160,10 @@ export function lockDueAlarms(transaction: Transaction, limit: number): Promise<
 // `id::text` gives a fixed lock order without inviting a scan of the whole primary key.
 const ORDERED_LOCK = 'ORDER BY id::text FOR NO KEY UPDATE';
 
+export function lockAlarmsById(transaction: Transaction, ids: string[]): Promise<AlarmRecord[]> {
+  return selectRecords(transaction, `WHERE id = ANY ($1) ${ORDERED_LOCK}`, [ids]);
+}
+
 export function lockActiveAlarmsOfUsers(
   transaction: Transaction,
   userIds: string[],

@@ -11,6 +11,8 @@ import { RaiseAlarmScreen } from '../../pages/raise-alarm';
 import { MapScreen } from '../../pages/map';
 import { ServerEditorScreen, ServersScreen } from '../../pages/servers';
 import { ReadinessScreen } from '../../pages/readiness';
+import { LiveVideoScreen } from '../../pages/live-video';
+import { ShelvedPointsScreen } from '../../pages/shelved-points';
 import { SignInScreen } from '../../pages/sign-in';
 import { TaskDetailScreen } from '../../pages/task-detail';
 import type { StackRoutes } from '../../shared/navigation';
@@ -45,6 +47,10 @@ export function RootNavigator() {
           </Stack.Screen>
           <Stack.Screen name="Conference" component={ConferenceScreen} />
           <Stack.Screen name="Map" component={MapScreen} />
+          <Stack.Screen name="LiveVideo">
+            {({ route }) => <LiveVideoScreen {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="ShelvedPoints" component={ShelvedPointsScreen} />
           <Stack.Screen name="Servers" component={ServersScreen} />
           <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />
           <Stack.Screen name="Readiness">

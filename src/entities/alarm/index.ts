@@ -2,6 +2,7 @@ export { deleteAlarms, readClearedAlarms, resetAlarmVersions } from './model/ala
 export { alarmsChanged, alarmsSlice } from './model/alarmsSlice';
 export { compareAlarms, getAlarmKey, isAwaitingResponse } from './model/rules';
 export * from './model/floods';
+export * from './model/floodSelectors';
 export * from './model/position';
 export * from './model/selectors';
 export * from './model/thunks';

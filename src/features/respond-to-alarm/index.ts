@@ -1,2 +1,3 @@
 export * from './model/respondToAlarm';
 export * from './model/refusalsSlice';
+export * from './model/acknowledgeFlood';

@@ -15,3 +15,4 @@ export type * from './storage';
 export type * from './systemSettings';
 export type * from './telephony';
 export type * from './webRtc';
+export type * from './video';

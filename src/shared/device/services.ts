@@ -20,6 +20,7 @@ import type {
   OpenSystemDialler,
   ReadClipboardText,
 } from './telephony';
+import type { VideoViewProps } from './video';
 import type { LoadWebRtc } from './webRtc';
 
 /** Everything that the app needs from the device. The entry point builds it and passes it in. */
@@ -59,4 +60,6 @@ export interface DeviceServices {
   /** Loads lazily, so it needs a `Suspense` boundary. */
   MapFrame: MapFrame;
   SheetTextInput: ComponentType<TextInputProps>;
+  /** Loads lazily, so it needs a `Suspense` boundary. */
+  VideoView: ComponentType<VideoViewProps>;
 }

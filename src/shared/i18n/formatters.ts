@@ -36,6 +36,12 @@ export function formatDate(language: string, time: string | number): string {
   });
 }
 
+/** A short date and the time: `10 Jan 14:31`. */
+export function formatDateTime(language: string, time: string | number): string {
+  const date = new Date(time).toLocaleDateString(language, { day: 'numeric', month: 'short' });
+  return `${date} ${formatTime(time)}`;
+}
+
 /** Translates text that the server composed. A key from a newer server gives `fallbackText`. */
 export function translateServerText(
   translator: i18n,

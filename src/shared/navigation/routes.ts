@@ -43,6 +43,8 @@ export type StackRoutes = {
   Readiness: { isFirstRun?: boolean } | undefined;
   /** Without `alarm`, shows the user's own position. */
   Map: { systemId: string; alarm?: ApiSchemas['Alarm'] };
+  LiveVideo: { url: string; location: string };
+  ShelvedPoints: undefined;
   Servers: undefined;
   ServerEditor: { systemId: string; role: ServerRole };
 };

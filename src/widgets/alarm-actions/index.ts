@@ -1,4 +1,5 @@
 export * from './model/useAlarmResponse';
 export * from './model/verifyAndRespond';
+export * from './model/useFloodAcknowledgement';
 export * from './ui/AlarmActionBar';
 export * from './ui/RefusalDialog';

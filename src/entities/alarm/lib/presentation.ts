@@ -18,7 +18,7 @@ const TYPE_ICONS: Record<ApiSchemas['AlarmType'], IconName> = {
 };
 
 const CATEGORY_ICONS: Record<ApiSchemas['AlarmCategory'], IconName> = {
-  heating: 'thermometer',
+  heating: 'sun',
   ventilation: 'wind',
   airConditioning: 'snowflake',
   cooling: 'thermometer',
@@ -36,6 +36,14 @@ export const ALARM_TYPES: ApiSchemas['AlarmType'][] = [
   'video',
   'it',
   'other',
+];
+
+export const ALARM_CATEGORIES: ApiSchemas['AlarmCategory'][] = [
+  'heating',
+  'ventilation',
+  'airConditioning',
+  'cooling',
+  'technical',
 ];
 
 export function getAlarmIcon({ type, category }: Pick<AlarmRecord, 'type' | 'category'>): IconName {

@@ -25,12 +25,20 @@ export function isAlarmActionFrame(frame: ActionFrame): frame is AlarmActionFram
 // Keyed by the identity of the record and the frames, so that an unchanged row keeps its object.
 const getCachedView = weakMapMemoize(overlayPendingActions);
 
-function getAlarmView(alarm: Alarm, pendingActions: QueuedActions): AlarmView {
-  const frames = pendingActions.flatMap(({ systemId, frame }) =>
-    systemId === alarm.systemId && isAlarmActionFrame(frame) && frame.alarmId === alarm.id
-      ? [frame]
-      : [],
+/** The frames on single alarms that an action stands for, by alarm id. */
+const indexAlarmFrames = weakMapMemoize((frame: ActionFrame): Map<string, AlarmActionFrame> => {
+  if (isAlarmActionFrame(frame)) return new Map([[frame.alarmId, frame]]);
+  if (frame.type !== 'ackAll') return new Map();
+  const { actionId, occurredAt } = frame;
+  return new Map(
+    frame.targets.map(target => [target.alarmId, { type: 'ack', actionId, occurredAt, ...target }]),
   );
+});
+
+function getAlarmView(alarm: Alarm, pendingActions: QueuedActions): AlarmView {
+  const frames = pendingActions
+    .filter(({ systemId }) => systemId === alarm.systemId)
+    .flatMap(({ frame }) => indexAlarmFrames(frame).get(alarm.id) ?? []);
   return getCachedView(alarm, ...frames);
 }
 

@@ -1,5 +1,10 @@
 import type { TFunction } from 'i18next';
-import { getAlarmKey, isAwaitingResponse, type Alarm } from '../../../entities/alarm';
+import {
+  getAlarmKey,
+  isAwaitingResponse,
+  type Alarm,
+  type AlarmFlood,
+} from '../../../entities/alarm';
 import type {
   NotificationAction,
   NotificationRequest,
@@ -55,6 +60,25 @@ export function buildAlarmNotification(
     isOngoing: needsAnswer,
     isCritical: priority === 1,
     isFullScreen: isFullScreenAlarm(alarm),
+  };
+}
+
+/** Omits the number of alarms, because every change to a notification alerts again. */
+export function buildFloodNotification(
+  flood: AlarmFlood,
+  representative: Alarm,
+  t: TFunction,
+): NotificationRequest {
+  const { priority, signalRound } = representative;
+  return {
+    id: NOTIFICATION_ID_PREFIX + flood.key,
+    channel: 'alarm',
+    title: `${t('building.flood.notificationTitle')} · ${t('alarms.priority', { priority })}`,
+    body: flood.source,
+    route: { name: 'Tabs', params: { screen: 'Alarms' } },
+    data: { signalRound: String(signalRound) },
+    isOngoing: isAwaitingResponse(representative),
+    isFullScreen: isFullScreenAlarm(representative),
   };
 }
 

@@ -1,4 +1,4 @@
-import { isAwaitingResponse, type AlarmView } from '../../../entities/alarm';
+import { isAwaitingResponse, selectFloodByAlarm, type AlarmView } from '../../../entities/alarm';
 import { selectAlarmSound } from '../../../entities/sound-rule';
 import { selectSystemLabel } from '../../../entities/system';
 import type { NotificationRequest, SoundName } from '../../../shared/device';
@@ -6,14 +6,15 @@ import { combineUnsubscribes } from '../../../shared/lib';
 import { watchAction, type AppThunk } from '../../../shared/store';
 import {
   buildAlarmNotification,
+  buildFloodNotification,
   buildSummaryNotification,
-  getNotificationId,
   NOTIFICATION_ID_PREFIX,
 } from './alarmNotification';
 import { alarmSoundFailed } from './annunciationSlice';
 import {
   getSignalKey,
   selectAlarmVolume,
+  selectAnnouncedAlarms,
   selectSignalledAlarms,
   type AnnunciationState,
 } from './selectors';
@@ -48,11 +49,15 @@ export function createAlarmNotifier(): AppThunk<AnnunciationState, AlarmNotifier
     const backgroundArrivals = new Set<string>();
     let lastFailedKey: string | undefined;
 
-    const buildRequest = (alarm: AlarmView) =>
-      buildAlarmNotification(alarm, selectSystemLabel(getState(), alarm.systemId), i18n.t);
+    function buildRequest(alarm: AlarmView): NotificationRequest {
+      const flood = selectFloodByAlarm(getState()).get(alarm);
+      return flood
+        ? buildFloodNotification(flood, alarm, i18n.t)
+        : buildAlarmNotification(alarm, selectSystemLabel(getState(), alarm.systemId), i18n.t);
+    }
 
     function listRequests(): NotificationRequest[] {
-      const alarms = selectSignalledAlarms(getState()).filter(
+      const alarms = selectAnnouncedAlarms(getState()).filter(
         alarm => isAwaitingResponse(alarm) || backgroundArrivals.has(getSignalKey(alarm)),
       );
       if (alarms.length <= MAX_NOTIFICATION_COUNT) return alarms.map(buildRequest);
@@ -91,7 +96,7 @@ export function createAlarmNotifier(): AppThunk<AnnunciationState, AlarmNotifier
       // The most urgent is posted last, so that it is the one on top.
       for (const request of requests.reverse()) {
         if (postedJsonById.get(request.id) === JSON.stringify(request)) continue;
-        const isAudible = mostUrgentArrival && getNotificationId(mostUrgentArrival) === request.id;
+        const isAudible = mostUrgentArrival && buildRequest(mostUrgentArrival).id === request.id;
         postRequest(
           request,
           isAudible ? dispatch(getNotificationSound(mostUrgentArrival)) : undefined,

@@ -3,6 +3,7 @@ import {
   getAlarmKey,
   isAwaitingResponse,
   selectActiveAlarms,
+  selectFloodByAlarm,
   type Alarm,
   type AlarmViewsState,
 } from '../../../entities/alarm';
@@ -50,19 +51,38 @@ export const selectSignalledAlarms = createSelector(
   },
 );
 
+/** The signalled alarms with each flood reduced to one member, which sounds and shows for all. */
+export const selectAnnouncedAlarms = createSelector(
+  [selectSignalledAlarms, selectFloodByAlarm],
+  (alarms, floodByAlarm) => {
+    const representatives = new Map<string, Alarm>();
+    for (const alarm of [...alarms.filter(isAwaitingResponse), ...alarms]) {
+      const flood = floodByAlarm.get(alarm);
+      if (flood && !representatives.has(flood.key)) representatives.set(flood.key, alarm);
+    }
+    return alarms.filter(alarm => {
+      const flood = floodByAlarm.get(alarm);
+      return !flood || representatives.get(flood.key) === alarm;
+    });
+  },
+);
+
 export const selectFullScreenAlarms = createSelector([selectSignalledAlarms], alarms =>
   alarms.filter(isFullScreenAlarm),
 );
 
 /** The queue of the incoming alarm screen. */
 export const selectIncomingAlarms = createSelector(
-  [selectFullScreenAlarms, (state: AnnunciationState) => state.annunciation.dismissedKeys],
-  (alarms, dismissedKeys) => alarms.filter(alarm => !dismissedKeys.includes(getSignalKey(alarm))),
+  [selectAnnouncedAlarms, (state: AnnunciationState) => state.annunciation.dismissedKeys],
+  (alarms, dismissedKeys) =>
+    alarms.filter(
+      alarm => isFullScreenAlarm(alarm) && !dismissedKeys.includes(getSignalKey(alarm)),
+    ),
 );
 
 /** The most urgent unanswered alarm that is not silenced. */
 export const selectSoundingAlarm = createSelector(
-  [selectSignalledAlarms, (state: AnnunciationState) => state.annunciation.silencedKeys],
+  [selectAnnouncedAlarms, (state: AnnunciationState) => state.annunciation.silencedKeys],
   (alarms, silencedKeys) =>
     alarms.find(alarm => isAwaitingResponse(alarm) && !silencedKeys.includes(getSignalKey(alarm))),
 );

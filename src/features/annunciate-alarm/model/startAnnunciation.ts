@@ -4,7 +4,12 @@ import { combineUnsubscribes } from '../../../shared/lib';
 import { watchAction, watchState, type ProcessThunk } from '../../../shared/store';
 import { alarmsArrived } from './annunciationSlice';
 import { createAlarmNotifier } from './createAlarmNotifier';
-import { getSignalKey, selectSignalledAlarms, type AnnunciationState } from './selectors';
+import {
+  getSignalKey,
+  selectAnnouncedAlarms,
+  selectSignalledAlarms,
+  type AnnunciationState,
+} from './selectors';
 import { startAlarmSound } from './startAlarmSound';
 
 /** Signals each alarm and round once, whichever paths delivered it, and then sends its receipt. */
@@ -27,9 +32,11 @@ export function startAnnunciation(): ProcessThunk<AnnunciationState> {
     function handleAlarms(alarms: AlarmView[]) {
       const arrivedAlarms = alarms.filter(alarm => !signalledKeys.has(getSignalKey(alarm)));
       signalledKeys = new Set(alarms.map(getSignalKey));
-      notifier.update(arrivedAlarms);
+      const announcedAlarms = new Set(selectAnnouncedAlarms(getState()));
+      const announcedArrivals = arrivedAlarms.filter(alarm => announcedAlarms.has(alarm));
+      notifier.update(announcedArrivals);
+      if (announcedArrivals.length > 0) dispatch(alarmsArrived(announcedArrivals));
       if (arrivedAlarms.length === 0) return;
-      dispatch(alarmsArrived(arrivedAlarms));
       for (const system of selectSystems(getState())) sendSystemReceipts(system.id, arrivedAlarms);
     }
 

@@ -34,3 +34,10 @@ export function openAlarmDetail({
     dispatch(routeRequested({ name: 'AlarmDetail', params: { systemId, id } }));
   };
 }
+
+export function openInbox(): AppThunk<AnnunciationState, void> {
+  return dispatch => {
+    dispatch(dismissIncomingAlarms());
+    dispatch(routeRequested({ name: 'Tabs', params: { screen: 'Alarms' } }));
+  };
+}

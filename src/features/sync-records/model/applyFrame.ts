@@ -54,7 +54,10 @@ function applyActionResult(
 ): FrameThunk {
   return (dispatch, getState, { device }) => {
     // The record comes first, so that the screen never shows the state from before the action.
-    const records = { alarms: result.alarm && [result.alarm], tasks: result.task && [result.task] };
+    const records = {
+      alarms: result.alarm ? [result.alarm] : result.alarms,
+      tasks: result.task && [result.task],
+    };
     dispatch(storeRecords(getOwner(system), records));
 
     const action = selectPendingAction(getState(), result.actionId);

@@ -6,6 +6,8 @@ import { CommentComposer } from '../../../widgets/comment-composer';
 import { OfflineBanner } from '../../../widgets/connection-status';
 import { AlarmTasks } from '../../../widgets/launch-task';
 import { AddPhotoButton, PhotoGallery } from '../../../widgets/photo-gallery';
+import { LiveVideoSection } from '../../../widgets/live-video';
+import { PlantDetails, ShelveRow } from '../../../widgets/plant-details';
 import { Timeline } from '../../../widgets/timeline';
 import { useAlarmDetail } from '../model/useAlarmDetail';
 import { AlarmEmergency } from './AlarmEmergency';
@@ -60,10 +62,15 @@ export function AlarmDetailScreen(record: RecordReference) {
       <OfflineBanner />
       <AlarmHeadline alarm={alarm} />
       <AlarmProgress alarm={alarm} />
+      {alarm.videoUrl && (
+        <LiveVideoSection url={alarm.videoUrl} location={alarm.location} isPast={isReadOnly} />
+      )}
+      {alarm.details?.plant && <PlantDetails alarm={alarm} plant={alarm.details.plant} />}
       <AlarmEmergency alarm={alarm} />
       <AlarmMap alarm={alarm} />
       <AlarmFacts alarm={alarm} />
       <AlarmResponders alarm={alarm} />
+      <ShelveRow alarm={alarm} />
       <PhotoGallery target={photoTarget} />
       <AlarmTasks alarm={alarm} />
       <Timeline entries={timelineRows} status={timelineStatus} />

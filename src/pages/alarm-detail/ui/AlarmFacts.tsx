@@ -12,6 +12,11 @@ export function AlarmFacts({ alarm }: { alarm: AlarmView }) {
   const facts = [
     { label: t('alarms.detail.system'), value: systemLabel },
     { label: t('alarms.detail.source'), value: alarm.source },
+    { label: t('building.equipment'), value: alarm.details?.plant?.equipment },
+    {
+      label: t('building.repeats'),
+      value: alarm.repeatCount > 0 && t('building.repeatCount', { count: alarm.repeatCount }),
+    },
     { label: t('alarms.detail.terminal'), value: alarm.bedTerminal },
     { label: t('alarms.detail.next'), value: alarm.escalation?.nextGroupNames.join(', ') },
   ];

@@ -1,28 +1,43 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
+  ALARM_CATEGORIES,
   ALARM_TYPES,
   isAwaitingResponse,
   type AlarmType,
   type AlarmView,
 } from '../../../entities/alarm';
+import type { ApiSchemas } from '../../../shared/api';
 import type { ChipOption } from '../../../shared/ui';
 
-type TypeFilter = AlarmType | 'all';
+type TypeFilter = AlarmType | ApiSchemas['AlarmCategory'] | 'all';
+
+function matchesFilter({ type, category }: AlarmView, filter: TypeFilter): boolean {
+  return filter === 'all' || filter === type || filter === category;
+}
 
 export function useTypeFilter(alarms: AlarmView[]) {
   const { t } = useTranslation();
   const [selectedFilter, selectFilter] = useState<TypeFilter>('all');
 
-  const options: ChipOption<TypeFilter>[] = [
-    { value: 'all', label: t('alarms.inbox.all'), count: alarms.length },
-    ...ALARM_TYPES.map(type => ({
-      value: type,
-      label: t(`alarms.type.${type}`),
-      count: alarms.filter(alarm => alarm.type === type).length,
-    })).filter(({ value, count }) => count > 0 || value === selectedFilter),
+  const categoryChoices = ALARM_CATEGORIES.map(value => ({
+    value,
+    label: t(`alarms.category.${value}`),
+  }));
+  const choices: ChipOption<TypeFilter>[] = [
+    { value: 'all', label: t('alarms.inbox.all') },
+    ...ALARM_TYPES.flatMap(value => [
+      { value, label: t(`alarms.type.${value}`) },
+      ...(value === 'bms' ? categoryChoices : []),
+    ]),
   ];
-  const isShown = (alarm: AlarmView) => selectedFilter === 'all' || alarm.type === selectedFilter;
+  const options = choices
+    .map(choice => ({
+      ...choice,
+      count: alarms.filter(alarm => matchesFilter(alarm, choice.value)).length,
+    }))
+    .filter(({ value, count }) => count > 0 || value === selectedFilter);
+  const isShown = (alarm: AlarmView) => matchesFilter(alarm, selectedFilter);
 
   return {
     options,

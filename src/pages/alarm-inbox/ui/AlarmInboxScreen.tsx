@@ -1,33 +1,44 @@
-import { FlashList } from '@shopify/flash-list';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getAlarmKey, selectActiveAlarms } from '../../../entities/alarm';
+import { selectActiveAlarms, selectFloodByAlarm } from '../../../entities/alarm';
 import { SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
-import { ChipBar, EmptyState, Notice, Page } from '../../../shared/ui';
+import { ChipBar, EmptyState, IconButton, Notice, Page } from '../../../shared/ui';
 import { ConnectionLine, OfflineBanner } from '../../../widgets/connection-status';
 import { DutyButton } from '../../../widgets/duty-status';
 import { RaiseAlarmButton, RaisedAlarmStatus } from '../../../widgets/raise-alarm';
 import { useHeldValue } from '../model/useHeldValue';
 import { useTypeFilter } from '../model/useTypeFilter';
-import { AlarmRow } from './AlarmRow';
+import { AlarmList } from './AlarmList';
 import { EmptyInbox } from './EmptyInbox';
-
-// By default the list keeps its visible rows in position, which would hide a new top row.
-const CONTENT_POSITION = { disabled: true };
 
 export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [isRowPressed, setIsRowPressed] = useState(false);
   // Changes wait while a finger is down, so that the pressed row does not move.
   const alarms = useHeldValue(useSelector(selectActiveAlarms), isRowPressed);
+  const floodByAlarm = useHeldValue(useSelector(selectFloodByAlarm), isRowPressed);
   const filter = useTypeFilter(alarms);
   const showAllAlarms = () => filter.selectFilter('all');
 
   return (
-    <Page title={t('alarms.inbox.title')} headerActions={<RaiseAlarmButton />}>
+    <Page
+      title={t('alarms.inbox.title')}
+      headerActions={
+        <>
+          <RaiseAlarmButton />
+          <IconButton
+            icon="archive"
+            label={t('building.shelving.open')}
+            onPress={() => navigation.navigate('ShelvedPoints')}
+          />
+        </>
+      }
+    >
       <View style={styles.statusLine}>
         <ConnectionLine />
         <DutyButton />
@@ -57,19 +68,12 @@ export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
               action={{ label: t('alarms.inbox.showAll'), onPress: showAllAlarms }}
             />
           ) : (
-            <FlashList
-              data={filter.filteredAlarms}
-              keyExtractor={getAlarmKey}
-              maintainVisibleContentPosition={CONTENT_POSITION}
-              contentContainerStyle={styles.list}
-              renderItem={({ item }) => (
-                <AlarmRow
-                  alarm={item}
-                  isSelected={item.id === selectedId}
-                  onSelect={onSelect}
-                  onPressChange={setIsRowPressed}
-                />
-              )}
+            <AlarmList
+              alarms={filter.filteredAlarms}
+              floodByAlarm={floodByAlarm}
+              selectedId={selectedId}
+              onSelect={onSelect}
+              onPressChange={setIsRowPressed}
             />
           )}
         </>
@@ -86,5 +90,4 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.sm,
     paddingHorizontal: SPACING.gutter,
   },
-  list: { paddingVertical: SPACING.xs },
 });

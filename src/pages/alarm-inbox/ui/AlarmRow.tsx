@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   getAlarmIcon,
@@ -13,11 +13,12 @@ import {
   useServerClockValue,
   type SystemsState,
 } from '../../../entities/system';
-import { getPriorityColors, SPACING } from '../../../shared/config';
+import { getPriorityColors } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
 import type { RecordReference } from '../../../shared/navigation';
 import { Disc, Icon, PriorityTag, Typography, useTheme } from '../../../shared/ui';
 import { AlarmRowStatus } from './AlarmRowStatus';
+import { rowStyles } from './rowStyles';
 
 interface AlarmRowProps {
   alarm: AlarmView;
@@ -32,7 +33,7 @@ function AlarmAge({ alarm }: { alarm: AlarmView }) {
     formatDuration(t, nowMs - Date.parse(alarm.createdAt)),
   );
   return (
-    <Typography variant="meta" tone="secondary" style={styles.age}>
+    <Typography variant="meta" tone="secondary" style={rowStyles.age}>
       {age}
     </Typography>
   );
@@ -62,23 +63,23 @@ export const AlarmRow = memo(function AlarmRow({
       onPressIn={() => onPressChange(true)}
       onPressOut={() => onPressChange(false)}
       style={({ pressed }) => [
-        styles.row,
+        rowStyles.row,
         isUnanswered && { backgroundColor: colors.tint },
         (pressed || isSelected) && { backgroundColor: isUnanswered ? theme.fill : theme.faintFill },
       ]}
     >
-      <View style={[styles.priorityBar, { backgroundColor: colors.fill }]} />
+      <View style={[rowStyles.priorityBar, { backgroundColor: colors.fill }]} />
       <Disc
         icon={getAlarmIcon(alarm)}
         fillColor={isUnanswered ? colors.fill : undefined}
         contentColor={isUnanswered ? colors.onFill : undefined}
       />
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
+      <View style={rowStyles.text}>
+        <View style={rowStyles.titleLine}>
           <Typography
             variant={isUnanswered ? 'bodyBold' : 'bodyMedium'}
             numberOfLines={2}
-            style={styles.text}
+            style={rowStyles.text}
           >
             {getAlarmMessage(i18n, alarm)}
           </Typography>
@@ -89,7 +90,7 @@ export const AlarmRow = memo(function AlarmRow({
             {locationText}
           </Typography>
         ) : null}
-        <View style={styles.statusLine}>
+        <View style={rowStyles.statusLine}>
           <PriorityTag priority={alarm.priority} />
           {alarm.requiresPin && isUnanswered && <Icon name="lock" size={16} />}
           <AlarmRowStatus alarm={alarm} />
@@ -97,18 +98,4 @@ export const AlarmRow = memo(function AlarmRow({
       </View>
     </Pressable>
   );
-});
-
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
-  },
-  priorityBar: { position: 'absolute', left: 0, top: 10, bottom: 10, width: 6 },
-  text: { flex: 1 },
-  titleLine: { flexDirection: 'row', gap: SPACING.sm },
-  age: { lineHeight: 22 },
-  statusLine: { flexDirection: 'row', alignItems: 'center', gap: 6, marginTop: SPACING.xs },
 });

@@ -13,6 +13,7 @@ const ALARM_ACTION_KEYS = {
 export function describeAction(t: TFunction, frame: ActionFrame): string {
   const type: string = frame.type;
   if (isAlarmActionFrame(frame)) return t(ALARM_ACTION_KEYS[frame.type]);
+  if (frame.type === 'ackAll') return t('building.flood.acknowledgeAll');
   if (frame.type === 'duty.set') return t(frame.isOnDuty ? 'alarms.duty.on' : 'alarms.duty.off');
   if (type === 'emergency') return t('connection.queue.emergency');
   if (type === 'alarm.raise') return t('tasks.raise.title');

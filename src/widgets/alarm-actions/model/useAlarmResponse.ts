@@ -1,7 +1,6 @@
-import { useTranslation } from 'react-i18next';
 import type { AlarmActionType, AlarmView } from '../../../entities/alarm';
-import { useAppDispatch, useDevice } from '../../../shared/store';
-import { showBanner } from '../../../shared/ui';
+import { useAppDispatch } from '../../../shared/store';
+import { useSaveFailureReport } from './useSaveFailureReport';
 import { verifyAndRespond } from './verifyAndRespond';
 
 type SendResponse = (alarm: AlarmView, type: AlarmActionType, comment?: string) => Promise<boolean>;
@@ -12,20 +11,14 @@ type SendResponse = (alarm: AlarmView, type: AlarmActionType, comment?: string) 
  */
 export function useAlarmResponse(): SendResponse {
   const dispatch = useAppDispatch();
-  const { t } = useTranslation();
-  const { crashReporter } = useDevice();
+  const reportSaveFailure = useSaveFailureReport();
 
   return async (alarm, type, comment) => {
     try {
       const outcome = await dispatch(verifyAndRespond(alarm, type, comment));
       return outcome === 'queued' || outcome === 'duplicate';
     } catch (error) {
-      crashReporter.reportError(error);
-      showBanner({
-        icon: 'warning',
-        title: t('alarms.action.saveFailed'),
-        description: t('alarms.action.saveFailedDescription'),
-      });
+      reportSaveFailure(error);
       return false;
     }
   };

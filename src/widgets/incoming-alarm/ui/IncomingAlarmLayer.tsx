@@ -2,11 +2,17 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { getAlarmMessage, type AlarmView } from '../../../entities/alarm';
+import {
+  getAlarmMessage,
+  selectFloodByAlarm,
+  type AlarmFlood,
+  type AlarmView,
+} from '../../../entities/alarm';
 import {
   dismissIncomingAlarms,
   getSignalKey,
   openAlarmDetail,
+  openInbox,
   selectIncomingAlarms,
 } from '../../../features/annunciate-alarm';
 import { useAppDispatch } from '../../../shared/store';
@@ -22,13 +28,15 @@ interface IncomingAlarmProps {
   alarm: AlarmView;
   queueLength: number;
   onRespond: RespondToAlarm;
+  onAcknowledgeFlood(flood: AlarmFlood): unknown;
 }
 
-function IncomingAlarm({ alarm, queueLength, onRespond }: IncomingAlarmProps) {
+function IncomingAlarm({ alarm, queueLength, onRespond, onAcknowledgeFlood }: IncomingAlarmProps) {
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const isDisabled = !useIsArmed();
   const message = getAlarmMessage(i18n, alarm);
+  const flood = useSelector(selectFloodByAlarm).get(alarm);
   const announcement = [t(`alarms.type.${alarm.type}`), message, alarm.location].join('. ');
 
   useBackButton(true, () => dispatch(dismissIncomingAlarms()));
@@ -36,6 +44,26 @@ function IncomingAlarm({ alarm, queueLength, onRespond }: IncomingAlarmProps) {
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
 
+  if (flood) {
+    const title = t('building.flood.title', { count: flood.alarms.length, source: flood.source });
+    return (
+      <AlarmFrame alarm={{ ...alarm, location: '' }} queueLength={queueLength} message={title}>
+        <EscalationCountdown alarm={alarm} />
+        <Button
+          icon="check"
+          label={t('building.flood.acknowledgeAll')}
+          isDisabled={isDisabled}
+          onPress={() => onAcknowledgeFlood(flood)}
+        />
+        <Button
+          variant="outline"
+          label={t('annunciation.details')}
+          isDisabled={isDisabled}
+          onPress={() => dispatch(openInbox())}
+        />
+      </AlarmFrame>
+    );
+  }
   return (
     <AlarmFrame alarm={alarm} queueLength={queueLength} message={message}>
       <EscalationCountdown alarm={alarm} />
@@ -65,12 +93,9 @@ function IncomingAlarm({ alarm, queueLength, onRespond }: IncomingAlarmProps) {
 
 /** Covers `children` with the most urgent incoming alarm, and shows banners for less urgent ones. */
 export function IncomingAlarmLayer({
-  onRespond,
   children,
-}: {
-  onRespond: RespondToAlarm;
-  children: ReactNode;
-}) {
+  ...handlers
+}: Omit<IncomingAlarmProps, 'alarm' | 'queueLength'> & { children: ReactNode }) {
   const alarms = useSelector(selectIncomingAlarms);
   const [alarm] = alarms;
   useAlarmBanners(alarm === undefined);
@@ -85,7 +110,7 @@ export function IncomingAlarmLayer({
           key={getSignalKey(alarm)}
           alarm={alarm}
           queueLength={alarms.length}
-          onRespond={onRespond}
+          {...handlers}
         />
       )}
     </>

@@ -1,13 +1,14 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import type { AlarmView } from '../../../entities/alarm';
+import { selectFloodByAlarm, type AlarmView } from '../../../entities/alarm';
 import {
   getSignalKey,
   isAnsweredInApp,
   openAlarmDetail,
   selectFullScreenAlarms,
 } from '../../../features/annunciate-alarm';
+import { acknowledgeFlood } from '../../../features/respond-to-alarm';
 import { useAppDispatch, useDevice } from '../../../shared/store';
 import { Button } from '../../../shared/ui';
 import { AlarmFrame } from './AlarmFrame';
@@ -18,9 +19,11 @@ import { SlideToConfirm } from './SlideToConfirm';
 export function LockScreenAlarm({ onRespond }: { onRespond: RespondToAlarm }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { lockScreen, haptics } = useDevice();
+  const { lockScreen, haptics, crashReporter } = useDevice();
   const alarms = useSelector(selectFullScreenAlarms);
   const [alarm] = alarms;
+  const floodByAlarm = useSelector(selectFloodByAlarm);
+  const flood = alarm && floodByAlarm.get(alarm);
 
   useEffect(() => {
     if (!alarm) lockScreen.close();
@@ -34,6 +37,7 @@ export function LockScreenAlarm({ onRespond }: { onRespond: RespondToAlarm }) {
 
   async function acknowledgeAlarm(shownAlarm: AlarmView) {
     haptics.play('success');
+    if (flood) return dispatch(acknowledgeFlood(flood)).catch(crashReporter.reportError);
     const isAppOpen = isAnsweredInApp(shownAlarm) && (await openApp(shownAlarm));
     // A responder who cannot unlock the phone, in gloves or a mask, has still acknowledged.
     if (isAppOpen || !shownAlarm.requiresPin) await onRespond(shownAlarm, 'ack');
@@ -41,7 +45,14 @@ export function LockScreenAlarm({ onRespond }: { onRespond: RespondToAlarm }) {
 
   if (!alarm) return null;
   return (
-    <AlarmFrame key={getSignalKey(alarm)} alarm={alarm} queueLength={alarms.length}>
+    <AlarmFrame
+      key={getSignalKey(alarm)}
+      alarm={alarm}
+      queueLength={alarms.length}
+      message={
+        flood && t('building.flood.title', { count: flood.alarms.length, source: flood.source })
+      }
+    >
       <SlideToConfirm
         label={t('annunciation.slideToAcknowledge')}
         accessibilityLabel={t('alarms.action.acknowledge')}

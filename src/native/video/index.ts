@@ -1,0 +1,5 @@
+import { lazy } from 'react';
+
+export function createVideoServices() {
+  return { VideoView: lazy(() => import('./NativeVideoView')) };
+}

@@ -1,0 +1,2 @@
+export * from './ui/LiveVideo';
+export * from './ui/LiveVideoSection';

@@ -1,0 +1,2 @@
+export * from './ui/PlantDetails';
+export * from './ui/ShelveRow';

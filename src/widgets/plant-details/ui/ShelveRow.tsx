@@ -1,0 +1,33 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AlarmView } from '../../../entities/alarm';
+import { canShelveAlarm } from '../../../features/shelve-point';
+import { ListRow } from '../../../shared/ui';
+import { ShelveSheet } from './ShelveSheet';
+
+export function ShelveRow({ alarm }: { alarm: AlarmView }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [reason, setReason] = useState('');
+  return (
+    <>
+      {canShelveAlarm(alarm) && (
+        <ListRow
+          icon="archive"
+          title={t('building.shelving.shelveRow')}
+          subtitle={t('building.shelving.shelveRowDescription')}
+          hasChevron
+          onPress={() => setIsSheetOpen(true)}
+        />
+      )}
+      {isSheetOpen && (
+        <ShelveSheet
+          alarm={alarm}
+          reason={reason}
+          onReasonChange={setReason}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
