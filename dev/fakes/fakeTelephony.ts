@@ -70,7 +70,7 @@ function createFakeCall(clock: Clock, number: string, isIncoming: boolean) {
   return { call, state, emit };
 }
 
-/** A PBX without audio. Its controls act on the newest line and the newest call. */
+/** A PBX without audio. Its controls act on the newest line and the call in progress. */
 export function createFakePbx(clock: Clock) {
   const lines = new Set<TelephonyClientOptions>();
   const calls: ReturnType<typeof createFakeCall>[] = [];
@@ -98,7 +98,7 @@ export function createFakePbx(clock: Clock) {
     },
     ringPhone: (caller: Caller) =>
       [...lines].at(-1)?.onIncomingCall(addCall(caller.number, true), caller),
-    emitCallEvent: (event: CallEvent) => calls.findLast(({ state }) => !state.isEnded)?.emit(event),
+    emitCallEvent: (event: CallEvent) => calls.find(({ state }) => !state.isEnded)?.emit(event),
   };
 }
 

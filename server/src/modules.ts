@@ -14,6 +14,7 @@ import { createPresenceModule } from './presence/presenceModule.js';
 import { createRealtimeModule } from './realtime/realtimeModule.js';
 import type { ServerModuleFactory } from './serverModule.js';
 import { createTaskModule } from './tasks/taskModule.js';
+import { createTelephonyModule } from './telephony/telephonyModule.js';
 import { createTemplateModule } from './templates/templateModule.js';
 import { createVoiceModule } from './voice/voiceModule.js';
 import { createWebhookModule } from './webhooks/webhookModule.js';
@@ -31,6 +32,7 @@ export const moduleFactories: ServerModuleFactory[] = [
   createTemplateModule,
   createCommentModule,
   createAttachmentModule,
+  createTelephonyModule,
   createVoiceModule,
   createBabyPhoneModule,
   createGuestModule,

@@ -5,6 +5,7 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { PinVerifySheet } from '../features/verify-pin';
 import { ConfirmationProvider } from '../shared/ui';
 import { RefusalDialog, useAlarmResponse, useFloodAcknowledgement } from '../widgets/alarm-actions';
+import { BlockedCallSheet, CallBar } from '../widgets/call-status';
 import { OffDutyStrips } from '../widgets/duty-status';
 import { IncomingAlarmLayer } from '../widgets/incoming-alarm';
 import { RecordRefusalDialog } from '../widgets/refusal-dialog';
@@ -30,9 +31,11 @@ export function AppShell() {
                     <OffDutyStrips />
                     <LoneWorkerStrip />
                     <VoiceActivityStrips />
+                    <CallBar />
                     <RootNavigator />
                   </SafeAreaView>
                 </KeyboardAvoidingView>
+                <BlockedCallSheet />
               </BottomSheetModalProvider>
               <RefusalDialog />
               <RecordRefusalDialog />

@@ -1,6 +1,7 @@
 import { LOCATION_SCENARIOS } from '../../fakes/fakeLocation';
 import { CELLULAR_STATE, OFFLINE_STATE, WIFI_STATE } from '../../fakes/phone';
 import type { PanelSection } from '../../panel/types';
+import { createCallSection } from './callSection';
 
 /** The dev panel's controls for the stand-ins of the phone in `phoneWindow`. */
 export function createPhoneSections(phoneWindow: Window): PanelSection[] {
@@ -29,5 +30,6 @@ export function createPhoneSections(phoneWindow: Window): PanelSection[] {
         'Skip 5 minutes': () => getDevice().clock.advance(5 * 60_000),
       },
     },
+    createCallSection(getDevice),
   ];
 }

@@ -2,9 +2,11 @@ import { Command } from 'commander';
 import { z } from 'zod';
 import { getErrorMessage } from '../lib/text.js';
 import { createApiKeyCommand } from './commands/apiKey.js';
+import { createDirectoryCommand } from './commands/directory.js';
 import { createGuestCommand } from './commands/guest.js';
 import { createLicenceCommand } from './commands/licence.js';
 import { createMigrateCommand } from './commands/migrate.js';
+import { createSipAccountCommand } from './commands/sipAccount.js';
 import { createSiteCommand } from './commands/site.js';
 import { createUserCommand } from './commands/user.js';
 
@@ -15,6 +17,8 @@ const commands = [
   createUserCommand(),
   createGuestCommand(),
   createApiKeyCommand(),
+  createDirectoryCommand(),
+  createSipAccountCommand(),
 ];
 
 const program = new Command('klaxa').description('Administers the database of DATABASE_URL');

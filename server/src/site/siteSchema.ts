@@ -1,12 +1,14 @@
 import { z } from 'zod';
 import { nameSchema } from './sections/common.js';
 import { connectorsSchema } from './sections/connectors.js';
+import { directorySchema } from './sections/directory.js';
 import { groupsSchema } from './sections/groups.js';
 import { loneWorkerSchema } from './sections/loneWorker.js';
 import { mapSchema } from './sections/map.js';
 import { policiesSchema } from './sections/policies.js';
 import { routingSchema } from './sections/routing.js';
 import { serversSchema } from './sections/servers.js';
+import { telephonySchema } from './sections/telephony.js';
 import { alarmTemplatesSchema, taskTemplatesSchema } from './sections/templates.js';
 import { voiceSchema } from './sections/voice.js';
 import { webhooksSchema } from './sections/webhooks.js';
@@ -25,6 +27,8 @@ export const siteSchema = z.strictObject({
   alarmTemplates: alarmTemplatesSchema,
   connectors: connectorsSchema,
   webhooks: webhooksSchema,
+  telephony: telephonySchema,
+  directory: directorySchema,
   voice: voiceSchema,
   loneWorker: loneWorkerSchema,
   map: mapSchema,

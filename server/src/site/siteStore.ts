@@ -35,6 +35,12 @@ export async function applySiteFile(transaction: Transaction, text: string): Pro
   return version;
 }
 
+/** Makes the apps reload their site data, after a change that is not in the site file. */
+export async function incrementSiteVersion(transaction: Transaction): Promise<void> {
+  await transaction.query('UPDATE system_state SET site_version = site_version + 1');
+  await publishMessage(transaction, siteTopic, null);
+}
+
 /** Returns the site's spelling of each name, ignoring letter case and outer whitespace. */
 export function resolveGroupNames(site: Site, names: string[]): string[] {
   return names.map(name => {

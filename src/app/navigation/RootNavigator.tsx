@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 import { selectIsSignedIn } from '../../entities/system';
 import { showReadinessOnce } from '../../features/check-readiness';
+import { ActiveCallScreen } from '../../pages/active-call';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { CameraScreen } from '../../pages/camera';
 import { ConferenceScreen } from '../../pages/conference';
@@ -51,6 +52,11 @@ export function RootNavigator() {
             {({ route }) => <LiveVideoScreen {...route.params} />}
           </Stack.Screen>
           <Stack.Screen name="ShelvedPoints" component={ShelvedPointsScreen} />
+          <Stack.Screen
+            name="ActiveCall"
+            component={ActiveCallScreen}
+            options={{ animation: 'slide_from_bottom' }}
+          />
           <Stack.Screen name="Servers" component={ServersScreen} />
           <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />
           <Stack.Screen name="Readiness">

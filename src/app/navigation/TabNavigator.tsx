@@ -2,9 +2,12 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { isAwaitingResponse, selectActiveAlarms } from '../../entities/alarm';
+import { selectUnseenMissedCount } from '../../entities/call';
+import { selectContactsAccess } from '../../entities/contact';
 import { selectOfferedTaskCount } from '../../entities/task';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { AlarmInboxScreen } from '../../pages/alarm-inbox';
+import { CallScreen } from '../../pages/call';
 import { SafetyScreen } from '../../pages/safety';
 import { SettingsScreen } from '../../pages/settings';
 import { TaskDetailScreen } from '../../pages/task-detail';
@@ -19,6 +22,10 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const selectUnansweredAlarmCount = (state: RootState) =>
   selectActiveAlarms(state).filter(isAwaitingResponse).length;
+
+// Recent, which clears the count, is hidden while access to the contacts is denied.
+const selectMissedCallCount = (state: RootState) =>
+  selectContactsAccess(state) === 'denied' ? 0 : selectUnseenMissedCount(state);
 
 function createTabOptions(title: string, icon: IconName, tabBarBadge?: number) {
   const tabBarIcon = ({ color, size }: { color: string; size: number }) => (
@@ -51,6 +58,7 @@ function TasksTab() {
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  const missedCallCount = useSelector(selectMissedCallCount);
   const unansweredAlarmCount = useSelector(selectUnansweredAlarmCount);
   const offeredTaskCount = useSelector(selectOfferedTaskCount);
   return (
@@ -64,6 +72,11 @@ export function TabNavigator() {
         name="Tasks"
         component={TasksTab}
         options={createTabOptions(t('common.tabs.tasks'), 'wrench', offeredTaskCount)}
+      />
+      <Tabs.Screen
+        name="Call"
+        component={CallScreen}
+        options={createTabOptions(t('common.tabs.call'), 'dialPad', missedCallCount)}
       />
       <Tabs.Screen
         name="Safety"

@@ -26,10 +26,10 @@ const MAX_CALLER_NAME_LENGTH = 100;
 export type SipDevice = SipLine['device'] & Pick<DeviceServices, 'network' | 'openSocket'>;
 
 interface CallOriginator {
-  call(target: string, options: MediaOptions): RTCSession;
+  call(target: string, options?: MediaOptions): RTCSession;
 }
 interface AnswerableSession {
-  answer(options: MediaOptions): void;
+  answer(options?: MediaOptions): void;
 }
 
 function getCaller({ remote_identity: identity }: RTCSession): Caller {

@@ -1,4 +1,3 @@
-import type { TFunction } from 'i18next';
 import type { ApiSchemas } from '../../../shared/api';
 import type { Call, CallRecord } from './types';
 
@@ -39,10 +38,6 @@ export function hasCallFailed(call: Call): boolean {
 /** The post-dial digits up to the next wait. */
 export function getNextDigitGroup(pendingDigits: string): string {
   return /^;*[^;]*/.exec(pendingDigits)?.[0] ?? '';
-}
-
-export function getPartyName(t: TFunction, record: CallRecord): string {
-  return record.name ?? (record.displayNumber || t('calls.withheldNumber'));
 }
 
 /** Drops the live state, and above all the keyed digits, which can be a PIN. */

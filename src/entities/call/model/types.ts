@@ -11,6 +11,8 @@ export interface CallRequest {
   systemId?: string;
   /** Default: the name in the phone book. */
   name?: string;
+  /** Used if the phone book does not have the number. */
+  fallbackName?: string;
   kind?: PartyKind;
   /** Records the call and its outcome on this alarm's timeline. Needs `systemId`. */
   alarmId?: string;

@@ -56,3 +56,10 @@ export function selectHasDeviceReadFailed(state: ContactsRootState): boolean {
 export function selectHasDirectory(state: ContactsRootState): boolean {
   return Object.keys(state.contacts.directoryBySystemId).length > 0;
 }
+
+export const selectContact = createSelector(
+  selectPhoneBook,
+  (_state: PhoneBookState, contactId: string | undefined) => contactId,
+  (phoneBook, contactId) =>
+    contactId ? phoneBook.find(({ contact }) => contact.id === contactId)?.contact : undefined,
+);

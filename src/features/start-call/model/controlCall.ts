@@ -1,4 +1,5 @@
 import {
+  blockedCallDismissed,
   callAnswered,
   callBlocked,
   digitGroupConsumed,
@@ -9,15 +10,14 @@ import {
   type CallRequest,
   type CallsRootState,
 } from '../../../entities/call';
-import type { AppThunk } from '../../../shared/store';
-import { requestMicrophone } from './requestMicrophone';
+import { ensurePermission, type AppThunk } from '../../../shared/store';
 import { startCall, type StartCallResult, type StartCallState } from './startCall';
 
 export function answerCall(): AppThunk<CallsRootState> {
   return async (dispatch, getState) => {
     const call = selectActiveCall(getState());
     if (call?.phase !== 'incoming') return;
-    const isMicrophoneAllowed = await dispatch(requestMicrophone());
+    const isMicrophoneAllowed = await dispatch(ensurePermission('microphone'));
     const currentCall = selectActiveCall(getState());
     if (currentCall?.id !== call.id || currentCall.phase !== 'incoming') return;
     dispatch(
@@ -42,6 +42,7 @@ export function replaceActiveCall(
   request: CallRequest,
 ): AppThunk<StartCallState, Promise<StartCallResult>> {
   return dispatch => {
+    dispatch(blockedCallDismissed());
     dispatch(hangUpRequested());
     return dispatch(startCall(request));
   };

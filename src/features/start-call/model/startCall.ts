@@ -22,8 +22,7 @@ import {
 import { resolveDialTarget, type DialTarget } from '../../../shared/dial-plan';
 import { combineUnsubscribes } from '../../../shared/lib';
 import { routeRequested } from '../../../shared/navigation';
-import { watchState, type AppThunk } from '../../../shared/store';
-import { requestMicrophone } from './requestMicrophone';
+import { ensurePermission, watchState, type AppThunk } from '../../../shared/store';
 
 const REGISTRATION_TIMEOUT_MS = 4000;
 
@@ -54,7 +53,7 @@ function createRecord(
     number: request.number,
     displayNumber: target.displayNumber,
     isInternal: target.route === 'internal',
-    name: request.name ?? contact?.name,
+    name: request.name ?? contact?.name ?? (request.fallbackName || undefined),
     kind: request.kind ?? contact?.kind,
     alarm: request.alarmId ? { id: request.alarmId, label: alarm?.message ?? '' } : undefined,
     startedAtMs: nowMs,
@@ -119,7 +118,7 @@ export function startCall(
     const { systemId } = initialRequest;
     if (!initialRequest.target) return dispatch(blockCall('invalidNumber', request));
     if (initialRequest.target.route === 'emergency') return dispatch(startMobileCall(request));
-    if (!(await dispatch(requestMicrophone()))) {
+    if (!(await dispatch(ensurePermission('microphone')))) {
       return dispatch(blockCall('microphoneDenied', request));
     }
     await dispatch(waitForRegistration(systemId));

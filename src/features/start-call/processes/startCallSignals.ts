@@ -5,9 +5,8 @@ import {
   type Call,
 } from '../../../entities/call';
 import { selectIsOnDuty } from '../../../entities/system';
-import { combineUnsubscribes, type Unsubscribe } from '../../../shared/lib';
 import { selectCurrentRouteName } from '../../../shared/navigation';
-import { watchState, type ProcessThunk } from '../../../shared/store';
+import { repeatEvery, runForValue, type ProcessThunk } from '../../../shared/store';
 import type { TelephonyState } from './types';
 
 /** Alarms of priority 1 and 2 sound instead of the ringtone; the others wait for it. */
@@ -17,18 +16,6 @@ const RINGBACK_INTERVAL_MS = 4000;
 const RECONNECT_TONE_INTERVAL_MS = 5000;
 const ENDED_CALL_DISPLAY_MS = 2000;
 const FAILED_CALL_DISPLAY_MS = 8000;
-
-function repeatTone(tone: 'ringback' | 'attention', intervalMs: number): ProcessThunk {
-  return (_dispatch, _getState, { audio, device }) => {
-    let cancelTimer: Unsubscribe;
-    function playTone() {
-      audio.playTone(tone);
-      cancelTimer = device.clock.setTimer(intervalMs, playTone);
-    }
-    playTone();
-    return () => cancelTimer();
-  };
-}
 
 function signalEnd(call: Call): ProcessThunk<TelephonyState> {
   return (dispatch, getState, { audio, device }) => {
@@ -56,9 +43,11 @@ function signalPhase(call: Call): ProcessThunk<TelephonyState> {
           repeatDelayMs: RINGTONE_PAUSE_MS,
         });
       case 'ringing':
-        return dispatch(repeatTone('ringback', RINGBACK_INTERVAL_MS));
+        return dispatch(repeatEvery(RINGBACK_INTERVAL_MS, async () => audio.playTone('ringback')));
       case 'reconnecting':
-        return dispatch(repeatTone('attention', RECONNECT_TONE_INTERVAL_MS));
+        return dispatch(
+          repeatEvery(RECONNECT_TONE_INTERVAL_MS, async () => audio.playTone('attention')),
+        );
       case 'ended':
         return dispatch(signalEnd(call));
       default:
@@ -70,20 +59,11 @@ function signalPhase(call: Call): ProcessThunk<TelephonyState> {
 
 /** Makes each phase of a call audible, since the phone is at the user's ear or in their pocket. */
 export function startCallSignals(): ProcessThunk<TelephonyState> {
-  return (dispatch, getState) => {
-    let stopSignal: Unsubscribe | undefined;
-    return combineUnsubscribes(
-      dispatch(
-        watchState(
-          (state: TelephonyState) => selectCurrentCall(state)?.phase,
-          () => {
-            const call = selectCurrentCall(getState());
-            stopSignal?.();
-            stopSignal = call && dispatch(signalPhase(call));
-          },
-        ),
-      ),
-      () => stopSignal?.(),
-    );
-  };
+  return runForValue(
+    (state: TelephonyState) => selectCurrentCall(state)?.phase,
+    () => (dispatch, getState) => {
+      const call = selectCurrentCall(getState());
+      return call ? dispatch(signalPhase(call)) : () => undefined;
+    },
+  );
 }

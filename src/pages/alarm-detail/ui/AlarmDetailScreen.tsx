@@ -16,6 +16,7 @@ import { AlarmHeadline } from './AlarmHeadline';
 import { AlarmMap } from './AlarmMap';
 import { AlarmProgress } from './AlarmProgress';
 import { AlarmResponders } from './AlarmResponders';
+import { CallBackButton } from './CallButtons';
 import { JoinConferenceButton } from './JoinConferenceButton';
 
 export function AlarmDetailScreen(record: RecordReference) {
@@ -42,6 +43,12 @@ export function AlarmDetailScreen(record: RecordReference) {
   const isReadOnly = alarm.state === 'cleared';
   const parent = { systemId: alarm.systemId, parentType: 'alarm', parentId: alarm.id } as const;
   const photoTarget = { parent, remoteKeys };
+  const contactButtons = [
+    alarm.conferenceRoom ? <JoinConferenceButton key="conference" alarm={alarm} /> : null,
+    alarm.bedTerminal ? (
+      <CallBackButton key="callBack" alarm={alarm} number={alarm.bedTerminal} />
+    ) : null,
+  ];
   const footer = (
     <>
       <CommentComposer
@@ -49,12 +56,7 @@ export function AlarmDetailScreen(record: RecordReference) {
         isDraftOnly={isReadOnly}
         photoButton={<AddPhotoButton target={photoTarget} />}
       />
-      {!isReadOnly && (
-        <AlarmActionBar
-          alarm={alarm}
-          contactButton={alarm.conferenceRoom ? <JoinConferenceButton alarm={alarm} /> : undefined}
-        />
-      )}
+      {!isReadOnly && <AlarmActionBar alarm={alarm} contactButton={contactButtons} />}
     </>
   );
   return (

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import type { AlarmView } from '../../../entities/alarm';
 import { selectSystem, type SystemsState } from '../../../entities/system';
 import { Disc, Gutter, ListRow, SectionLabel, Typography } from '../../../shared/ui';
+import { ResponderCallButton } from './CallButtons';
 
 export function AlarmResponders({ alarm }: { alarm: AlarmView }) {
   const { t } = useTranslation();
@@ -26,6 +27,7 @@ export function AlarmResponders({ alarm }: { alarm: AlarmView }) {
           key={responder.id}
           leading={<Disc name={responder.name} size={36} />}
           title={responder.id === userId ? t('alarms.responders.you') : responder.name}
+          trailing={<ResponderCallButton alarm={alarm} responder={responder} />}
         />
       ))}
       {unlistedCount > 0 && (

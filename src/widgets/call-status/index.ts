@@ -1,0 +1,2 @@
+export * from './ui/BlockedCallSheet';
+export * from './ui/CallBar';
