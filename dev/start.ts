@@ -12,6 +12,7 @@ import {
   Installation,
   ServerCli,
 } from './installation';
+import { startMailListener } from './installation/mailListener';
 import { createPanelApi } from './panel/panelApi';
 import { createServerSections } from './panel/serverSections';
 import { seedHospital } from './seed/seedHospital';
@@ -80,11 +81,13 @@ function printAddresses({ primary, standby }: Installation): void {
 }
 
 async function main(): Promise<void> {
+  const mailListener = await startMailListener(message => console.log(`\nE-mail\n${message}`));
   const installation = new Installation({
     cli: new ServerCli(getDatabaseUrl(DATABASE_NAME), STATE_DIRECTORY),
     primaryPort: PORTS.primary,
     standbyPort: PORTS.standby,
     environment: {
+      ...mailListener.environment,
       CORS_ORIGINS: `http://localhost:${PORTS.preview},http://127.0.0.1:${PORTS.preview}`,
     },
   });

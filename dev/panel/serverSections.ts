@@ -1,5 +1,6 @@
 import type { Installation } from '../installation';
 import { SAMPLE_ALARMS } from '../seed/sampleAlarms';
+import { createTaskSection } from './taskSection';
 import type { PanelSection } from './types';
 
 function createAlarmSection(installation: Installation): PanelSection {
@@ -42,6 +43,7 @@ export function createServerSections(installation: Installation): PanelSection[]
   // prettier-ignore
   return [
     createAlarmSection(installation),
+    createTaskSection(installation),
     createServerSection(installation),
   ];
 }

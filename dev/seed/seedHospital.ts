@@ -1,6 +1,7 @@
 import credentials from '../credentials.json';
 import { Colleague, type Installation } from '../installation';
 import { seedAlarms } from './seedAlarms';
+import { seedTasks } from './seedTasks';
 
 export interface SeedContext {
   installation: Installation;
@@ -10,6 +11,7 @@ export interface SeedContext {
 // prettier-ignore
 const SEED_STEPS: ((context: SeedContext) => Promise<void>)[] = [
   seedAlarms,
+  seedTasks,
 ];
 
 /** Fills a new installation with a working day, through the public API. */

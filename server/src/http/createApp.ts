@@ -9,11 +9,10 @@ import { sanitiseJsonValue } from '../lib/text.js';
 import { serialiseError } from '../logger.js';
 import type { ServerContext } from '../serverModule.js';
 import { createCorsHandler } from './cors.js';
-import { createErrorHandler } from './errorHandler.js';
+import { createErrorHandler, MAX_UPLOAD_BYTES } from './errorHandler.js';
 import { Problem } from './problem.js';
 
 const MAX_JSON_BYTES = 1024 * 1024;
-const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 
 export interface AppOptions {
   /** Checks every response against openapi.yaml, at the cost of speed. */

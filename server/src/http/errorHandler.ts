@@ -4,6 +4,7 @@ import { isDataError } from '../db/database.js';
 import type { Logger } from '../logger.js';
 import { Problem } from './problem.js';
 
+export const MAX_UPLOAD_BYTES = 10 * 1024 * 1024;
 const MAX_DETAIL_LENGTH = 1000;
 const CODES_BY_STATUS: Record<number, string> = {
   401: 'unauthorized',
@@ -26,6 +27,7 @@ const clientErrorSchema = z.object({
 function describeClientError(error: z.infer<typeof clientErrorSchema>): string {
   if (error.type === 'entity.too.large') return `body must not exceed ${error.limit} bytes`;
   if (error.type === 'entity.parse.failed') return 'body is not valid JSON';
+  if (error.message === 'File too large') return `file must not exceed ${MAX_UPLOAD_BYTES} bytes`;
   const descriptions = error.errors?.map(({ path, message }) => `${path} ${message}`);
   return (descriptions?.join('; ') ?? error.message).slice(0, MAX_DETAIL_LENGTH);
 }
@@ -42,6 +44,8 @@ function findProblem(error: unknown): Problem | undefined {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, next) => {
     if (response.headersSent) return next(error);
+    // A phone that loses its network during an upload is no fault, and reads no response.
+    if (request.destroyed && !request.complete) return void response.destroy();
     let problem = findProblem(error);
     if (!problem) {
       logger.error({ err: error, method: request.method, path: request.path }, 'Request failed');

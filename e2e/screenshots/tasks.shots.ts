@@ -1,0 +1,75 @@
+import { seedHospital } from '../../dev/seed/seedHospital';
+import { captureScreen, expect, SAMPLE_ALARMS, test } from '../support';
+import { openTask, SAMPLE_TASKS, takePhoto } from '../support/tasks';
+
+test('task list and detail', async ({ installation, openPhone }) => {
+  await seedHospital(installation);
+  const phone = await openPhone('m.keller');
+  await openTask(phone, SAMPLE_TASKS.fridge.title);
+  await takePhoto(phone);
+  await takePhoto(phone);
+  await expect(phone.getText('Mia Keller added a photo')).toHaveCount(2);
+  await captureScreen(phone, 'task-open');
+  await phone.press('Photo 1 of 2');
+  await captureScreen(phone, 'photo-viewer');
+  await phone.press('Back');
+  await phone.press('Back');
+  await captureScreen(phone, 'task-list');
+
+  await phone.getRow(SAMPLE_TASKS.fridge.title).click();
+  await phone.press('Accept');
+  await captureScreen(phone, 'task-accepted');
+  await phone.page.route('**/attachments', route =>
+    route.fulfill({
+      status: 415,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { title: 'Unsupported Media Type', status: 415, code: 'notAnImage' },
+    }),
+  );
+  await takePhoto(phone);
+  await phone.press('Close negative');
+  await phone.press('Close task');
+  await captureScreen(phone, 'task-close-sheet');
+  await phone.getField('Closing comment').fill('The spare seal has the wrong size.');
+  await phone.press('Close task');
+  await captureScreen(phone, 'task-closed-upload-failed');
+  await phone.press('Back');
+  await phone.getTab(/^Closed/).click();
+  await captureScreen(phone, 'task-list-closed');
+
+  await phone.getTab(/^Alarms/).click();
+  await phone.getRow(SAMPLE_ALARMS.emergency.message).click();
+  await captureScreen(phone, 'alarm-composer');
+});
+
+test('launching and raising', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await phone.press('Raise alarm');
+  await phone.page.getByRole('radio', { name: 'Resuscitation' }).click();
+  await phone.getField('Location').fill('Ward 3 · Room 104');
+  await captureScreen(phone, 'raise-alarm');
+  await phone.press('Raise alarm');
+  await captureScreen(phone, 'raise-alarm-confirmation');
+  await phone.press('Cancel');
+  await phone.press('Back');
+
+  await phone.getTab('Tasks').click();
+  await captureScreen(phone, 'task-list-empty');
+  await phone.press('New task');
+  await captureScreen(phone, 'task-templates');
+  await phone.getRow('Patient transport').click();
+  await phone.getField('Location').fill('Ward 3 · Room 108');
+  await phone.page.evaluate(() => window.klaxa.device.permissions.setStatus('camera', 'blocked'));
+  await phone.press('Add photo');
+  await phone.press('Take photo');
+  await captureScreen(phone, 'camera-blocked');
+  await phone.press('Open Settings');
+  await phone.page.evaluate(() => window.klaxa.device.appLifecycle.setForeground(true));
+  await captureScreen(phone, 'camera');
+  await phone.press('Take photo');
+  await phone.press('Use photo');
+  await captureScreen(phone, 'task-new');
+  await phone.press('Back');
+  await phone.setOffline(true);
+  await captureScreen(phone, 'task-list-draft-offline');
+});
