@@ -43,5 +43,6 @@ test('settings and readiness', async ({ openPhone }) => {
   await phone.press('Raise the volume');
   await phone.press('Send me a test alarm');
   await expect(phone.getText(/^Test alarm arrived/)).toBeVisible();
+  await expect(phone.getText(/^Test alarm\./)).not.toBeInViewport();
   await captureScreen(phone, 'readiness-passed');
 });

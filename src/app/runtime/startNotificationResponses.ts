@@ -21,10 +21,13 @@ export function startNotificationResponses(): ProcessThunk<RootState> {
       // The incoming alarm screen would cover the Alarm Detail that the user asked for.
       if (response.route) dispatch(dismissIncomingAlarms());
 
-      const { action, alarm: reference } = alarmResponse;
+      const { action, signalRound, alarm: reference } = alarmResponse;
       const alarm = selectAlarm(getState(), reference.systemId, reference.id);
       if (action === 'silence') dispatch(silenceAlarms());
-      else if (action && alarm) await dispatch(verifyAndRespond(alarm, action));
+      // The OS can replay an old press, which must not answer a round that the user has not seen.
+      else if (action && alarm?.signalRound === signalRound) {
+        await dispatch(verifyAndRespond(alarm, action));
+      }
     }
 
     return device.notifications.subscribe(handleResponse);

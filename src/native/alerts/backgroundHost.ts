@@ -43,6 +43,7 @@ export function createIosBackgroundHost(crashReporter: CrashReporter): Backgroun
       if (player || !Settings.get('KlaxaBackgroundAudio')) return;
       player = createSessionPlayer(getBundledSoundUri('silence'));
       player.loop = true;
+      resumePlayer();
       resumeTimer = setInterval(resumePlayer, RESUME_INTERVAL_MS);
     },
     stop() {

@@ -19,6 +19,7 @@ const ACTION_IDS = ['ack', 'reject', 'silence'] as const;
 
 export interface AlarmNotificationResponse {
   alarm: RecordReference;
+  signalRound: number;
   /** Absent if the notification itself was pressed. */
   action?: (typeof ACTION_IDS)[number];
 }
@@ -100,5 +101,9 @@ export function parseAlarmResponse({
 }: NotificationResponse): AlarmNotificationResponse | undefined {
   const { systemId, alarmId } = data;
   if (!notificationId.startsWith(NOTIFICATION_ID_PREFIX) || !systemId || !alarmId) return undefined;
-  return { alarm: { systemId, id: alarmId }, action: ACTION_IDS.find(id => id === actionId) };
+  return {
+    alarm: { systemId, id: alarmId },
+    signalRound: Number(data.signalRound),
+    action: ACTION_IDS.find(id => id === actionId),
+  };
 }

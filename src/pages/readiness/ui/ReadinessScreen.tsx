@@ -6,7 +6,7 @@ import {
   type ReadinessCheck,
 } from '../../../features/check-readiness';
 import { useDevice } from '../../../shared/store';
-import { Button, Gutter, LoadingState, Notice, Page, SectionLabel } from '../../../shared/ui';
+import { Button, LoadingState, Notice, Page, SectionLabel } from '../../../shared/ui';
 import { TestAlarmControl } from '../../../widgets/test-alarm';
 import { CheckRow } from './CheckRow';
 
@@ -14,7 +14,7 @@ function Summary({ failedCount }: { failedCount: number }) {
   const { t } = useTranslation();
   const { systemSettings } = useDevice();
   return (
-    <Gutter>
+    <>
       {failedCount === 0 ? (
         <Notice
           tone="success"
@@ -37,7 +37,7 @@ function Summary({ failedCount }: { failedCount: number }) {
           description={t('readiness.restartLimit.description')}
         />
       )}
-    </Gutter>
+    </>
   );
 }
 

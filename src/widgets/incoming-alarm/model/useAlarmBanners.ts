@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { Notifier } from 'react-native-notifier';
 import { getAlarmIcon, getAlarmMessage, type AlarmView } from '../../../entities/alarm';
 import {
   alarmsArrived,
@@ -30,7 +31,10 @@ export function useAlarmBanners(isEnabled: boolean): void {
         onPress: () => dispatch(openAlarmDetail(alarm)),
       });
     }
-    if (!isEnabled) return;
+    if (!isEnabled) {
+      Notifier.hideNotification();
+      return;
+    }
     return dispatch(watchAction(alarmsArrived, ({ payload }) => showAlarmBanner(payload)));
   }, [isEnabled, dispatch, theme, device, i18n]);
 }

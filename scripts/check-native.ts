@@ -1,0 +1,112 @@
+/** Runs the steps of a native build that need only Node: codegen and autolinking. */
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { basename, join } from 'node:path';
+import packageJson from '../package.json';
+
+const PROJECT_DIRECTORY = join(__dirname, '..');
+const KOTLIN_DIRECTORY = join(PROJECT_DIRECTORY, 'android/app/src/main/java');
+const PLATFORMS = ['android', 'ios'] as const;
+
+type Platform = (typeof PLATFORMS)[number];
+
+function runNode(scriptPath: string, ...parameters: string[]): string {
+  const options = { cwd: PROJECT_DIRECTORY, encoding: 'utf8', maxBuffer: Infinity } as const;
+  return execFileSync(process.execPath, [join('node_modules', scriptPath), ...parameters], options);
+}
+
+function listFiles(directory: string, suffix: string): string[] {
+  return readdirSync(directory, { recursive: true, encoding: 'utf8' })
+    .filter(path => path.endsWith(suffix))
+    .map(path => join(directory, path));
+}
+
+/** Fails if a Kotlin module lacks a method of the Java class that codegen derives from its spec. */
+function checkModuleImplementation(specPath: string): void {
+  const specName = basename(specPath, '.java');
+  const kotlinSource = listFiles(KOTLIN_DIRECTORY, '.kt')
+    .map(path => readFileSync(path, 'utf8'))
+    .find(source => source.includes(` ${specName}(`));
+  assert(kotlinSource, `No Kotlin class extends ${specName}`);
+
+  const methods = readFileSync(specPath, 'utf8').matchAll(
+    /public abstract [^(\n]* (\w+)\((.*)\);/g,
+  );
+  for (const [, name, javaParameters = ''] of methods) {
+    const kotlinParameters = new RegExp(`override fun ${name}\\(([^)]*)\\)`).exec(
+      kotlinSource,
+    )?.[1];
+    assert(kotlinParameters !== undefined, `${specName}.${name} is not implemented`);
+    const javaTypes = [...javaParameters.matchAll(/(\w+) \w+(?:,|$)/g)].map(([, type]) =>
+      type?.toLowerCase(),
+    );
+    const kotlinTypes = [...kotlinParameters.matchAll(/: (\w+)/g)].map(([, type]) =>
+      type?.toLowerCase(),
+    );
+    assert.deepEqual(kotlinTypes, javaTypes, `The parameter types of ${specName}.${name} differ`);
+  }
+}
+
+function checkCodegen(outputDirectory: string): void {
+  const { name, jsSrcsDir, android } = packageJson.codegenConfig;
+  const schemaPath = join(outputDirectory, 'schema.json');
+  runNode(
+    '@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js',
+    schemaPath,
+    jsSrcsDir,
+  );
+  for (const platform of PLATFORMS) {
+    runNode(
+      'react-native/scripts/generate-specs-cli.js',
+      ...['--platform', platform, '--schemaPath', schemaPath, '--libraryType', 'modules'],
+      ...['--outputDir', join(outputDirectory, platform), '--libraryName', name],
+      ...['--javaPackageName', android.javaPackageName],
+    );
+  }
+  const specPaths = listFiles(outputDirectory, '.java');
+  assert.equal(
+    specPaths.length,
+    readdirSync(jsSrcsDir).length,
+    `A file in ${jsSrcsDir} has no spec`,
+  );
+  specPaths.forEach(checkModuleImplementation);
+  console.log(`Codegen: ${specPaths.length} modules match their Kotlin classes`);
+}
+
+/** Asks Expo's autolinking, with the commands that Gradle and CocoaPods run. */
+function listLinkedPackages(platform: Platform): string[] {
+  const runAutolinking = (command: string, platformName: string) =>
+    JSON.parse(runNode('expo/bin/autolinking', command, '--json', '--platform', platformName));
+  const expoModules: { packageName: string }[] = runAutolinking(
+    'resolve',
+    platform === 'ios' ? 'apple' : platform,
+  ).modules;
+  return [
+    ...Object.keys(runAutolinking('react-native-config', platform).dependencies),
+    ...expoModules.map(({ packageName }) => packageName),
+  ];
+}
+
+function checkAutolinking(platform: Platform): void {
+  const linkedPackages = listLinkedPackages(platform);
+  const nativePackages = Object.keys(packageJson.dependencies).filter(
+    name =>
+      name !== 'react-native' &&
+      existsSync(join(PROJECT_DIRECTORY, 'node_modules', name, platform)),
+  );
+  const unlinkedPackages = nativePackages.filter(name => !linkedPackages.includes(name));
+  assert.deepEqual(unlinkedPackages, [], `Native packages are not linked on ${platform}`);
+  console.log(
+    `Autolinking: ${nativePackages.length} native dependencies are linked on ${platform}`,
+  );
+}
+
+const outputDirectory = mkdtempSync(join(tmpdir(), 'klaxa-codegen-'));
+try {
+  checkCodegen(outputDirectory);
+  PLATFORMS.forEach(checkAutolinking);
+} finally {
+  rmSync(outputDirectory, { recursive: true });
+}
