@@ -1,4 +1,7 @@
-/** `npm run dev`: starts both servers, Metro and the browser preview. `--reset` seeds again. */
+/**
+ * `npm run dev`: starts both servers, Metro and the browser preview. `--reset` seeds again, and
+ * `--pbx` starts a real PBX in place of the stand-in.
+ */
 import { spawn } from 'node:child_process';
 import { mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
@@ -15,6 +18,7 @@ import {
 import { startMailListener } from './installation/mailListener';
 import { createPanelApi } from './panel/panelApi';
 import { createServerSections } from './panel/serverSections';
+import { TestPbx } from './pbx/TestPbx';
 import { seedHospital } from './seed/seedHospital';
 
 const DATABASE_NAME = 'klaxa_dev';
@@ -92,9 +96,10 @@ async function main(): Promise<void> {
     },
   });
   const metro = startMetro();
+  const pbx = process.argv.includes('--pbx') ? new TestPbx() : undefined;
   async function stopProcesses(exitCode: number): Promise<void> {
     metro.kill();
-    await installation.stop();
+    await Promise.all([installation.stop(), pbx?.stop()]);
     process.exit(exitCode);
   }
   process.on('SIGINT', () => stopProcesses(0)).on('SIGTERM', () => stopProcesses(0));
@@ -102,6 +107,8 @@ async function main(): Promise<void> {
   try {
     await buildServer();
     await startInstallation(installation);
+    await pbx?.start();
+    await pbx?.connectInstallation(installation);
     await startPreview(installation);
     printAddresses(installation);
   } catch (error) {

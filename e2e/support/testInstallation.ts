@@ -1,21 +1,14 @@
 import { randomBytes } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 import {
   createDatabase,
   dropDatabase,
+  findFreePorts,
   getDatabaseUrl,
   Installation,
   ServerCli,
 } from '../../dev/installation';
 
-export async function findFreePorts(count: number) {
-  const servers = Array.from({ length: count }, () => createServer().listen(0, '127.0.0.1'));
-  await Promise.all(servers.map(server => once(server, 'listening')));
-  const ports = servers.map(server => (server.address() as AddressInfo).port);
-  await Promise.all(servers.map(server => once(server.close(), 'close')));
-  return ports;
-}
+export { findFreePorts };
 
 /** Runs `useInstallation` with two real servers on a copy of the template database. */
 export async function runTestInstallation(
