@@ -10,7 +10,9 @@ test('Servers shows the failover and counts down to the primary', async ({
 }) => {
   const phone = await openPhone('m.keller');
   await openServers(phone);
-  await expect(phone.getRow(installation.primary.url)).toContainText(/IN USE.*Connected · \d+ ms/s);
+  await expect(phone.getRow(installation.primary.url)).toContainText(
+    /IN USE.*Connected · \d+\sms/s,
+  );
 
   await installation.primary.kill();
   await expect(phone.getRow(installation.standby.url)).toContainText('IN USE');

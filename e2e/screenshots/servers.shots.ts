@@ -3,7 +3,6 @@ import { addSystem, openServers, test } from '../support/secondSystem';
 
 test('servers', async ({ clinic, installation, openPhone }) => {
   const phone = await openPhone('m.keller');
-  await installation.raiseAlarm(ROUTINE_CALL);
   await openServers(phone);
   await captureScreen(phone, 'servers');
   await phone.getRow(installation.standby.url).click();
@@ -24,6 +23,7 @@ test('servers', async ({ clinic, installation, openPhone }) => {
   await expect(phone.getText(/Back to the primary in 0:5/)).toBeVisible({ timeout: 30_000 });
   await captureScreen(phone, 'servers-failover');
   await phone.press('Back');
+  await installation.raiseAlarm(ROUTINE_CALL);
   await captureScreen(phone, 'inbox-one-system-down');
 
   clinic.isLicenceValid = false;

@@ -15,12 +15,13 @@ export async function writeStoredValue(
   key: string,
   value: NonNullable<unknown>,
 ): Promise<void> {
-  await database.query('INSERT OR REPLACE INTO stored_values (key, json) VALUES (?, ?)', [
-    key,
-    JSON.stringify(value),
-  ]);
+  const sql = 'INSERT OR REPLACE INTO stored_values (key, json) VALUES (?, ?)';
+  // op-sqlite queues batches but runs a query at once, so a query could overtake earlier writes.
+  await database.executeBatch([{ sql, parameters: [key, JSON.stringify(value)] }]);
 }
 
 export async function deleteStoredValue(database: SqlDatabase, key: string): Promise<void> {
-  await database.query('DELETE FROM stored_values WHERE key = ?', [key]);
+  await database.executeBatch([
+    { sql: 'DELETE FROM stored_values WHERE key = ?', parameters: [key] },
+  ]);
 }

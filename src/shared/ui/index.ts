@@ -22,3 +22,4 @@ export * from './ToggleRow';
 export * from './Typography';
 export * from './useBackButton';
 export * from './useSaveGuard';
+export * from './useHeldValue';

@@ -2,10 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { systemSignedOut } from '../../../shared/api';
 import type { ActionResult, PendingAction } from './types';
 
-const URGENT_FRAME_TYPES: string[] = ['emergency'];
-
 export function isUrgentAction(action: PendingAction): boolean {
-  return URGENT_FRAME_TYPES.includes(action.frame.type);
+  return action.frame.type === 'emergency';
 }
 
 const initialState: PendingAction[] = [];

@@ -6,11 +6,10 @@ import { useSelector } from 'react-redux';
 import { selectActiveAlarms, selectFloodByAlarm } from '../../../entities/alarm';
 import { SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
-import { ChipBar, EmptyState, IconButton, Notice, Page } from '../../../shared/ui';
+import { ChipBar, EmptyState, IconButton, Notice, Page, useHeldValue } from '../../../shared/ui';
 import { ConnectionLine, OfflineBanner } from '../../../widgets/connection-status';
 import { DutyButton } from '../../../widgets/duty-status';
 import { RaiseAlarmButton, RaisedAlarmStatus } from '../../../widgets/raise-alarm';
-import { useHeldValue } from '../model/useHeldValue';
 import { useTypeFilter } from '../model/useTypeFilter';
 import { AlarmList } from './AlarmList';
 import { EmptyInbox } from './EmptyInbox';
@@ -43,7 +42,7 @@ export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
         <ConnectionLine />
         <DutyButton />
       </View>
-      <OfflineBanner />
+      <OfflineBanner isHeld={isRowPressed} />
       <RaisedAlarmStatus />
       {alarms.length === 0 ? (
         <EmptyInbox />

@@ -1,24 +1,27 @@
-import type { TFunction } from 'i18next';
-import { isAlarmActionFrame } from '../../../entities/alarm';
+import type { ParseKeys, TFunction } from 'i18next';
 import type { ActionFrame, ConnectionEvent } from '../../../shared/api';
 
-const ALARM_ACTION_KEYS = {
+const ACTION_KEYS: Partial<Record<ActionFrame['type'], ParseKeys>> = {
   ack: 'alarms.action.acknowledge',
+  ackAll: 'building.flood.acknowledgeAll',
   reject: 'alarms.action.reject',
   withdraw: 'alarms.action.withdraw',
   requestHelp: 'alarms.action.requestHelp',
   resolve: 'alarms.action.resolve',
-} as const;
+  'alarm.raise': 'connection.queue.raisedAlarm',
+  'call.report': 'connection.queue.call',
+  'comment.add': 'connection.queue.comment',
+  emergency: 'connection.queue.emergency',
+  'emergency.cancel': 'connection.queue.emergencyCancel',
+  'loneWorker.checkIn': 'connection.queue.loneWorker',
+  'loneWorker.stop': 'connection.queue.loneWorker',
+  'task.launch': 'connection.queue.task',
+  'task.transition': 'connection.queue.task',
+};
 
 export function describeAction(t: TFunction, frame: ActionFrame): string {
-  const type: string = frame.type;
-  if (isAlarmActionFrame(frame)) return t(ALARM_ACTION_KEYS[frame.type]);
-  if (frame.type === 'ackAll') return t('building.flood.acknowledgeAll');
   if (frame.type === 'duty.set') return t(frame.isOnDuty ? 'alarms.duty.on' : 'alarms.duty.off');
-  if (type === 'emergency') return t('connection.queue.emergency');
-  if (type === 'alarm.raise') return t('tasks.raise.title');
-  if (type.startsWith('comment')) return t('connection.queue.comment');
-  return t(type.startsWith('task') ? 'connection.queue.task' : 'connection.queue.other');
+  return t(ACTION_KEYS[frame.type] ?? 'connection.queue.other');
 }
 
 export function describeEvent(t: TFunction, event: ConnectionEvent): string {

@@ -11,7 +11,6 @@ import {
   Gutter,
   ListRow,
   Page,
-  SectionLabel,
   StatusLine,
   TextField,
   Typography,
@@ -51,8 +50,8 @@ export function ServerForm({ system, role }: { system: AlarmSystem; role: Server
         />
       }
     >
-      <SectionLabel label={system.profile.name} />
       <Gutter gap={SPACING.lg}>
+        <Typography tone="secondary">{system.profile.name}</Typography>
         {FIELD_NAMES.map(name => {
           const check = name === 'name' ? undefined : editor.checks[name];
           return (

@@ -31,7 +31,7 @@ function SignOutRow({ system, subtitle }: { system: AlarmSystem; subtitle?: stri
 
 export function SystemSection({ system }: { system: AlarmSystem }) {
   const { t } = useTranslation();
-  const { realtime } = useServices();
+  const { device, realtime } = useServices();
   const status = useSelector((state: ConnectionsState) => selectConnectionStatus(state, system.id));
   const problemText = status.problem && describeProblem(t, status.problem);
 
@@ -45,7 +45,10 @@ export function SystemSection({ system }: { system: AlarmSystem }) {
           icon="offline"
           title={problemText.title}
           description={`${problemText.advice} ${t('connection.servers.retry')}`}
-          onPress={() => realtime.probeServers()}
+          onPress={() => {
+            device.haptics.play('selection');
+            realtime.probeServers();
+          }}
         />
       )}
       {listServers(system).map(server => (

@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectPendingActions } from '../../../entities/pending-action';
 import {
@@ -8,32 +10,43 @@ import {
   selectForcedSignOuts,
   selectSystems,
 } from '../../../entities/system';
+import { SPACING } from '../../../shared/config';
 import { formatTime } from '../../../shared/i18n';
 import { useClockValue } from '../../../shared/store';
-import { StatusStrip, Typography } from '../../../shared/ui';
+import { StatusStrip, Typography, useHeldValue } from '../../../shared/ui';
 import { isOutage } from '../lib/connectionSummary';
 
 function useOutages() {
   const systems = useSelector(selectSystems);
   const statuses = useSelector(selectConnectionStatuses);
-  const entries = systems.flatMap(system => {
-    const status = statuses[system.id];
-    return status ? [{ system, status }] : [];
-  });
   // A string, so that a clock tick renders only when the set of systems changes.
   const systemIds = useClockValue(nowMs =>
-    entries.flatMap(({ system, status }) => (isOutage(status, nowMs) ? [system.id] : [])).join(),
+    Object.entries(statuses)
+      .flatMap(([id, status]) => (isOutage(status, nowMs) ? [id] : []))
+      .join(),
   );
-  return entries.filter(({ system }) => systemIds.includes(system.id));
+  return useMemo(
+    () =>
+      systems.flatMap(system => {
+        const status = statuses[system.id];
+        return status && systemIds.includes(system.id) ? [{ system, status }] : [];
+      }),
+    [systems, statuses, systemIds],
+  );
+}
+
+interface OfflineBannerProps {
+  /** Keeps the current content, so that a pressed row below the banner does not move. */
+  isHeld?: boolean;
 }
 
 /** A red strip for the systems whose alarms cannot arrive. It is empty while all are online. */
-export function OfflineBanner() {
+export function OfflineBanner({ isHeld = false }: OfflineBannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const outages = useOutages();
+  const outages = useHeldValue(useOutages(), isHeld);
   const systemCount = useSelector(selectSystems).length;
-  const forcedSignOuts = useSelector(selectForcedSignOuts);
+  const forcedSignOuts = useHeldValue(useSelector(selectForcedSignOuts), isHeld);
   const actionCount = useSelector(selectPendingActions).filter(action =>
     outages.some(({ system }) => system.id === action.systemId),
   ).length;
@@ -43,8 +56,9 @@ export function OfflineBanner() {
   const sinceMs = Math.min(...outages.flatMap(({ status }) => status.offlineSinceMs ?? []));
   const systems = outages.map(({ system }) => system.profile.name).join(', ');
 
+  if (outages.length === 0 && forcedSignOuts.length === 0) return null;
   return (
-    <>
+    <View style={styles.banner}>
       {outages.length > 0 && (
         <StatusStrip
           isAlert
@@ -76,6 +90,8 @@ export function OfflineBanner() {
           onPress={openServers}
         />
       ))}
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ banner: { gap: 1, marginBottom: SPACING.sm } });
