@@ -5,6 +5,8 @@ import { pendingActionsSlice } from '../../src/entities/pending-action';
 import { settingsSlice } from '../../src/entities/settings';
 import { soundRulesSlice } from '../../src/entities/sound-rule';
 import { connectionsSlice, systemsSlice } from '../../src/entities/system';
+import { tasksSlice } from '../../src/entities/task';
+import { uploadsSlice } from '../../src/entities/upload';
 import { annunciationSlice, startAnnunciation } from '../../src/features/annunciate-alarm';
 import {
   restoreSessions,
@@ -24,6 +26,8 @@ const reducer = combineSlices(
   settingsSlice,
   soundRulesSlice,
   systemsSlice,
+  tasksSlice,
+  uploadsSlice,
 );
 
 /** The app's runtime with only the connection and annunciation features, so that it runs in Node. */
