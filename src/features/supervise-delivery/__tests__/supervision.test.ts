@@ -76,6 +76,15 @@ it('withdraws the outage warning after the reconnect', async () => {
   expect(listTitles()).toEqual([]);
 });
 
+it('withdraws the outage warning of an earlier process', async () => {
+  const id = `outage:${phone.system.id}`;
+  await phone.device.notifications.post({ id, channel: 'warning', title: 'Offline', body: '' });
+
+  await phone.restart();
+
+  expect(listTitles()).toEqual([]);
+});
+
 it('does not warn of an outage off duty', async () => {
   await phone.runtime.dispatch(setDuty(false));
   await startOutage();

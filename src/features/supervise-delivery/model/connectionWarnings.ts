@@ -14,13 +14,15 @@ import type { DeliveryState } from './types';
 /** Longer than a hand-over between networks or a failover takes. */
 export const OUTAGE_WARNING_DELAY_MS = 30_000;
 
+const getOutageNotificationId = (systemId: string) => `outage:${systemId}`;
+
 function startOutageWarning(systemId: string, systemName: string): ProcessThunk<DeliveryState> {
   return (dispatch, _getState, { device, i18n }) => {
     let withdrawWarning: Unsubscribe | undefined;
     const cancelTimer = device.clock.setTimer(OUTAGE_WARNING_DELAY_MS, () => {
       withdrawWarning = dispatch(
         raiseWarning({
-          id: `outage:${systemId}`,
+          id: getOutageNotificationId(systemId),
           title: i18n.t('annunciation.outage.title'),
           body: i18n.t('annunciation.outage.body', { system: systemName }),
           route: { name: 'Tabs', params: { screen: 'Alarms' } },
@@ -33,12 +35,16 @@ function startOutageWarning(systemId: string, systemName: string): ProcessThunk<
 
 /** Warns once for each outage of a system in which the user is on duty. */
 export function startOutageWarnings(): ProcessThunk<DeliveryState> {
-  return (dispatch, getState) => {
+  return (dispatch, getState, { device }) => {
     const stopFunctionsBySystemId = new Map<string, Unsubscribe>();
 
     function watchNewSystems() {
       for (const { id, profile } of selectSystems(getState())) {
         if (stopFunctionsBySystemId.has(id)) continue;
+        // An earlier process may have ended during an outage.
+        device.notifications
+          .cancel(getOutageNotificationId(id))
+          .catch(device.crashReporter.reportError);
         const selectIsInOutage = (state: DeliveryState) =>
           selectIsOnDuty(state, id) && !selectIsOnline(state, id);
         const stop = dispatch(
