@@ -955,6 +955,7 @@ components:
         requiresPin: { type: boolean }
         location: { type: string, maxLength: 200 }
         dueAt: { $ref: '#/components/schemas/Timestamp' }
+        source: { type: string, maxLength: 200, description: Defaults to the API key's name }
         assigneeId:
           $ref: '#/components/schemas/Uuid'
           description: Offers the task to this user only, until they release it to the groups
@@ -988,7 +989,7 @@ components:
         location: { type: string }
         state: { $ref: '#/components/schemas/TaskState' }
         groupNames: { type: array, items: { type: string } }
-        source: { type: string, description: The name of the creator or of the API key }
+        source: { type: string, description: The name of the creator or of the task system }
         creatorId: { $ref: '#/components/schemas/Uuid' }
         holder:
           $ref: '#/components/schemas/UserSummary'

@@ -34,6 +34,6 @@ export const SAMPLE_TASKS = {
 export function createTask(installation: Installation, { dueInMin, ...task }: SampleTask) {
   const dueAt = dueInMin ? new Date(Date.now() + dueInMin * 60_000).toISOString() : undefined;
   return installation.request<ApiSchemas['Task']>('POST', '/tasks', {
-    body: { ...task, dueAt, groupNames: ['Ward 3'] },
+    body: { ...task, dueAt, source: 'Service desk', groupNames: ['Ward 3'] },
   });
 }

@@ -43,7 +43,7 @@ export function createTaskRouter({ db, alarms, licence, site }: ServerContext): 
         id,
         title,
         groupNames,
-        source: apiKey.name,
+        source: body.source ?? apiKey.name,
       });
       if (idempotencyKey) await completeIdempotencyKey(transaction, idempotencyKey, id);
       return { task: await getTaskView(transaction, id), isNew: true };

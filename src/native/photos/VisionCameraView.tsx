@@ -1,4 +1,4 @@
-import { useImperativeHandle } from 'react';
+import { useImperativeHandle, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Camera,
@@ -30,6 +30,7 @@ export default function VisionCameraView(props: CameraViewProps) {
   const { ref, isActive, isTorchOn, onReady, onError } = props;
   const device = useCameraDevice('back');
   const output = usePhotoOutput({ targetResolution: CommonResolutions.QHD_4_3 });
+  const [isRunning, setIsRunning] = useState(false);
   useImperativeHandle(ref, () => ({
     capturePhoto: maxEdgePx => captureResizedPhoto(output, maxEdgePx),
   }));
@@ -43,11 +44,15 @@ export default function VisionCameraView(props: CameraViewProps) {
       outputs={[output]}
       isActive={isActive}
       // Setting a torch mode rejects on a camera without a torch, or one that is not running.
-      torchMode={device.hasTorch && isActive ? torchMode : undefined}
+      torchMode={device.hasTorch && isActive && isRunning ? torchMode : undefined}
       resizeMode="contain"
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
-      onStarted={() => onReady({ hasTorch: device.hasTorch })}
+      onStarted={() => {
+        setIsRunning(true);
+        onReady({ hasTorch: device.hasTorch });
+      }}
+      onStopped={() => setIsRunning(false)}
       onError={onError}
     />
   );

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, useContext, type ReactNode } from 'react';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,6 +20,7 @@ interface PageProps {
   footer?: ReactNode;
   /** Scrolls `children`. Leave it off for a page that holds its own list. */
   isScrollable?: boolean;
+  scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
@@ -33,7 +34,14 @@ export function PageFooter({ children }: { children: ReactNode }) {
 }
 
 /** The frame of every screen. The app shell handles the top inset and the keyboard. */
-export function Page({ title, headerActions, footer, isScrollable, children }: PageProps) {
+export function Page({
+  title,
+  headerActions,
+  footer,
+  isScrollable,
+  scrollViewRef,
+  children,
+}: PageProps) {
   const { t } = useTranslation();
   const theme = useTheme();
   const navigation = useNavigation();
@@ -64,6 +72,7 @@ export function Page({ title, headerActions, footer, isScrollable, children }: P
       </View>
       {isScrollable ? (
         <ScrollView
+          ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContent}
         >

@@ -67,6 +67,15 @@ it('notifies an off-duty user only when they come on duty', async () => {
   expect(await listNotifications()).toHaveLength(1);
 });
 
+it('does not notify again when the user returns to duty', async () => {
+  await phone.publishTask();
+  await changeDuty(false);
+
+  await changeDuty(true);
+
+  expect(await listNotifications()).toEqual([]);
+});
+
 it.each([
   [{ isRejectedByAll: true }, 'Everyone on duty rejected your task'],
   [{ isOverdue: true }, 'Task overdue'],

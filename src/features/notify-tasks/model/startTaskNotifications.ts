@@ -1,9 +1,15 @@
+import { createSelector } from '@reduxjs/toolkit';
 import type { SystemsState } from '../../../entities/system';
-import type { TaskViewsState } from '../../../entities/task';
+import { selectTasks, type TaskViewsState } from '../../../entities/task';
 import { readStoredValue, writeStoredValue } from '../../../shared/db';
 import type { NotificationResponse } from '../../../shared/device';
 import { watchState, type AppThunk, type ProcessThunk } from '../../../shared/store';
-import { createNotification, NOTIFICATION_ID_PREFIX, selectTaskNotices } from './taskNotices';
+import {
+  createNotification,
+  getNoticeTaskId,
+  NOTIFICATION_ID_PREFIX,
+  selectTaskNotices,
+} from './taskNotices';
 
 type State = TaskViewsState & SystemsState;
 
@@ -15,10 +21,8 @@ export const MAX_POSTED_COUNT = 10;
 function updateNotifications(): AppThunk<State> {
   return async (_dispatch, getState, { device: { database, notifications }, i18n }) => {
     const notices = selectTaskNotices(getState());
+    const taskIds = new Set(selectTasks(getState()).map(task => task.id));
     const notifiedIds = (await readStoredValue<string[]>(database, STORAGE_KEY)) ?? [];
-    const noticeIds = notices.map(notice => notice.id);
-    if (noticeIds.join() === notifiedIds.join()) return;
-
     const shownNotices = notices.slice(0, MAX_POSTED_COUNT);
     for (const id of await notifications.getPostedIds()) {
       const isObsolete = !shownNotices.some(notice => notice.id === id);
@@ -28,9 +32,15 @@ function updateNotifications(): AppThunk<State> {
       if (notice.isOwnAction || notifiedIds.includes(notice.id)) continue;
       await notifications.post(createNotification(i18n.t, notice));
     }
-    await writeStoredValue(database, STORAGE_KEY, noticeIds);
+    const retainedIds = notifiedIds.filter(id => taskIds.has(getNoticeTaskId(id) ?? ''));
+    const noticeIds = new Set([...retainedIds, ...notices.map(notice => notice.id)]);
+    await writeStoredValue(database, STORAGE_KEY, [...noticeIds]);
   };
 }
+
+const selectNoticeSignature = createSelector([selectTaskNotices], notices =>
+  notices.map(notice => notice.id).join(),
+);
 
 /** Posts each task notice once, across restarts, and removes it when it no longer applies. */
 export function startTaskNotifications(): ProcessThunk<State> {
@@ -42,7 +52,7 @@ export function startTaskNotifications(): ProcessThunk<State> {
         .catch(device.crashReporter.reportError);
     };
     queueUpdate();
-    return dispatch(watchState(selectTaskNotices, queueUpdate));
+    return dispatch(watchState(selectNoticeSignature, queueUpdate));
   };
 }
 

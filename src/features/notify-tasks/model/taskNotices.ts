@@ -15,10 +15,14 @@ export interface TaskNotice {
   isOwnAction: boolean;
 }
 
+export function getNoticeTaskId(noticeId: string): string | undefined {
+  return noticeId.split(':')[1];
+}
+
 function listNotices(task: TaskView, userId: string, isOnDuty: boolean): TaskNotice[] {
   const isCreator = task.creatorId === userId;
   const createNotice = (reason: TaskNotice['reason'], round: number, isOwnAction = false) => ({
-    id: `${NOTIFICATION_ID_PREFIX}${task.systemId}:${task.id}:${reason}:${round}`,
+    id: `${NOTIFICATION_ID_PREFIX}${task.id}:${reason}:${round}`,
     reason,
     task,
     isOwnAction,

@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import type { RecordReference } from '../../../shared/navigation';
 import { EmptyState, LoadingState, Page } from '../../../shared/ui';
 import { AlarmActionBar } from '../../../widgets/alarm-actions';
@@ -22,6 +24,7 @@ import { JoinConferenceButton } from './JoinConferenceButton';
 export function AlarmDetailScreen(record: RecordReference) {
   const { t } = useTranslation();
   const { alarm, timelineRows, timelineStatus, remoteKeys } = useAlarmDetail(record);
+  const scrollViewRef = useRef<ScrollView>(null);
   const title = t('alarms.detail.title');
 
   if (!alarm) {
@@ -53,6 +56,7 @@ export function AlarmDetailScreen(record: RecordReference) {
     <>
       <CommentComposer
         parent={parent}
+        onSent={() => scrollViewRef.current?.scrollToEnd()}
         isDraftOnly={isReadOnly}
         photoButton={<AddPhotoButton target={photoTarget} />}
       />
@@ -60,10 +64,11 @@ export function AlarmDetailScreen(record: RecordReference) {
     </>
   );
   return (
-    <Page title={title} isScrollable footer={footer}>
+    <Page title={title} isScrollable scrollViewRef={scrollViewRef} footer={footer}>
       <OfflineBanner />
       <AlarmHeadline alarm={alarm} />
       <AlarmProgress alarm={alarm} />
+      <PhotoGallery target={photoTarget} />
       {alarm.videoUrl && (
         <LiveVideoSection url={alarm.videoUrl} location={alarm.location} isPast={isReadOnly} />
       )}
@@ -73,7 +78,6 @@ export function AlarmDetailScreen(record: RecordReference) {
       <AlarmFacts alarm={alarm} />
       <AlarmResponders alarm={alarm} />
       <ShelveRow alarm={alarm} />
-      <PhotoGallery target={photoTarget} />
       <AlarmTasks alarm={alarm} />
       <Timeline entries={timelineRows} status={timelineStatus} />
     </Page>

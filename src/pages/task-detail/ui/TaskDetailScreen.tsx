@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 import { isTaskReadOnly } from '../../../entities/task';
 import type { RecordReference } from '../../../shared/navigation';
 import { EmptyState, Page } from '../../../shared/ui';
@@ -14,6 +16,7 @@ import { TaskHeadline } from './TaskHeadline';
 export function TaskDetailScreen(record: RecordReference) {
   const { t } = useTranslation();
   const { task, timelineRows, timelineStatus, remoteKeys } = useTaskDetail(record);
+  const scrollViewRef = useRef<ScrollView>(null);
   const title = t('tasks.detail.title');
 
   if (!task) {
@@ -33,12 +36,16 @@ export function TaskDetailScreen(record: RecordReference) {
   const photoTarget = { parent, remoteKeys };
   const footer = (
     <>
-      <CommentComposer parent={parent} photoButton={<AddPhotoButton target={photoTarget} />} />
+      <CommentComposer
+        parent={parent}
+        onSent={() => scrollViewRef.current?.scrollToEnd()}
+        photoButton={<AddPhotoButton target={photoTarget} />}
+      />
       <TaskActionBar task={task} />
     </>
   );
   return (
-    <Page title={title} isScrollable footer={!isReadOnly && footer}>
+    <Page title={title} isScrollable scrollViewRef={scrollViewRef} footer={!isReadOnly && footer}>
       <OfflineBanner />
       <TaskHeadline task={task} />
       {isReadOnly && <UnsentDraftNotice record={record} />}

@@ -12,9 +12,16 @@ interface CommentComposerProps {
   photoButton?: ReactNode;
   /** Renders nothing unless there is a draft: for a record that has ended. */
   isDraftOnly?: boolean;
+  /** Called once the timeline has been laid out with the new comment. */
+  onSent(): void;
 }
 
-export function CommentComposer({ parent, photoButton, isDraftOnly }: CommentComposerProps) {
+export function CommentComposer({
+  parent,
+  photoButton,
+  isDraftOnly,
+  onSent,
+}: CommentComposerProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const guardSave = useSaveGuard();
@@ -26,6 +33,7 @@ export function CommentComposer({ parent, photoButton, isDraftOnly }: CommentCom
   async function sendComment() {
     haptics.play('impact');
     await guardSave(dispatch(addComment(parent)));
+    requestAnimationFrame(onSent);
   }
 
   const sendButton = (

@@ -1,11 +1,11 @@
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { selectPendingActions } from '../../../entities/pending-action';
+import { actionResultReceived, selectPendingActions } from '../../../entities/pending-action';
 import { selectSystem, type SystemsState } from '../../../entities/system';
 import { readTimeline, writeTimeline } from '../../../entities/timeline';
-import type { ApiSchemas } from '../../../shared/api';
+import type { ActionFrame, ApiSchemas } from '../../../shared/api';
 import type { RecordReference } from '../../../shared/navigation';
-import { useDevice, type RemoteData } from '../../../shared/store';
+import { useAppDispatch, useDevice, watchAction, type RemoteData } from '../../../shared/store';
 import type { TimelineRow } from '../ui/Timeline';
 import { predictEntry } from './pendingEntries';
 
@@ -30,6 +30,23 @@ function useCachedEntries(
   return freshEntries ?? storedEntries;
 }
 
+/** A comment leaves the queue before the timeline has been reloaded, and must not vanish between. */
+function useAppliedComments(): ActionFrame[] {
+  const dispatch = useAppDispatch();
+  const [frames, setFrames] = useState<ActionFrame[]>([]);
+  useEffect(
+    () =>
+      dispatch(
+        watchAction(actionResultReceived, ({ payload: { frame, result } }) => {
+          if (frame.type !== 'comment.add' || result.status !== 'applied') return;
+          setFrames(current => [...current, frame]);
+        }),
+      ),
+    [dispatch],
+  );
+  return frames;
+}
+
 /**
  * Combines the server's timeline, or offline its cached copy, with the user's pending actions.
  * `fallbackEntries` stand in when there is neither.
@@ -40,15 +57,17 @@ export function useTimeline(
   fallbackEntries: TimelineEntry[] = [],
 ) {
   const user = useSelector((state: SystemsState) => selectSystem(state, record.systemId)?.user);
-  const pendingActions = useSelector(selectPendingActions);
+  const pendingFrames = useSelector(selectPendingActions).map(action => action.frame);
+  const appliedFrames = useAppliedComments();
   const serverEntries = useCachedEntries(record, user?.id, data?.timeline);
 
   const rows: TimelineRow[] = [...(serverEntries ?? fallbackEntries)];
-  for (const { frame } of pendingActions) {
+  for (const frame of [...appliedFrames, ...pendingFrames]) {
     const { actionId, occurredAt } = frame;
     const entry = predictEntry(frame, record.id, rows);
     if (!entry || rows.some(row => row.actionId === actionId)) continue;
-    rows.push({ ...entry, id: actionId, actionId, occurredAt, user, isPendingSync: true });
+    const isPendingSync = pendingFrames.includes(frame);
+    rows.push({ ...entry, id: actionId, actionId, occurredAt, user, isPendingSync });
   }
   const missingStatus = error ? 'unavailable' : 'loading';
 
