@@ -52,7 +52,7 @@ export class ServerCli {
   /** Adds the users and the API key of credentials.json. */
   async addTestLogins(): Promise<void> {
     await Promise.all([
-      this.run(['api-key', 'create', 'Development', '--stdin'], credentials.apiKey),
+      this.run(['api-key', 'create', 'Hospital systems', '--stdin'], credentials.apiKey),
       ...credentials.users.map(user =>
         this.run([
           ...['user', 'add', user.username, '--name', user.name, '--pin', user.pin],
