@@ -496,6 +496,41 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Settings and administration
+  /metrics:
+    get:
+      operationId: getMetrics
+      summary: Prometheus metrics
+      security: [{ apiKey: [] }]
+      responses:
+        '200':
+          description: The text exposition format
+          content:
+            text/plain:
+              schema: { type: string }
+        default: { $ref: '#/components/responses/Problem' }
+  /device-status:
+    put:
+      operationId: reportDeviceStatus
+      summary: Reports this device's app version and failed readiness checks
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DeviceStatus' }
+      responses:
+        '204': { description: Stored }
+        default: { $ref: '#/components/responses/Problem' }
+  /duty-coverage:
+    get:
+      operationId: getDutyCoverage
+      summary: The required groups that would be uncovered if the caller went off duty
+      responses:
+        '200':
+          description: The groups
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/DutyCoverage' }
+        default: { $ref: '#/components/responses/Problem' }
 
 components:
   securitySchemes:
@@ -1501,6 +1536,20 @@ components:
         occurredAt: { $ref: '#/components/schemas/Timestamp' }
 
     # Settings and administration
+    DeviceStatus:
+      type: object
+      required: [appVersion, failedChecks]
+      properties:
+        appVersion: { type: string, maxLength: 50 }
+        failedChecks:
+          type: array
+          maxItems: 30
+          items: { type: string, maxLength: 50 }
+    DutyCoverage:
+      type: object
+      required: [soleGroupNames]
+      properties:
+        soleGroupNames: { type: array, items: { type: string } }
 
     # Realtime: frames from the app
     AppFrame:

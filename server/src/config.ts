@@ -1,4 +1,8 @@
 import { z } from 'zod';
+import { networkSchema } from './lib/networks.js';
+import { getErrorMessage } from './lib/text.js';
+
+const listSchema = z.string().transform(list => list.split(',').map(item => item.trim()));
 
 export const databaseConfigSchema = z.object({
   DATABASE_URL: z.string('is required').regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -17,9 +21,18 @@ const configSchema = z
     LOG_LEVEL: z
       .enum(['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'])
       .default('info'),
-    CORS_ORIGINS: z
+    SERVER_NAME: z.string().max(100).optional(),
+    TLS_CERT_FILE: z.string().optional(),
+    TLS_KEY_FILE: z.string().optional(),
+    BASE_PATH: z
       .string()
-      .transform(list => list.split(',').map(origin => origin.trim()))
+      .regex(/^(\/[\w.~-]+)*\/?$/, 'must be a path such as /klaxa')
+      .transform(path => path.replace(/\/$/, ''))
+      .default(''),
+    TRUSTED_PROXIES: listSchema
+      .pipe(z.array(networkSchema.refine(range => !range.endsWith('/0'), 'must not be a /0 range')))
+      .default([]),
+    CORS_ORIGINS: listSchema
       .pipe(z.array(z.url({ protocol: /^https?$/ }).transform(url => new URL(url).origin)))
       .default([]),
     SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
@@ -28,6 +41,14 @@ const configSchema = z
   .refine(config => !config.SMTP_URL || config.MAIL_FROM, {
     path: ['MAIL_FROM'],
     error: 'is required when SMTP_URL is set',
+  })
+  .refine(config => !config.TLS_CERT_FILE || config.TLS_KEY_FILE, {
+    path: ['TLS_KEY_FILE'],
+    error: 'is required when TLS_CERT_FILE is set',
+  })
+  .refine(config => !config.TLS_KEY_FILE || config.TLS_CERT_FILE, {
+    path: ['TLS_CERT_FILE'],
+    error: 'is required when TLS_KEY_FILE is set',
   });
 
 export type Config = z.infer<typeof configSchema>;
@@ -48,4 +69,13 @@ export function parseEnvironment<Settings>(
 
 export function loadConfig(environment: Environment): Config {
   return parseEnvironment(configSchema, environment);
+}
+
+/** Rethrows the failure of `work` with the names of the settings that caused it. */
+export async function attributeToSettings<Result>(names: string, work: () => Promise<Result>) {
+  try {
+    return await work();
+  } catch (cause) {
+    throw new Error(`${names}: ${getErrorMessage(cause)}`, { cause });
+  }
 }

@@ -9,6 +9,13 @@ async function main(): Promise<void> {
   const logger = createLogger(config.LOG_LEVEL);
   const server = await startServer(config, logger);
   logger.info({ url: server.url }, 'Server listening');
+  process.on('SIGHUP', () => {
+    server.reloadCertificate().then(
+      () => logger.info('SIGHUP handled'),
+      (error: unknown) => logger.error({ err: error }, 'Certificate reload failed'),
+    );
+  });
+
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
   logger.info('Server stopping');
   await server.stop();

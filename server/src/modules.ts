@@ -4,6 +4,7 @@ import { createAuthModule } from './auth/authModule.js';
 import { createBabyPhoneModule } from './baby-phone/babyPhoneModule.js';
 import { createCommentModule } from './comments/commentModule.js';
 import { createConnectorModule } from './connectors/connectorModule.js';
+import { createCoverageModule } from './coverage/coverageModule.js';
 import { createEscalationModule } from './escalation/escalationModule.js';
 import { createGuestModule } from './guests/guests.js';
 import { createLicenceModule } from './licence/licenceModule.js';
@@ -12,7 +13,10 @@ import { createMailModule } from './mail/mailModule.js';
 import { createPointModule } from './points/pointModule.js';
 import { createPresenceModule } from './presence/presenceModule.js';
 import { createRealtimeModule } from './realtime/realtimeModule.js';
+import { createRetentionModule } from './retention/retention.js';
 import type { ServerModuleFactory } from './serverModule.js';
+import { createStaffModule } from './staff/staffModule.js';
+import { createStatusModule } from './status/statusModule.js';
 import { createTaskModule } from './tasks/taskModule.js';
 import { createTelephonyModule } from './telephony/telephonyModule.js';
 import { createTemplateModule } from './templates/templateModule.js';
@@ -39,4 +43,8 @@ export const moduleFactories: ServerModuleFactory[] = [
   createPointModule,
   createConnectorModule,
   createWebhookModule,
+  createStaffModule,
+  createCoverageModule,
+  createStatusModule,
+  createRetentionModule,
 ];

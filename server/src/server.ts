@@ -1,10 +1,15 @@
-import { once } from 'node:events';
-import { createServer, type Server } from 'node:http';
 import { AlarmService } from './alarms/alarmService.js';
-import type { Config } from './config.js';
+import { attributeToSettings, type Config } from './config.js';
 import { createDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { createApp, type AppOptions } from './http/createApp.js';
+import {
+  closeHttpServer,
+  createHttpServer,
+  readTlsOptions,
+  reloadCertificate,
+  startListening,
+} from './http/httpServer.js';
 import { startDeadlineJobs } from './lib/deadlineJobs.js';
 import { LicenceMonitor } from './licence/licenceMonitor.js';
 import { readPublicKey } from './licence/licenceToken.js';
@@ -16,15 +21,10 @@ import { attachGateway } from './realtime/gateway.js';
 import type { ServerContext } from './serverModule.js';
 import { SiteStore } from './site/siteStore.js';
 
-const SHUTDOWN_TIMEOUT_MS = 5000;
-/** Longer than the 60 s of common proxies, so that a request never meets a closing socket. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
-/** Every phone reconnects at once after a restart. */
-const LISTEN_BACKLOG = 4096;
-
 export interface RunningServer {
   url: string;
   context: ServerContext;
+  reloadCertificate(): Promise<void>;
   stop(): Promise<void>;
 }
 
@@ -40,7 +40,11 @@ export async function startServer(
 
   try {
     const publicKey = await readPublicKey(config.LICENCE_PUBLIC_KEY_FILE);
-    await migrateDatabase(config.DATABASE_URL, logger);
+    const tlsOptions = await readTlsOptions(config);
+    const migrationNames = await attributeToSettings('DATABASE_URL', () =>
+      migrateDatabase(config.DATABASE_URL, logger),
+    );
+    if (migrationNames.length > 0) logger.info({ migrationNames }, 'Migrations applied');
     const db = createDatabase(config.DATABASE_URL, logger);
     const deliveryDb = createDatabase(config.DATABASE_URL, logger, 6);
     const bus = new Bus(config.DATABASE_URL, deliveryDb, logger);
@@ -75,35 +79,15 @@ export async function startServer(
     stopSteps.push(startDeadlineJobs(jobs, logger));
 
     const routers = modules.flatMap(module => module.router ?? []);
-    const httpServer = createServer(
-      { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-      createApp(context, routers, options),
-    );
+    const httpServer = createHttpServer(config, tlsOptions, createApp(context, routers, options));
     const closeGateway = attachGateway(httpServer, context, modules);
-    httpServer.listen({ port: config.PORT, host: config.HOST, backlog: LISTEN_BACKLOG });
-    await once(httpServer, 'listening');
+    const url = await startListening(httpServer, config);
     stopSteps.push(async () => {
       await Promise.all([closeHttpServer(httpServer), closeGateway()]);
     });
-    return { url: getServerUrl(httpServer), context, stop };
+    return { url, context, stop, reloadCertificate: () => reloadCertificate(httpServer, config) };
   } catch (error) {
     await stop();
     throw error;
   }
-}
-
-/** Lets requests in flight finish, up to SHUTDOWN_TIMEOUT_MS. */
-async function closeHttpServer(httpServer: Server): Promise<void> {
-  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), 50);
-  const forceTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-  await once(httpServer.close(), 'close');
-  clearInterval(idleTimer);
-  clearTimeout(forceTimer);
-}
-
-function getServerUrl(httpServer: Server): string {
-  const address = httpServer.address();
-  if (!address || typeof address === 'string') throw new Error('The server has no TCP address');
-  const host = address.family === 'IPv6' ? `[${address.address}]` : address.address;
-  return `http://${host}:${address.port}`;
 }

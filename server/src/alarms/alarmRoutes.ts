@@ -46,6 +46,13 @@ export function createAlarmRouter(context: ServerContext): Router {
     if (body.message.trim() === '') {
       throw new Problem(400, 'invalidRequest', 'message must not be blank');
     }
+    if (body.dedupeKey?.startsWith('klaxa:')) {
+      throw new Problem(
+        400,
+        'invalidRequest',
+        'dedupeKey must not start with the reserved "klaxa:"',
+      );
+    }
     const apiKey = getApiKey(request);
     const key = request.get('Idempotency-Key');
     const { alarm, isNew } = await acceptAlarm({

@@ -24,11 +24,42 @@ export async function storeApiKey(db: Queryable, name: string, key: string): Pro
   if (rowCount === 0) throw new Error('key has been revoked and cannot be used again');
 }
 
+/** Finds a key that is not revoked, and records its use once a minute. */
 export async function findApiKey(db: Queryable, key: string): Promise<ApiKey | undefined> {
-  const [apiKey] = await queryRows<ApiKey>(db, {
+  const [row] = await queryRows<ApiKey & { isUseRecorded: boolean | null }>(db, {
     name: 'find_api_key',
-    text: 'SELECT id, name FROM api_keys WHERE key_hash = $1 AND revoked_at IS NULL',
+    text: `SELECT id, name, last_used_at > now() - interval '1 minute' AS "isUseRecorded"
+           FROM api_keys WHERE key_hash = $1 AND revoked_at IS NULL`,
     values: [hashSecret(key)],
   });
+  if (!row) return undefined;
+  const { isUseRecorded, ...apiKey } = row;
+  if (!isUseRecorded) {
+    await db.query(
+      `UPDATE api_keys SET last_used_at = now()
+       WHERE id = (SELECT id FROM api_keys WHERE id = $1 FOR NO KEY UPDATE SKIP LOCKED)`,
+      [apiKey.id],
+    );
+  }
+  return apiKey;
+}
+
+export function listApiKeys(db: Queryable) {
+  return queryRows<ApiKey & { createdAt: Date; lastUsedAt: Date | null }>(
+    db,
+    `SELECT id, name, created_at AS "createdAt", last_used_at AS "lastUsedAt"
+     FROM api_keys WHERE revoked_at IS NULL ORDER BY name, created_at`,
+  );
+}
+
+/** `reference` is a key's id, or its name if no other key has that name. */
+export async function revokeApiKey(db: Queryable, reference: string): Promise<ApiKey> {
+  const matches = (await listApiKeys(db)).filter(({ id, name }) => [id, name].includes(reference));
+  const [apiKey] = matches;
+  if (!apiKey) throw new Error(`No API key has the id or name "${reference}"`);
+  if (matches.length > 1) {
+    throw new Error(`${matches.length} API keys have the name "${reference}". Give the id instead`);
+  }
+  await db.query('UPDATE api_keys SET revoked_at = now() WHERE id = $1', [apiKey.id]);
   return apiKey;
 }

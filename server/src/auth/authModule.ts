@@ -1,28 +1,27 @@
 import { Router } from 'express';
 import type { Schemas } from '../api/types.js';
+import { getClientOrigin } from '../http/clientOrigin.js';
 import type { ValidatedRequest } from '../http/route.js';
 import { getUnique } from '../lib/collections.js';
 import type { ServerContext, ServerModule } from '../serverModule.js';
 import { siteTopic } from '../site/siteStore.js';
 import { getSession } from './authentication.js';
-import { refreshConnections } from './profiles.js';
+import { refreshAllConnections, refreshConnections } from './profiles.js';
 import { signIn, signOut } from './signIn.js';
 import { deleteExpiredFailures } from './throttling.js';
 import { userTopic } from './users.js';
 
 export function createAuthModule(context: ServerContext): ServerModule {
-  const { bus, connections, db } = context;
+  const { bus, db } = context;
   bus.subscribe(userTopic, userIds => refreshConnections(context, getUnique(userIds)));
   // Runs after the realtime module's subscriber, which reloads the site.
-  bus.subscribe(siteTopic, () =>
-    refreshConnections(context, getUnique(connections.listAll().map(item => item.session.userId))),
-  );
+  bus.subscribe(siteTopic, () => refreshAllConnections(context));
 
   const router = Router();
   router.post(
     '/auth/login',
     async (request: ValidatedRequest<Schemas['SignInRequest']>, response) => {
-      const result = await signIn(context, request.body, request.ip ?? 'unknown');
+      const result = await signIn(context, request.body, getClientOrigin(request));
       response.set('Cache-Control', 'no-store').json(result);
     },
   );

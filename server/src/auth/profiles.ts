@@ -1,4 +1,5 @@
 import type { Schemas } from '../api/types.js';
+import { getUnique } from '../lib/collections.js';
 import { CloseCode } from '../realtime/connections.js';
 import type { ServerContext } from '../serverModule.js';
 import { findLiveSessionIds } from './sessions.js';
@@ -46,4 +47,9 @@ export async function refreshConnections(context: ServerContext, userIds: string
       connection.close(CloseCode.sessionRefused, 'Session revoked');
     }
   }
+}
+
+export function refreshAllConnections(context: ServerContext): Promise<void> {
+  const userIds = context.connections.listAll().map(connection => connection.session.userId);
+  return refreshConnections(context, getUnique(userIds));
 }

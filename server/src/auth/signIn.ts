@@ -1,9 +1,11 @@
 import { verify } from '@node-rs/argon2';
 import type { Schemas } from '../api/types.js';
 import { runTransaction } from '../db/database.js';
+import type { ClientOrigin } from '../http/clientOrigin.js';
 import { Problem } from '../http/problem.js';
 import { setDuty, withdrawAcknowledgements } from '../presence/duty.js';
 import type { ServerContext } from '../serverModule.js';
+import { checkEnrolment, consumeEnrolmentCode } from './enrolment.js';
 import { getSystemProfile } from './profiles.js';
 import {
   createSession,
@@ -12,16 +14,19 @@ import {
   revokeSessions,
   type Session,
 } from './sessions.js';
-import { assertNotThrottled, getThrottleKeys, recordAttempt } from './throttling.js';
+import {
+  assertNotThrottled,
+  getThrottleKeys,
+  recordAttempt,
+  type ThrottleKeys,
+} from './throttling.js';
 import { findEnabledUser, hashPin } from './users.js';
 
 async function verifyCredentials(
   { db }: ServerContext,
   { username, pin }: Schemas['SignInRequest'],
-  address: string,
+  keys: ThrottleKeys,
 ): Promise<Schemas['UserProfile']> {
-  const keys = getThrottleKeys(username, address);
-  await assertNotThrottled(db, keys);
   const user = await findEnabledUser(db, username);
   // An unknown username costs one hash too, so that the response time does not reveal it.
   const isMatch = user ? await verify(user.pinHash, pin) : await hashPin(pin).then(() => false);
@@ -33,14 +38,18 @@ async function verifyCredentials(
 export async function signIn(
   context: ServerContext,
   request: Schemas['SignInRequest'],
-  address: string,
+  origin: ClientOrigin,
 ): Promise<Schemas['SignInSuccess'] | Schemas['SignInLicenceRefusal']> {
   const { db, licence, alarms } = context;
   if (!(await licence.refresh()) || !licence.current) return { licenceValid: false };
   const { deviceLimit } = licence.current;
-  const user = await verifyCredentials(context, request, address);
+  const keys = getThrottleKeys(request.username, origin.address);
+  await assertNotThrottled(db, keys);
+  const enrolmentCode = await checkEnrolment(context, request, origin);
+  const user = await verifyCredentials(context, request, keys);
 
   const { token, expiresAt } = await runTransaction(db, async transaction => {
+    if (enrolmentCode) await consumeEnrolmentCode(transaction, enrolmentCode);
     await setDuty(transaction, alarms, user.id, true);
     if (!(await isDeviceAllowed(transaction, request.deviceId, deviceLimit))) {
       throw new Problem(403, 'deviceLimitReached', `The licence allows ${deviceLimit} devices`);

@@ -6,6 +6,7 @@ import {
   type Transaction,
 } from '../db/database.js';
 import { Problem } from '../http/problem.js';
+import { getSubscriberPrefix } from '../lib/networks.js';
 import { hashSecret } from './secrets.js';
 import { normaliseUsername } from './users.js';
 
@@ -20,10 +21,17 @@ export interface ThrottleKeys {
   address: string;
 }
 
-export function getThrottleKeys(username: string, address: string): ThrottleKeys {
+export function getAccountThrottleKey(username: string): string {
   // Hashed, because a mistyped username can be a PIN.
   const usernameHash = hashSecret(normaliseUsername(username)).toString('hex');
-  return { account: `account:${usernameHash}`, address: `address:${address}` };
+  return `account:${usernameHash}`;
+}
+
+export function getThrottleKeys(username: string, address: string): ThrottleKeys {
+  return {
+    account: getAccountThrottleKey(username),
+    address: `address:${getSubscriberPrefix(address)}`,
+  };
 }
 
 export async function assertNotThrottled(db: Queryable, keys: ThrottleKeys): Promise<void> {

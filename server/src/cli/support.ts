@@ -1,6 +1,12 @@
 import { text } from 'node:stream/consumers';
 import { databaseConfigSchema, parseEnvironment } from '../config.js';
-import { createDatabase, getSqlState, type Database } from '../db/database.js';
+import {
+  createDatabase,
+  getSqlState,
+  runTransaction,
+  type Database,
+  type Transaction,
+} from '../db/database.js';
 import { createLogger } from '../logger.js';
 
 const UNDEFINED_TABLE = '42P01';
@@ -24,6 +30,12 @@ export async function useDatabase<Result>(
   } finally {
     await db.end();
   }
+}
+
+export function useTransaction<Result>(
+  work: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  return useDatabase(db => runTransaction(db, work));
 }
 
 export async function readStandardInput(): Promise<string> {

@@ -23,16 +23,19 @@ export function matchesPattern(text: string, pattern: string): boolean {
   return subject.startsWith(prefix) && subject.slice(offset).endsWith(suffix);
 }
 
-/** Returns the policy name of the first matching rule, or the fallback. */
-export function findPolicyName({ routing }: Site, alarm: RoutedFields): string {
-  const rule = routing.rules.find(
+/** Returns the index of the first matching rule, or -1. */
+export function findRuleIndex({ routing }: Site, alarm: RoutedFields): number {
+  return routing.rules.findIndex(
     ({ types, priorities, sources, locations }) =>
       (types?.includes(alarm.type) ?? true) &&
       (priorities?.includes(alarm.priority) ?? true) &&
       (sources?.some(pattern => matchesPattern(alarm.source, pattern)) ?? true) &&
       (locations?.some(pattern => matchesPattern(alarm.location, pattern)) ?? true),
   );
-  return rule?.policy ?? routing.fallbackPolicy;
+}
+
+export function findPolicyName(site: Site, alarm: RoutedFields): string {
+  return site.routing.rules[findRuleIndex(site, alarm)]?.policy ?? site.routing.fallbackPolicy;
 }
 
 /** The policy that a new alarm keeps for its lifetime. */

@@ -23,6 +23,7 @@ export function createApp(context: ServerContext, routers: Router[], options: Ap
   const { config, logger, deliveryDb } = context;
   const app = express();
   app.set('etag', false);
+  app.set('trust proxy', config.TRUSTED_PROXIES);
   app.use(
     pinoHttp({
       logger,

@@ -12,7 +12,8 @@ const FAILURE_DELAY_MS = 500;
 export interface DeadlineJob {
   name: string;
   intervalMs?: number;
-  run(): Promise<unknown>;
+  /** `signal` aborts when the server stops. */
+  run(signal: AbortSignal): Promise<unknown>;
 }
 
 /** Runs each job in its own loop. Returns a function that waits for the loops to end. */
@@ -24,7 +25,7 @@ export function startDeadlineJobs(jobs: DeadlineJob[], logger: Logger): () => Pr
   async function runLoop(job: DeadlineJob): Promise<void> {
     const intervalMs = job.intervalMs ?? DEFAULT_INTERVAL_MS;
     while (!signal.aborted) {
-      const delayMs = await job.run().then(
+      const delayMs = await job.run(signal).then(
         hasMore => (hasMore === true ? 0 : intervalMs),
         (error: unknown) => {
           logger.error({ err: error, job: job.name }, 'Deadline job failed');

@@ -1,3 +1,4 @@
+import { refreshAllConnections } from '../auth/profiles.js';
 import { queryRows, runTransaction, type Transaction } from '../db/database.js';
 import type { ServerContext, ServerModule } from '../serverModule.js';
 import { licenceTopic } from './licenceMonitor.js';
@@ -6,9 +7,11 @@ import { DAY_MS } from './licenceToken.js';
 const WARNING_PERIOD_MS = 30 * DAY_MS;
 const DEDUPE_KEY = 'klaxa:licence-expiry';
 
-export function createLicenceModule({ db, bus, licence, alarms }: ServerContext): ServerModule {
+export function createLicenceModule(context: ServerContext): ServerModule {
+  const { db, bus, licence, alarms } = context;
   bus.subscribe(licenceTopic, async () => {
     await licence.refresh();
+    await refreshAllConnections(context);
   });
 
   /** Raises the warning at most once a day across both servers, and clears it after a renewal. */

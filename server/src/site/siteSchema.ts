@@ -5,7 +5,9 @@ import { directorySchema } from './sections/directory.js';
 import { groupsSchema } from './sections/groups.js';
 import { loneWorkerSchema } from './sections/loneWorker.js';
 import { mapSchema } from './sections/map.js';
+import { networksSchema } from './sections/networks.js';
 import { policiesSchema } from './sections/policies.js';
+import { retentionSchema } from './sections/retention.js';
 import { routingSchema } from './sections/routing.js';
 import { serversSchema } from './sections/servers.js';
 import { telephonySchema } from './sections/telephony.js';
@@ -20,6 +22,8 @@ export const siteSchema = z.strictObject({
   managerEmail: z.email().optional(),
   isBiometricsAllowed: z.boolean().default(true),
   servers: serversSchema,
+  networks: networksSchema,
+  retention: retentionSchema,
   groups: groupsSchema,
   policies: policiesSchema,
   routing: routingSchema,

@@ -41,13 +41,18 @@ export async function incrementSiteVersion(transaction: Transaction): Promise<vo
   await publishMessage(transaction, siteTopic, null);
 }
 
-/** Returns the site's spelling of each name, ignoring letter case and outer whitespace. */
+/** Returns the site's spelling of `name`, ignoring letter case and outer whitespace. */
+export function findGroupName({ groups }: Site, name: string): string | undefined {
+  const group =
+    groups.find(candidate => candidate.name === name) ??
+    groups.find(candidate => candidate.name.toLowerCase() === name.trim().toLowerCase());
+  return group?.name;
+}
+
 export function resolveGroupNames(site: Site, names: string[]): string[] {
   return names.map(name => {
-    const group =
-      site.groups.find(candidate => candidate.name === name) ??
-      site.groups.find(candidate => candidate.name.toLowerCase() === name.trim().toLowerCase());
-    if (group) return group.name;
+    const groupName = findGroupName(site, name);
+    if (groupName) return groupName;
     throw new Problem(400, 'unknownGroup', `groupNames: "${name}" is not a group of this site`);
   });
 }

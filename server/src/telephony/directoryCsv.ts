@@ -55,7 +55,7 @@ function findSpreadsheetDamage(
   return isComplete ? undefined : 'it is longer than maxExtensionLength and has no leading 0 or +';
 }
 
-function createNumberCellSchema(site: Site) {
+export function createNumberCellSchema(site: Site) {
   return (
     z
       .string()

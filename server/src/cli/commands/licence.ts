@@ -4,7 +4,7 @@ import { Command } from 'commander';
 import { z } from 'zod';
 import { licenceConfigSchema, parseEnvironment } from '../../config.js';
 import { runTransaction } from '../../db/database.js';
-import { storeLicence } from '../../licence/licenceMonitor.js';
+import { LicenceMonitor, storeLicence } from '../../licence/licenceMonitor.js';
 import {
   generateLicenceKeys,
   isLicenceValid,
@@ -12,6 +12,7 @@ import {
   readPublicKey,
   verifyLicence,
 } from '../../licence/licenceToken.js';
+import { listDevices } from '../../staff/devices.js';
 import { useDatabase } from '../support.js';
 
 const issueOptionsSchema = z.object({
@@ -45,11 +46,28 @@ async function writeLicence(rawOptions: unknown): Promise<void> {
   else console.log(token);
 }
 
+function readConfiguredPublicKey() {
+  return readPublicKey(parseEnvironment(licenceConfigSchema, process.env).LICENCE_PUBLIC_KEY_FILE);
+}
+
+async function printLicence(): Promise<void> {
+  const publicKey = await readConfiguredPublicKey();
+  await useDatabase(async db => {
+    const monitor = new LicenceMonitor(db, publicKey);
+    const isValid = await monitor.refresh();
+    if (!monitor.current)
+      throw new Error('No licence signed for LICENCE_PUBLIC_KEY_FILE is installed');
+    const { organisation, expiresAt, graceDays, deviceLimit } = monitor.current;
+    console.log(`Organisation: ${organisation}\nState: ${isValid ? 'valid' : 'EXPIRED'}`);
+    console.log(`Expires: ${expiresAt.toISOString()}, then ${graceDays} days of grace`);
+    console.log(`Devices: ${(await listDevices(db)).length} of ${deviceLimit}`);
+  });
+}
+
 async function installLicence(file: string, { force }: { force?: boolean }): Promise<void> {
-  const { LICENCE_PUBLIC_KEY_FILE } = parseEnvironment(licenceConfigSchema, process.env);
   // Mail clients wrap long lines, and a token contains no whitespace.
   const token = (await readFile(file, 'utf8')).replace(/\s/g, '');
-  const licence = await verifyLicence(token, await readPublicKey(LICENCE_PUBLIC_KEY_FILE));
+  const licence = await verifyLicence(token, await readConfiguredPublicKey());
   if (!licence) throw new Error(`${file} is not a licence signed for LICENCE_PUBLIC_KEY_FILE`);
   const expiry = licence.expiresAt.toISOString();
   await useDatabase(db =>
@@ -86,5 +104,9 @@ export function createLicenceCommand(): Command {
     .description('Verify and store a licence; running servers load it at once')
     .option('--force', 'install an expired licence')
     .action(installLicence);
+  command
+    .command('show')
+    .description('Show the installed licence and its device count')
+    .action(printLicence);
   return command;
 }
