@@ -19,23 +19,32 @@ import { startMailListener } from './installation/mailListener';
 import { createPanelApi } from './panel/panelApi';
 import { createServerSections } from './panel/serverSections';
 import { TestPbx } from './pbx/TestPbx';
+import { createPlantSection } from './plant/plantSection';
+import { seedPlant } from './plant/seedPlant';
+import { SimulatedPlant } from './plant/SimulatedPlant';
 import { seedHospital } from './seed/seedHospital';
 
 const DATABASE_NAME = 'klaxa_dev';
 const STATE_DIRECTORY = join(__dirname, '.state');
 const PORTS = { primary: 4000, standby: 4001, metro: 8081, preview: 5173 };
 
-async function startInstallation(installation: Installation): Promise<void> {
+async function startInstallation(installation: Installation, plant: SimulatedPlant): Promise<void> {
   if (process.argv.includes('--reset')) await dropDatabase(DATABASE_NAME);
   const isNewDatabase = !(await hasDatabase(DATABASE_NAME));
   if (isNewDatabase) await createDatabase(DATABASE_NAME);
   try {
     await mkdir(STATE_DIRECTORY, { recursive: true });
     await installation.cli.run(['migrate']);
-    await Promise.all([installation.cli.installLicence('valid'), installation.applySite()]);
+    await Promise.all([
+      installation.cli.installLicence('valid'),
+      installation.applySite(plant.siteSections),
+    ]);
     if (isNewDatabase) await installation.cli.addTestLogins();
     await installation.start();
-    if (isNewDatabase) await seedHospital(installation);
+    if (isNewDatabase) {
+      await seedHospital(installation);
+      await seedPlant(installation, plant);
+    }
   } catch (error) {
     // A partly seeded database would be taken for a complete one at the next start.
     if (isNewDatabase) await dropDatabase(DATABASE_NAME);
@@ -43,9 +52,12 @@ async function startInstallation(installation: Installation): Promise<void> {
   }
 }
 
-async function startPreview(installation: Installation): Promise<void> {
+async function startPreview(installation: Installation, plant: SimulatedPlant): Promise<void> {
   const { createServer } = await import('vite');
-  const panelApi = createPanelApi(createServerSections(installation));
+  const panelApi = createPanelApi([
+    ...createServerSections(installation),
+    createPlantSection(plant),
+  ]);
   const server = await createServer({
     configFile: join(__dirname, 'preview/vite.config.mts'),
     logLevel: 'warn',
@@ -106,10 +118,12 @@ async function main(): Promise<void> {
 
   try {
     await buildServer();
-    await startInstallation(installation);
+    // It exits when this process does.
+    const plant = await SimulatedPlant.start(installation);
+    await startInstallation(installation, plant);
     await pbx?.start();
     await pbx?.connectInstallation(installation);
-    await startPreview(installation);
+    await startPreview(installation, plant);
     printAddresses(installation);
   } catch (error) {
     console.error(error instanceof Error ? error.message : error);

@@ -5,6 +5,7 @@ import type {
   SourceEvent,
   SourceReference,
 } from '../connectors/sourceEvent.js';
+import { serialiseJson } from '../lib/text.js';
 
 export const DEFAULT_PRIORITY = 3;
 /** Enough for any sensor, and it removes float32 noise: 9.399999618530273 becomes 9.4. */
@@ -84,6 +85,11 @@ export function applyEvent(point: Point, event: SourceEvent, now: Date): PointCh
   return classifyChange(previous, point);
 }
 
+/** Compares the stored form, in which a property that is `undefined` is absent. */
+function isSameDescription(point: Point, storedPoint: Point): boolean {
+  return isDeepStrictEqual(JSON.parse(serialiseJson(point.description)), storedPoint.description);
+}
+
 function classifyChange(previous: Point, point: Point): PointChange {
   const getPriority = ({ description }: Point) => description.priority ?? DEFAULT_PRIORITY;
   const hasNewCondition = point.condition !== previous.condition;
@@ -92,7 +98,6 @@ function classifyChange(previous: Point, point: Point): PointChange {
     point.reportId !== previous.reportId ||
     getPriority(point) < getPriority(previous);
   if (isReported && point.condition !== 'normal') return 'report';
-  if (hasNewCondition || !isDeepStrictEqual(point.description, previous.description))
-    return 'state';
+  if (hasNewCondition || !isSameDescription(point, previous)) return 'state';
   return point.value === previous.value ? 'none' : 'value';
 }

@@ -6,18 +6,22 @@ import {
   type EventSink,
   type RunningConnector,
 } from '../sourceEvent.js';
-import type { MqttConfig } from './schema.js';
+import type { MqttConfig, MqttPoint } from './schema.js';
 import { getPointKeyPrefix, toSourceEvent } from './toSourceEvent.js';
 
 const KEEPALIVE_SEC = 10;
 const RECONNECT_DELAY_MS = 2000;
 const ALIVE_INTERVAL_MS = 1000;
 
-function startConnector(config: MqttConfig, sink: EventSink): RunningConnector {
+function openSession(
+  config: MqttConfig,
+  sink: EventSink,
+  { clientId, points }: { clientId: string; points: MqttPoint[] },
+) {
   const client = connect(config.url, {
     username: config.username,
     password: config.password,
-    clientId: config.clientId ?? `klaxa-${config.name}`,
+    clientId,
     // The broker keeps QoS 1 messages while neither server is connected.
     clean: false,
     resubscribe: false,
@@ -28,13 +32,13 @@ function startConnector(config: MqttConfig, sink: EventSink): RunningConnector {
   let isSubscribed = false;
 
   async function subscribeToTopics(): Promise<void> {
-    await client.subscribeAsync([...new Set(config.points.map(point => point.topic))], { qos: 1 });
+    await client.subscribeAsync([...new Set(points.map(point => point.topic))], { qos: 1 });
     isSubscribed = true;
   }
 
   async function reportMessage({ topic, payload, retain, dup }: IPublishPacket): Promise<void> {
     const message = { topic, payload: Buffer.from(payload), isReplay: retain || dup };
-    for (const point of config.points) {
+    for (const point of points) {
       const event = toSourceEvent(point, message);
       if (!event) continue;
       // A retained message can be of any age, so it is no sign of life.
@@ -46,13 +50,20 @@ function startConnector(config: MqttConfig, sink: EventSink): RunningConnector {
   // The library sends PUBACK only after `done`. Dropping the connection makes the broker redeliver.
   client.handleMessage = (packet, done) => {
     const { stream } = client;
+    const isRedeliverable = packet.qos > 0;
     reportMessage(packet).then(
-      () => done(),
+      () => {
+        if (!isRedeliverable) return;
+        // During a backlog, PINGRESP waits behind the messages and the keepalive would time out.
+        client.reschedulePing();
+        done();
+      },
       (error: unknown) => {
         sink.logger.warn({ err: error, topic: packet.topic }, 'MQTT message was not stored');
-        stream.destroy();
+        if (isRedeliverable) stream.destroy();
       },
     );
+    if (!isRedeliverable) done();
   };
   client.on('connect', () => {
     subscribeToTopics().catch((error: unknown) => {
@@ -62,14 +73,26 @@ function startConnector(config: MqttConfig, sink: EventSink): RunningConnector {
   client.on('close', () => (isSubscribed = false));
   client.on('error', error => sink.logger.warn({ err: error }, 'MQTT connection failed'));
 
+  return { isSubscribed: () => isSubscribed, close: () => client.endAsync(true) };
+}
+
+function startConnector(config: MqttConfig, sink: EventSink): RunningConnector {
+  const { clientId = `klaxa-${config.name}`, points } = config;
+  // A session delivers in order, so priority 1 has its own and never waits behind a flood.
+  const sessions = [
+    { clientId, points: points.filter(point => point.priority !== 1) },
+    { clientId: `${clientId}-p1`, points: points.filter(point => point.priority === 1) },
+  ]
+    .filter(options => options.points.length > 0)
+    .map(options => openSession(config, sink, options));
   const aliveTimer = setInterval(() => {
-    if (isSubscribed) sink.reportAlive(PEER_DEVICE_KEY);
+    if (sessions.every(session => session.isSubscribed())) sink.reportAlive(PEER_DEVICE_KEY);
   }, ALIVE_INTERVAL_MS);
 
   return {
     async stop() {
       clearInterval(aliveTimer);
-      await client.endAsync(true);
+      await Promise.all(sessions.map(session => session.close()));
     },
   };
 }

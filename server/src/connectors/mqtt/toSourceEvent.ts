@@ -14,7 +14,8 @@ export interface MqttMessage {
 
 const MAX_PAYLOAD_BYTES = 65_536;
 /** A decimal number, optionally followed by a unit: `9.4`, `9,4`, `-3 °C`. */
-const MEASUREMENT_PATTERN = /^([+-]?(?:\d+(?:[.,]\d+)?|\.\d+)(?:e[+-]?\d+)?)\s*[^\d.,]*$/i;
+const MEASUREMENT_PATTERN =
+  /^([+-]?(?:\d+(?:[.,]\d+)?|\.\d+)(?:e[+-]?\d+)?)(?:\s*[^\s\d.,:-]\S*)?$/i;
 
 /** Returns the topic levels that the filter's wildcards match, or `undefined` if it does not match. */
 export function matchTopic(filter: string, topic: string): string[] | undefined {
