@@ -26,6 +26,7 @@ export class Installation {
   readonly cli: ServerCli;
   readonly primary: ServerProcess;
   readonly standby: ServerProcess;
+  private siteSections: object = {};
 
   constructor({ cli, primaryPort, standbyPort, environment }: InstallationOptions) {
     const serverEnvironment = { LOG_LEVEL: 'warn', ...cli.environment, ...environment };
@@ -34,13 +35,14 @@ export class Installation {
     this.standby = new ServerProcess(standbyPort, serverEnvironment);
   }
 
-  /** Applies the hospital's site file, with `sections` replacing its top-level keys. */
+  /** Applies the hospital's site file, with the `sections` of this and earlier calls replacing its keys. */
   applySite(sections: object = {}): Promise<void> {
     const servers = [
       { name: 'Primary', role: 'primary', url: this.primary.url },
       { name: 'Standby', role: 'standby', url: this.standby.url },
     ];
-    return this.cli.applySite({ ...readDevelopmentSite(), servers, ...sections });
+    this.siteSections = { ...this.siteSections, ...sections };
+    return this.cli.applySite({ ...readDevelopmentSite(), servers, ...this.siteSections });
   }
 
   async start(): Promise<void> {
