@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../src/shared/device';
 import { createFakeClock } from './clock';
 import { createFakeAlertServices } from './fakeAlertServices';
+import { createFakeIncomingLinks } from './fakeIncomingLinks';
 import { createFakeLocation, FakeMapFrame } from './fakeLocation';
 import { createFakeTelephonyServices } from './fakeTelephony';
 import { createFakeVoiceServices } from './fakeVoiceServices';
@@ -34,6 +35,7 @@ export function createFakeDevice() {
     crashReporter: createFakeCrashReporter(),
     deviceInfo: createFakeDeviceInfo(),
     haptics: createFakeHaptics(),
+    incomingLinks: createFakeIncomingLinks(),
     location: createFakeLocation(),
     network: createFakeNetwork(),
     permissions: createFakePermissions(),

@@ -9,6 +9,7 @@ import { openDatabase } from './database';
 import { createDeviceInfo } from './deviceInfo';
 import { createFileServices } from './files';
 import { createHaptics } from './haptics';
+import { createIncomingLinks } from './incomingLinks';
 import { createLocationServices } from './location';
 import { createNetworkMonitor } from './networkMonitor';
 import { createPermissions } from './permissions';
@@ -41,6 +42,7 @@ export function createNativeServices(): DeviceServices {
     database: openDatabase(),
     deviceInfo: createDeviceInfo(),
     haptics: createHaptics(),
+    incomingLinks: createIncomingLinks(),
     network,
     openSocket,
     permissions: createPermissions(),

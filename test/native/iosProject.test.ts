@@ -117,3 +117,11 @@ it('adds only the critical alerts entitlement with KLAXA_CRITICAL_ALERTS', () =>
     'com.apple.developer.usernotifications.critical-alerts': true,
   });
 });
+
+it('excludes the database and photo directories from backup before JS starts', () => {
+  const source = readProjectFile('ios/Klaxa/AppDelegate.swift');
+  expect(source).toMatch(/^ +excludeDataFromBackup\(\)$[^]*startReactNative/m);
+  expect(source).toMatch(
+    /\[\.libraryDirectory, \.documentDirectory\][^]*isExcludedFromBackup = true/,
+  );
+});

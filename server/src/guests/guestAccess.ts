@@ -7,6 +7,7 @@ const GUEST_REQUESTS = [
   /^GET \/(health|system)$/,
   /^POST \/(auth\/login|auth\/logout|test-alarms)$/,
   /^GET \/alarms\/[0-9a-f-]{36}$/,
+  /^PUT \/device-status$/,
   /^GET \/voice\/ice-configuration$/,
   /^(PUT|DELETE) \/voice\/participants\/[0-9a-f-]{36}$/,
   /^[A-Z]+ \/baby-phone\/[a-z-]+$/,

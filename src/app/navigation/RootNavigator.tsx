@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
 import { selectIsSignedIn } from '../../entities/system';
 import { showReadinessOnce } from '../../features/check-readiness';
+import { useSetupLinks } from '../../features/open-setup-link';
 import { ActiveCallScreen } from '../../pages/active-call';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { CameraScreen } from '../../pages/camera';
@@ -25,6 +26,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 export function RootNavigator() {
   const dispatch = useAppDispatch();
   const isSignedIn = useSelector(selectIsSignedIn);
+  useSetupLinks();
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       {isSignedIn ? (

@@ -6,6 +6,7 @@ import { loadUploads, startSavingUploads } from '../../entities/upload';
 import { startUploadQueue } from '../../features/add-photos';
 import { startAnnunciation } from '../../features/annunciate-alarm';
 import { loadBabyPhonePairing, startBabyPhone } from '../../features/baby-phone';
+import { startReadinessReports } from '../../features/check-readiness';
 import { startTaskNotifications } from '../../features/notify-tasks';
 import {
   loadRecordRefusals,
@@ -67,6 +68,7 @@ export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
   startNotificationResponses,
   startDeliverySupervision,
   startSiteDataSync,
+  startReadinessReports,
   startLoneWorkerProtection,
   startWifiFallback,
   startVoiceSessions,

@@ -1,1 +1,2 @@
+export * from './model/getCoverageWarning';
 export * from './model/setDuty';

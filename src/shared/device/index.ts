@@ -3,6 +3,7 @@ export type * from './biometrics';
 export type * from './clock';
 export type * from './levelMeter';
 export type * from './files';
+export type * from './links';
 export type * from './location';
 export type * from './network';
 export type * from './notifications';

@@ -5,6 +5,7 @@ import type { Biometrics } from './biometrics';
 import type { Clock } from './clock';
 import type { KeepScreenAwake, LevelMeter } from './levelMeter';
 import type { FileStorage } from './files';
+import type { IncomingLinks } from './links';
 import type { LocationProvider, MapFrame } from './location';
 import type { NetworkMonitor, OpenSocket } from './network';
 import type { NotificationPresenter } from './notifications';
@@ -40,6 +41,7 @@ export interface DeviceServices {
   fileCache: FileStorage;
   files: FileStorage;
   haptics: Haptics;
+  incomingLinks: IncomingLinks;
   keepScreenAwake: KeepScreenAwake;
   levelMeter: LevelMeter;
   loadWebRtc: LoadWebRtc;

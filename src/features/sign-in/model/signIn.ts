@@ -36,6 +36,7 @@ export type SignInFailure =
   | 'licenceInvalid'
   | 'deviceLimitReached'
   | 'enrolmentRequired'
+  | 'enrolmentCodeInvalid'
   | 'throttled'
   | 'alreadySignedIn'
   | 'serverError';
@@ -55,7 +56,7 @@ async function getDeviceId(database: SqlDatabase): Promise<string> {
 }
 
 function classifyError({ code, status, problem }: ApiError): SignInOutcome {
-  if (code.startsWith('enrolment')) return { status: 'enrolmentRequired' };
+  if (code === 'enrolmentRequired' || code === 'enrolmentCodeInvalid') return { status: code };
   if (code === 'deviceLimitReached') return { status: 'deviceLimitReached' };
   if (status === 401) return { status: 'wrongCredentials' };
   if (status === 429) return { status: 'throttled', retryAfterSec: problem?.retryAfterSec };

@@ -11,7 +11,7 @@ import {
   type DutyState,
 } from '../../../entities/system';
 import { selectReleasableTasks, type TaskViewsState } from '../../../entities/task';
-import { setDuty } from '../../../features/set-duty';
+import { getCoverageWarning, setDuty } from '../../../features/set-duty';
 import { releaseHeldTasks } from '../../../features/transition-task';
 import { SIZES, SPACING } from '../../../shared/config';
 import { useAppDispatch } from '../../../shared/store';
@@ -38,11 +38,14 @@ function SystemDutyRow({ system, onChanged }: { system: AlarmSystem; onChanged()
     });
   }
 
-  function confirmGoingOffDuty() {
+  async function confirmGoingOffDuty() {
+    const coverageWarning = await dispatch(getCoverageWarning(system.id));
     const withdrawal = count > 0 ? ` ${t('alarms.duty.confirmWithdrawal', { count })}` : '';
     return requestConfirmation({
       title: t('alarms.duty.confirmTitle'),
-      message: t('alarms.duty.confirmMessage') + withdrawal,
+      message: [coverageWarning, t('alarms.duty.confirmMessage') + withdrawal]
+        .filter(Boolean)
+        .join('\n\n'),
       confirmLabel: t('alarms.duty.confirm'),
       isDestructive: true,
     });

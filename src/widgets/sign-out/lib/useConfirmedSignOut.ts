@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { AlarmSystem } from '../../../entities/system';
 import { getSignOutObstacle, LONE_WORKER_ROUTE } from '../../../features/protect-lone-worker';
+import { getCoverageWarning } from '../../../features/set-duty';
 import { getSignOutImpact, signOut } from '../../../features/sign-out';
 import { routeRequested } from '../../../shared/navigation';
 import { useAppDispatch } from '../../../shared/store';
@@ -28,6 +29,7 @@ export function useConfirmedSignOut(): (system: AlarmSystem) => Promise<void> {
       getSignOutImpact(system),
     );
     const sentences = [
+      await dispatch(getCoverageWarning(system.id)),
       t('connection.signOut.message'),
       lostActionCount > 0 && t('connection.signOut.lostActions', { count: lostActionCount }),
       withdrawalCount > 0 && t('alarms.duty.confirmWithdrawal', { count: withdrawalCount }),
