@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { getTestLogin } from '../dev/installation';
 import { startMailListener } from '../dev/installation/mailListener';
 import { expect, ROUTINE_CALL, test as base } from './support';
@@ -182,6 +183,46 @@ test("a colleague sees an alarm's comment, photo and task live", async ({
   await ben.press('Back');
   await ben.getRow('Prepare room').click();
   await expect(ben.getRow('Linked alarm')).toContainText(message);
+});
+
+test('a library photo is uploaded after a cut connection, and zooms with a pinch', async ({
+  installation,
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  const { page } = phone;
+  const task = await createTask(installation, SAMPLE_TASKS.fridge);
+  await openTask(phone, task.title);
+  // The server stores the first attempt, but its response never reaches the phone.
+  await page.route('**/attachments', route => route.fetch().then(() => route.abort()), {
+    times: 1,
+  });
+  const repeatResponse = page.waitForResponse('**/attachments');
+  const fileChooser = page.waitForEvent('filechooser');
+  const buffer = await sharp({
+    create: { width: 4000, height: 3000, channels: 3, background: 'teal' },
+  })
+    .jpeg()
+    .toBuffer();
+
+  await phone.press('Add photo');
+  await phone.press('Choose from library');
+  await (await fileChooser).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+
+  expect((await repeatResponse).status()).toBe(200);
+  expect((await getTask(installation, task.id)).photoCount).toBe(1);
+  await phone.press('Photo 1 of 1');
+  const photo = page.locator('img[alt="Photo 1 of 1"]');
+  await expect(photo).toHaveJSProperty('naturalWidth', 1600);
+  const session = await page.context().newCDPSession(page);
+  for (const offset of [20, 30, 40, 60, 80, 100, 120]) {
+    await session.send('Input.dispatchTouchEvent', {
+      type: offset === 20 ? 'touchStart' : 'touchMove',
+      touchPoints: [-offset, offset].map((dx, id) => ({ id, x: 195 + dx, y: 400 })),
+    });
+  }
+  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  await expect.poll(async () => (await photo.boundingBox())?.width).toBeGreaterThan(600);
 });
 
 test('a permitted user raises an alarm after a confirmation, offline too', async ({

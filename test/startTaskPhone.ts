@@ -100,10 +100,12 @@ export function createApiTask(overrides: Partial<ApiTask> = {}): ApiTask {
 export type TaskPhone = Awaited<ReturnType<typeof startTaskPhone>>;
 
 /** The task, draft and upload processes of a signed-in phone, on a manual clock. */
-export async function startTaskPhone() {
+export async function startTaskPhone({ basePath = '' } = {}) {
   const clock = createFakeClock();
   const device = await createTestDevice({ clock });
   const system = await StandInSystem.start({ clock, hasStandby: false });
+  system.primary.basePath = basePath;
+  system.profile.servers = [{ name: 'Primary', role: 'primary', url: system.primary.url }];
   system.routes.set('GET /templates', () => ({ body: TEMPLATES }));
 
   const phone = {
