@@ -123,6 +123,7 @@ test('a whole task with photos is done offline and arrives after a restart', asy
   await expect(phone.getButton('Photo 2 of 2, Waiting')).toBeVisible();
 
   await phone.startApp();
+  await phone.setOffline(false);
 
   await expect
     .poll(() => installation.query('SELECT state, location, photo_count FROM tasks'))

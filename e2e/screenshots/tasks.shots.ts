@@ -28,6 +28,7 @@ test('task list and detail', async ({ installation, openPhone }) => {
   );
   await takePhoto(phone);
   await phone.press('Close negative');
+  await captureScreen(phone, 'task-close-sheet-empty');
   await phone.press('Close task');
   await captureScreen(phone, 'task-close-sheet');
   await phone.getField('Closing comment').fill('The spare seal has the wrong size.');

@@ -1,40 +1,45 @@
-import { selectSystem, selectSystems, type SystemsState } from '../../../entities/system';
+import {
+  runForEachSystem,
+  selectSystem,
+  watchSiteData,
+  type ConnectionsState,
+  type SystemsState,
+} from '../../../entities/system';
 import { templatesReceived } from '../../../entities/template';
-import { ApiError, siteVersionChanged, systemSynchronised } from '../../../shared/api';
+import { ApiError } from '../../../shared/api';
 import { combineUnsubscribes } from '../../../shared/lib';
-import { watchAction, watchState, type AppThunk, type ProcessThunk } from '../../../shared/store';
+import { watchState, type AppThunk, type ProcessThunk } from '../../../shared/store';
 
-/** Reloads the cached templates. A failed request keeps the cache and resolves to `false`. */
-export function refreshTemplates(systemId: string): AppThunk<SystemsState, Promise<boolean>> {
+type State = SystemsState & ConnectionsState;
+
+function refreshTemplates(systemId: string): AppThunk<State> {
   return async (dispatch, getState, { api }) => {
-    try {
-      const templates = await api.request(systemId, 'get', '/templates');
-      if (selectSystem(getState(), systemId)) dispatch(templatesReceived({ systemId, templates }));
-      return true;
-    } catch (error) {
-      if (error instanceof ApiError) return false;
-      throw error;
-    }
+    if (selectSystem(getState(), systemId)?.user.isGuest) return;
+    const templates = await api.request(systemId, 'get', '/templates');
+    if (selectSystem(getState(), systemId)) dispatch(templatesReceived({ systemId, templates }));
   };
 }
 
-/** The alarms that a user can raise depend on their groups. */
-function selectGroupSignature(state: SystemsState): string {
-  return selectSystems(state)
-    .flatMap(system => system.user.groupNames)
-    .join();
-}
-
-export function startTemplateSync(): ProcessThunk<SystemsState> {
-  return (dispatch, getState) => {
-    const refreshSystem = ({ payload }: { payload: { systemId: string } }) =>
-      dispatch(refreshTemplates(payload.systemId));
-    const refreshAllSystems = () =>
-      Promise.all(selectSystems(getState()).map(({ id }) => dispatch(refreshTemplates(id))));
+function watchTemplates(systemId: string): ProcessThunk<State> {
+  return dispatch => {
+    const refresh = () => dispatch(refreshTemplates(systemId));
     return combineUnsubscribes(
-      dispatch(watchAction(systemSynchronised, refreshSystem)),
-      dispatch(watchAction(siteVersionChanged, refreshSystem)),
-      dispatch(watchState(selectGroupSignature, refreshAllSystems)),
+      dispatch(watchSiteData(systemId, refresh)),
+      // The alarms that a user can raise depend on their groups.
+      dispatch(
+        watchState(
+          (state: State) => selectSystem(state, systemId)?.user.groupNames.join(),
+          () =>
+            refresh().catch((error: unknown) => {
+              // After a failed request, the next synchronisation reloads the templates.
+              if (!(error instanceof ApiError)) throw error;
+            }),
+        ),
+      ),
     );
   };
+}
+
+export function startTemplateSync(): ProcessThunk<State> {
+  return runForEachSystem<State>(({ id }) => watchTemplates(id));
 }

@@ -54,7 +54,8 @@ function PhotoReview({ target, uri, onRetake }: PhotoReviewProps) {
   return (
     <Page title={t('media.camera.title')} footer={footer}>
       <Image
-        alt={t('media.camera.preview')}
+        accessible
+        aria-label={t('media.camera.preview')}
         source={{ uri }}
         resizeMode="contain"
         style={styles.photo}

@@ -42,7 +42,13 @@ function Photo({ systemId, id, label, onSwipe }: PhotoProps) {
   return (
     <ZoomableView onSwipe={onSwipe}>
       {uri ? (
-        <Image alt={label} source={{ uri }} resizeMode="contain" style={styles.photo} />
+        <Image
+          accessible
+          aria-label={label}
+          source={{ uri }}
+          resizeMode="contain"
+          style={styles.photo}
+        />
       ) : (
         <LoadingState />
       )}

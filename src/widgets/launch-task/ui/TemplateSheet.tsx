@@ -1,10 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectSystems, type AlarmSystem } from '../../../entities/system';
 import { selectTemplates, type TemplatesState } from '../../../entities/template';
-import { refreshTemplates } from '../../../features/sync-templates';
-import { useAppDispatch } from '../../../shared/store';
 import { Disc, Gutter, Icon, ListRow, SectionLabel, Sheet, Typography } from '../../../shared/ui';
 
 interface TemplateSheetProps {
@@ -19,11 +16,9 @@ function TemplateRows({
   onSelect,
 }: { system: AlarmSystem } & Pick<TemplateSheetProps, 'onSelect'>) {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
   const templates = useSelector(
     (state: TemplatesState) => selectTemplates(state, system.id)?.taskTemplates,
   );
-  useEffect(() => void dispatch(refreshTemplates(system.id)), [dispatch, system.id]);
 
   if (!templates?.length) {
     return (
