@@ -99,6 +99,31 @@ test('Accept on a notification opens PIN Verify, and going off duty releases the
     .toMatchObject({ state: 'open', offerRound: 2 });
 });
 
+test('signing out releases all held tasks before the session ends', async ({
+  installation,
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  for (const sample of [SAMPLE_TASKS.fridge, SAMPLE_TASKS.linen]) {
+    await openTask(phone, (await createTask(installation, sample)).title);
+    await phone.press('Accept');
+    await phone.getButton('Start').waitFor();
+    await phone.press('Back');
+  }
+
+  await phone.getTab(/^Settings/).click();
+  await phone.getRow('Sign out').click();
+  await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
+  await phone.press('Release');
+
+  await expect(phone.getButton('Sign in')).toBeVisible();
+  const expectedRow = { state: 'open', offer_round: 2 };
+  expect(await installation.query('SELECT state, offer_round FROM tasks')).toEqual([
+    expectedRow,
+    expectedRow,
+  ]);
+});
+
 test('a whole task with photos is done offline and arrives after a restart', async ({
   installation,
   openPhone,

@@ -159,6 +159,21 @@ it('offers a released task to the group in a new round', async () => {
   expect(result.task).toMatchObject({ offerRound: 2, holder: { name: 'Ben' } });
 });
 
+it('releases the tasks of a holder whose account is disabled', async () => {
+  const { system, createTask, jonas } = getFixture();
+  const holder = await system.addConnectedUser({ groupNames: ['technicians'] });
+  const { id } = await createTask({ groupNames: ['technicians'] });
+  await sendTransition(holder, id, 'accepted');
+
+  await system.db.query('UPDATE users SET disabled_at = now() WHERE id = $1', [holder.id]);
+
+  const { task } = await jonas.client.waitForFrame(
+    'task.update',
+    frame => frame.id === id && frame.state === 'open',
+  );
+  expect(task.holder).toBeUndefined();
+});
+
 it('queues one mail to the manager when the closing action is repeated', async () => {
   const { mia, getTask } = getFixture();
   const taskId = await createTaskAfter(['accepted']);

@@ -2,9 +2,10 @@ import { runTransaction, type Transaction } from '../db/database.js';
 import type { ServerContext, ServerModule } from '../serverModule.js';
 import { createTaskActionHandlers } from './taskActions.js';
 import { getTaskSyncRecords, startTaskDelivery } from './taskDelivery.js';
-import { lockDueTaskId } from './taskRepository.js';
+import { lockDueTaskId, lockOrphanedTaskId } from './taskRepository.js';
 import { createTaskRouter } from './taskRoutes.js';
 import { changeTask } from './taskService.js';
+import { reopenTask } from './transitions.js';
 
 async function markNextOverdueTask(transaction: Transaction): Promise<boolean> {
   const taskId = await lockDueTaskId(transaction);
@@ -12,6 +13,16 @@ async function markNextOverdueTask(transaction: Transaction): Promise<boolean> {
   await changeTask(transaction, { taskId }, ({ task, entries }) => {
     task.isOverdue = true;
     entries.push({ type: 'overdue' });
+  });
+  return true;
+}
+
+async function releaseNextOrphanedTask(transaction: Transaction): Promise<boolean> {
+  const taskId = await lockOrphanedTaskId(transaction);
+  if (!taskId) return false;
+  await changeTask(transaction, { taskId }, ({ task, entries }) => {
+    entries.push({ type: 'released', userId: task.holder?.id });
+    reopenTask(task);
   });
   return true;
 }
@@ -26,6 +37,11 @@ export function createTaskModule(context: ServerContext): ServerModule {
         name: 'task deadlines',
         intervalMs: 500,
         run: () => runTransaction(context.db, markNextOverdueTask),
+      },
+      {
+        name: 'tasks of disabled users',
+        intervalMs: 2000,
+        run: () => runTransaction(context.db, releaseNextOrphanedTask),
       },
     ],
     getSyncRecords: request => getTaskSyncRecords(context, request),

@@ -73,6 +73,17 @@ export async function lockTask(transaction: Transaction, taskId: string): Promis
   await transaction.query('SELECT FROM tasks WHERE id = $1 FOR NO KEY UPDATE', [taskId]);
 }
 
+/** Locks an unfinished task whose holder's account is disabled. */
+export async function lockOrphanedTaskId(transaction: Transaction): Promise<string | undefined> {
+  const [row] = await queryRows<{ id: string }>(
+    transaction,
+    `SELECT tasks.id FROM tasks JOIN users ON users.id = holder_id
+     WHERE closed_at IS NULL AND disabled_at IS NOT NULL
+     LIMIT 1 FOR NO KEY UPDATE OF tasks SKIP LOCKED`,
+  );
+  return row?.id;
+}
+
 export async function lockDueTaskId(transaction: Transaction): Promise<string | undefined> {
   const [row] = await queryRows<{ id: string }>(
     transaction,

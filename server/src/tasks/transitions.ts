@@ -86,6 +86,12 @@ function applyRejection(change: TaskChange, userId: string, recipients: Recipien
   }
 }
 
+export function reopenTask(task: TaskRecord): void {
+  task.state = 'open';
+  task.holder = undefined;
+  task.offerRound += 1;
+}
+
 export function applyTransition(
   change: TaskChange,
   frame: Transition,
@@ -104,11 +110,11 @@ export function applyTransition(
     }),
   );
   if (state === 'rejected') return applyRejection(change, userId, recipients);
+  if (state === 'open') return reopenTask(task);
 
   task.state = state;
-  task.holder = state === 'open' ? undefined : actor.user;
+  task.holder = actor.user;
   task.isRejectedByAll = false;
-  if (state === 'open') task.offerRound += 1;
   if (isClosingState(state)) {
     task.closedAt = change.now.toISOString();
     task.notifyManager = frame.notifyManager ?? false;

@@ -1,1 +1,2 @@
+export * from './model/offerTaskRelease';
 export * from './model/transitionTask';

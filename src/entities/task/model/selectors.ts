@@ -67,11 +67,10 @@ export function selectOfferedTaskCount(state: TaskViewsState): number {
   return selectTasksByTab(state).open.filter(task => task.isRecipient).length;
 }
 
-/** The unfinished tasks that the user holds in `systemId`, or in all systems. */
-export function selectReleasableTasks(state: TaskViewsState, systemId?: string): TaskView[] {
+/** The unfinished tasks that the user holds in `systemId`. */
+export function selectReleasableTasks(state: TaskViewsState, systemId: string): TaskView[] {
   return selectTasks(state).filter(
-    task =>
-      (!systemId || task.systemId === systemId) && listAllowedActions(task).includes('release'),
+    task => task.systemId === systemId && listAllowedActions(task).includes('release'),
   );
 }
 

@@ -5,7 +5,7 @@ import { saveDraft, selectDraftText } from '../../../entities/draft';
 import type { RecordReference } from '../../../shared/navigation';
 import { addComment } from '../../add-comment';
 import { launchTask } from '../../launch-task';
-import { releaseHeldTasks, transitionTask, type TransitionRequest } from '..';
+import { offerTaskRelease, transitionTask, type TransitionRequest } from '..';
 
 let phone: TaskPhone;
 beforeEach(async () => {
@@ -89,7 +89,7 @@ it('releases only the tasks that the user holds', async () => {
   await phone.publishTask({ state: 'accepted', holder: { id: randomUUID(), name: 'Ben' } });
   await phone.setOnline(false);
 
-  await phone.runtime.dispatch(releaseHeldTasks());
+  await phone.runtime.dispatch(offerTaskRelease(phone.system.id, async () => true));
 
   expect(phone.getState().pendingActions).toMatchObject([
     { frame: { taskId: ownTask.id, state: 'open' } },

@@ -4,7 +4,6 @@ import {
   isClosingState,
   isVerificationRequired,
   listAllowedActions,
-  selectReleasableTasks,
   selectTask,
   TARGET_STATES,
   type TaskAction,
@@ -59,14 +58,5 @@ export function transitionTask(
     }
     await dispatch(enqueueAction(systemId, { ...input, verificationMethod }));
     return 'queued';
-  };
-}
-
-/** Releases the user's unfinished tasks in `systemId`, or in all systems. */
-export function releaseHeldTasks(systemId?: string): AppThunk<TaskViewsState> {
-  return async (dispatch, getState) => {
-    for (const task of selectReleasableTasks(getState(), systemId)) {
-      await dispatch(transitionTask(task, { action: 'release' }));
-    }
   };
 }

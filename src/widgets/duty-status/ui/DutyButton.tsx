@@ -10,9 +10,8 @@ import {
   type AlarmSystem,
   type DutyState,
 } from '../../../entities/system';
-import { selectReleasableTasks, type TaskViewsState } from '../../../entities/task';
 import { getCoverageWarning, setDuty } from '../../../features/set-duty';
-import { releaseHeldTasks } from '../../../features/transition-task';
+import { offerTaskRelease } from '../../../features/transition-task';
 import { SIZES, SPACING } from '../../../shared/config';
 import { useAppDispatch } from '../../../shared/store';
 import { Icon, Sheet, ToggleRow, Typography, useConfirmation } from '../../../shared/ui';
@@ -25,18 +24,6 @@ function SystemDutyRow({ system, onChanged }: { system: AlarmSystem; onChanged()
   const count = useSelector((state: AlarmViewsState) =>
     selectAcknowledgedAlarmCount(state, system.id),
   );
-  const taskCount = useSelector(
-    (state: TaskViewsState) => selectReleasableTasks(state, system.id).length,
-  );
-
-  function confirmReleasingTasks() {
-    return requestConfirmation({
-      title: t('tasks.release.offDutyTitle', { count: taskCount }),
-      message: t('tasks.release.offDutyMessage'),
-      confirmLabel: t('tasks.release.confirm'),
-      cancelLabel: t('tasks.release.keep'),
-    });
-  }
 
   async function confirmGoingOffDuty() {
     const coverageWarning = await dispatch(getCoverageWarning(system.id));
@@ -53,9 +40,7 @@ function SystemDutyRow({ system, onChanged }: { system: AlarmSystem; onChanged()
 
   async function changeDuty(nextIsOnDuty: boolean) {
     if (!nextIsOnDuty && !(await confirmGoingOffDuty())) return;
-    if (!nextIsOnDuty && taskCount > 0 && (await confirmReleasingTasks())) {
-      await dispatch(releaseHeldTasks(system.id));
-    }
+    if (!nextIsOnDuty) await dispatch(offerTaskRelease(system.id, requestConfirmation));
     await dispatch(setDuty(nextIsOnDuty, system.id));
     onChanged();
   }

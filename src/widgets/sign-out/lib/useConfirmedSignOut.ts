@@ -3,14 +3,16 @@ import type { AlarmSystem } from '../../../entities/system';
 import { getSignOutObstacle, LONE_WORKER_ROUTE } from '../../../features/protect-lone-worker';
 import { getCoverageWarning } from '../../../features/set-duty';
 import { getSignOutImpact, signOut } from '../../../features/sign-out';
+import { offerTaskRelease } from '../../../features/transition-task';
 import { routeRequested } from '../../../shared/navigation';
-import { useAppDispatch } from '../../../shared/store';
+import { useAppDispatch, useServices } from '../../../shared/store';
 import { useConfirmation } from '../../../shared/ui';
 
 /** Returns a function that says what a sign-out would lose, and signs out if the user confirms. */
 export function useConfirmedSignOut(): (system: AlarmSystem) => Promise<void> {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const { realtime } = useServices();
   const requestConfirmation = useConfirmation();
 
   return async system => {
@@ -42,6 +44,11 @@ export function useConfirmedSignOut(): (system: AlarmSystem) => Promise<void> {
       confirmLabel: t('connection.signOut.confirm'),
       isDestructive: true,
     });
-    if (isConfirmed) await dispatch(signOut(system.id));
+    if (!isConfirmed) return;
+    // Signing out deletes the queue, so the releases must reach the server first.
+    if (!isServerUninformed && (await dispatch(offerTaskRelease(system.id, requestConfirmation)))) {
+      await realtime.waitUntilIdle(system.id);
+    }
+    await dispatch(signOut(system.id));
   };
 }
