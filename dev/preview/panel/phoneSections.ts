@@ -31,5 +31,13 @@ export function createPhoneSections(phoneWindow: Window): PanelSection[] {
       },
     },
     createCallSection(getDevice),
+    {
+      title: 'Microphone',
+      controls: {
+        'Quiet tone': () => getDevice().microphone.setToneAmplitude(0.001),
+        'Loud tone': () => getDevice().microphone.setToneAmplitude(0.1),
+        'Deny access': () => getDevice().permissions.setStatus('microphone', 'blocked'),
+      },
+    },
   ];
 }

@@ -4,9 +4,11 @@ import { useSelector } from 'react-redux';
 import { isAwaitingResponse, selectActiveAlarms } from '../../entities/alarm';
 import { selectUnseenMissedCount } from '../../entities/call';
 import { selectContactsAccess } from '../../entities/contact';
+import { selectIsGuest } from '../../entities/system';
 import { selectOfferedTaskCount } from '../../entities/task';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { AlarmInboxScreen } from '../../pages/alarm-inbox';
+import { BabyPhoneScreen } from '../../pages/baby-phone';
 import { CallScreen } from '../../pages/call';
 import { SafetyScreen } from '../../pages/safety';
 import { SettingsScreen } from '../../pages/settings';
@@ -58,31 +60,48 @@ function TasksTab() {
 
 export function TabNavigator() {
   const { t } = useTranslation();
+  const isGuest = useSelector(selectIsGuest);
   const missedCallCount = useSelector(selectMissedCallCount);
   const unansweredAlarmCount = useSelector(selectUnansweredAlarmCount);
   const offeredTaskCount = useSelector(selectOfferedTaskCount);
   return (
-    <Tabs.Navigator screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
+    <Tabs.Navigator
+      key={String(isGuest)}
+      screenOptions={{ headerShown: false }}
+      tabBar={props => <TabBar {...props} />}
+    >
+      {isGuest && (
+        <Tabs.Screen
+          name="Safety"
+          component={BabyPhoneScreen}
+          initialParams={{ section: 'babyPhone' }}
+          options={createTabOptions(t('babyPhone.title'), 'sleepingChild')}
+        />
+      )}
       <Tabs.Screen
         name="Alarms"
         component={AlarmsTab}
         options={createTabOptions(t('common.tabs.alarms'), 'alarmBell', unansweredAlarmCount)}
       />
-      <Tabs.Screen
-        name="Tasks"
-        component={TasksTab}
-        options={createTabOptions(t('common.tabs.tasks'), 'wrench', offeredTaskCount)}
-      />
-      <Tabs.Screen
-        name="Call"
-        component={CallScreen}
-        options={createTabOptions(t('common.tabs.call'), 'dialPad', missedCallCount)}
-      />
-      <Tabs.Screen
-        name="Safety"
-        component={SafetyScreen}
-        options={createTabOptions(t('common.tabs.safety'), 'guard')}
-      />
+      {!isGuest && (
+        <>
+          <Tabs.Screen
+            name="Tasks"
+            component={TasksTab}
+            options={createTabOptions(t('common.tabs.tasks'), 'wrench', offeredTaskCount)}
+          />
+          <Tabs.Screen
+            name="Call"
+            component={CallScreen}
+            options={createTabOptions(t('common.tabs.call'), 'dialPad', missedCallCount)}
+          />
+          <Tabs.Screen
+            name="Safety"
+            component={SafetyScreen}
+            options={createTabOptions(t('common.tabs.safety'), 'guard')}
+          />
+        </>
+      )}
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}

@@ -1,5 +1,25 @@
-import type { Action } from '@reduxjs/toolkit';
+import type { Action, ListenerMiddlewareInstance } from '@reduxjs/toolkit';
+import type { Unsubscribe } from '../lib';
 import type { ProcessThunk } from './types';
+
+// The middleware notifies a copy of its list, which includes listeners that an earlier one removed.
+function startListening(
+  listeners: ListenerMiddlewareInstance,
+  {
+    predicate,
+    effect,
+  }: { predicate(action: Action): boolean; effect(action: Action): Promise<void> },
+): Unsubscribe {
+  let isStopped = false;
+  const stopListening = listeners.startListening({
+    predicate: action => !isStopped && predicate(action),
+    effect,
+  });
+  return () => {
+    isStopped = true;
+    stopListening();
+  };
+}
 
 /** Calls `onChange` after each action that changes the selected value. */
 export function watchState<State, Value>(
@@ -8,7 +28,7 @@ export function watchState<State, Value>(
 ): ProcessThunk<State> {
   return (_dispatch, getState, { listeners }) => {
     let currentValue = selectValue(getState());
-    return listeners.startListening({
+    return startListening(listeners, {
       predicate: () => selectValue(getState()) !== currentValue,
       effect: async () => {
         const previousValue = currentValue;
@@ -25,7 +45,7 @@ export function watchAction<MatchedAction extends Action>(
   onAction: (action: MatchedAction) => unknown,
 ): ProcessThunk {
   return (_dispatch, _getState, { listeners }) =>
-    listeners.startListening({
+    startListening(listeners, {
       predicate: action => actionCreator.match(action),
       effect: async action => {
         if (actionCreator.match(action)) await onAction(action);

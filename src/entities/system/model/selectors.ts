@@ -13,6 +13,11 @@ export const selectSystems = (state: SystemsState) => state.systems.items;
 
 export const selectIsSignedIn = (state: SystemsState) => state.systems.items.length > 0;
 
+/** A guest can use only the baby phone. */
+export function selectIsGuest(state: SystemsState): boolean {
+  return selectIsSignedIn(state) && state.systems.items.every(system => system.user.isGuest);
+}
+
 export const selectForcedSignOuts = (state: SystemsState) => state.systems.forcedSignOuts;
 
 export function selectSystem(state: SystemsState, systemId: string): AlarmSystem | undefined {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectActiveAlarms, selectFloodByAlarm } from '../../../entities/alarm';
+import { selectIsGuest } from '../../../entities/system';
 import { SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
 import { ChipBar, EmptyState, IconButton, Notice, Page, useHeldValue } from '../../../shared/ui';
@@ -16,6 +17,7 @@ import { EmptyInbox } from './EmptyInbox';
 
 export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
   const { t } = useTranslation();
+  const isGuest = useSelector(selectIsGuest);
   const navigation = useNavigation();
   const [isRowPressed, setIsRowPressed] = useState(false);
   // Changes wait while a finger is down, so that the pressed row does not move.
@@ -28,19 +30,21 @@ export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
     <Page
       title={t('alarms.inbox.title')}
       headerActions={
-        <>
-          <RaiseAlarmButton />
-          <IconButton
-            icon="archive"
-            label={t('building.shelving.open')}
-            onPress={() => navigation.navigate('ShelvedPoints')}
-          />
-        </>
+        !isGuest && (
+          <>
+            <RaiseAlarmButton />
+            <IconButton
+              icon="archive"
+              label={t('building.shelving.open')}
+              onPress={() => navigation.navigate('ShelvedPoints')}
+            />
+          </>
+        )
       }
     >
       <View style={styles.statusLine}>
         <ConnectionLine />
-        <DutyButton />
+        {!isGuest && <DutyButton />}
       </View>
       <OfflineBanner isHeld={isRowPressed} />
       <RaisedAlarmStatus />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { selectSystems } from '../../../entities/system';
+import { selectIsGuest, selectSystems } from '../../../entities/system';
 import { Disc, ListRow, Page, SectionLabel } from '../../../shared/ui';
 import { BackgroundLocationRow } from '../../../widgets/lone-worker';
 import { LoudspeakerRow, NightVolumeRow, ReadinessRow, ServersRow } from './AlarmRows';
@@ -8,6 +8,7 @@ import { SignOutRow } from './SignOutRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
+  const isGuest = useSelector(selectIsGuest);
   const systems = useSelector(selectSystems);
   return (
     <Page title={t('settings.title')} isScrollable>
@@ -24,8 +25,12 @@ export function SettingsScreen() {
       <LoudspeakerRow />
       <NightVolumeRow />
       <ServersRow />
-      <SectionLabel label={t('common.tabs.safety')} />
-      <BackgroundLocationRow />
+      {!isGuest && (
+        <>
+          <SectionLabel label={t('common.tabs.safety')} />
+          <BackgroundLocationRow />
+        </>
+      )}
       <SectionLabel label={t('settings.account')} />
       {systems.map(system => (
         <SignOutRow key={system.id} system={system} />
