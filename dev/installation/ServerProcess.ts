@@ -52,7 +52,7 @@ export class ServerProcess {
     this.child?.kill('SIGCONT');
   }
 
-  private isRunning(): boolean {
+  isRunning(): boolean {
     return this.child?.exitCode === null && this.child.signalCode === null;
   }
 

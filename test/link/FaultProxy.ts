@@ -11,9 +11,16 @@ export type Direction = 'toServer' | 'toApp';
  * - `dropToServer`, `dropToApp`: one direction is lost.
  * - `noUpgrade`: new connections are accepted and never answered.
  * - `captivePortal`: open connections stall, and new ones get a sign-in page.
+ * - `stopReading`: the server's side of open connections is not read until the fault ends. Nothing is lost.
  */
 export type Fault =
-  'blackHole' | 'reset' | 'dropToServer' | 'dropToApp' | 'noUpgrade' | 'captivePortal';
+  | 'blackHole'
+  | 'reset'
+  | 'dropToServer'
+  | 'dropToApp'
+  | 'noUpgrade'
+  | 'captivePortal'
+  | 'stopReading';
 
 export interface LinkShape {
   /** In each direction. */
@@ -53,6 +60,7 @@ export class FaultProxy {
     this.acceptConnection(socket),
   );
   private readonly sockets = new Set<Socket>();
+  private readonly serverSockets = new Set<Socket>();
   /** A TCP stream cannot continue after a gap, so one lost chunk ends its direction for good. */
   private readonly stalledSources = new WeakSet<Socket>();
   private readonly linkFreeAtMs: Record<Direction, number> = { toServer: 0, toApp: 0 };
@@ -76,6 +84,9 @@ export class FaultProxy {
   setFault(fault: Fault | undefined): void {
     this.fault = fault;
     if (fault === 'reset') this.resetConnections();
+    this.serverSockets.forEach(socket =>
+      fault === 'stopReading' ? socket.pause() : socket.resume(),
+    );
   }
 
   resetConnections(): void {
@@ -116,6 +127,7 @@ export class FaultProxy {
     const serverSocket = this.trackSocket(
       connect({ host: '127.0.0.1', port: this.targetPort, noDelay: true, allowHalfOpen: true }),
     );
+    this.serverSockets.add(serverSocket.on('close', () => this.serverSockets.delete(serverSocket)));
     const handshakeMs = 2 * this.shape.latencyMs * this.handshakeRoundTripCount;
     this.forwardStream(appSocket, serverSocket, 'toServer', handshakeMs);
     this.forwardStream(serverSocket, appSocket, 'toApp', 0);
