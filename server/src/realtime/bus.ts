@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import pg from 'pg';
 import { z } from 'zod';
 import { getClientConfig, queryOne, type Database } from '../db/database.js';
+import { readDatabaseEpoch } from '../db/databaseEpoch.js';
 import { createBatcher } from '../lib/batcher.js';
 import { groupBy } from '../lib/collections.js';
 import type { Logger } from '../logger.js';
@@ -28,6 +29,7 @@ export class Bus extends EventEmitter<{ interrupted: []; resumed: [] }> {
   private readonly probes = new EventEmitter();
   private readonly enqueue = createBatcher((texts: string[]) => this.dispatchMessages(texts));
   private client: pg.Client | undefined;
+  private databaseEpoch: string | undefined;
   private reconnectTimer: NodeJS.Timeout | undefined;
   private isStopped = false;
 
@@ -64,6 +66,7 @@ export class Bus extends EventEmitter<{ interrupted: []; resumed: [] }> {
     });
     try {
       await client.connect();
+      this.databaseEpoch = await readDatabaseEpoch(client);
       await client.query(`LISTEN ${BUS_CHANNEL}`);
     } catch (error) {
       void client.end();
@@ -91,6 +94,7 @@ export class Bus extends EventEmitter<{ interrupted: []; resumed: [] }> {
         once(this.probes, probeId, { signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }),
         // NOTIFY alone writes no WAL, so it would succeed while commits wait for a replica.
         publishStoredMessage(this.db, probeTopic, probeId),
+        this.assertSameEpoch(),
       ]);
     } catch (error) {
       this.interrupt(client, error);
@@ -101,6 +105,14 @@ export class Bus extends EventEmitter<{ interrupted: []; resumed: [] }> {
   /** For a delivery that failed outside a subscriber. It has the effect of a thrown error. */
   reportFailure(error: unknown): void {
     if (this.client) this.interrupt(this.client, error);
+  }
+
+  /** `pg_restore --clean` replaces every record, and leaves the LISTEN connection open. */
+  private async assertSameEpoch(): Promise<void> {
+    const epoch = await readDatabaseEpoch(this.db);
+    if (epoch !== this.databaseEpoch) {
+      throw new Error(`databaseEpoch changed from ${this.databaseEpoch} to ${epoch}`);
+    }
   }
 
   private async dispatchMessages(texts: string[]): Promise<void> {

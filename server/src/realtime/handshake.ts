@@ -4,6 +4,7 @@ import { createProfileFrame } from '../auth/profiles.js';
 import { findSession, type Session } from '../auth/sessions.js';
 import { USER_PROFILE_JSON } from '../auth/users.js';
 import { queryRows } from '../db/database.js';
+import { DATABASE_EPOCH_SQL } from '../db/databaseEpoch.js';
 import { splitIntoChunks } from '../lib/collections.js';
 import type { ServerContext, ServerModule, SyncRecords } from '../serverModule.js';
 import { CloseCode, type Connection } from './connections.js';
@@ -60,8 +61,7 @@ export async function synchroniseConnection(
     {
       name: 'read_handshake_state',
       text: `SELECT ${USER_PROFILE_JSON} AS user,
-               extract(epoch FROM pg_postmaster_start_time()) || ':' || 'alarms'::regclass::oid
-                 AS "databaseEpoch"
+               ${DATABASE_EPOCH_SQL} AS "databaseEpoch"
              FROM live_sessions JOIN users ON users.id = user_id WHERE live_sessions.id = $1`,
       values: [session.id],
     },

@@ -104,25 +104,23 @@ export class FaultInjector {
     const { postgres } = this.cluster;
     this.history.recordFault(name);
     if (name === 'promoteReplica') await postgres.promoteReplica(durationMs);
-    else await postgres.restartPrimary(name === 'crashDatabase' ? 'immediate' : 'fast');
+    else if (name === 'crashDatabase') await postgres.crashPrimary(durationMs);
+    else await postgres.restartPrimary();
   }
 
   private async injectPhoneFault({ name, phoneIndex }: PhoneFault, durationMs: number) {
     const phone = this.cluster.phones[phoneIndex];
     if (!phone) throw new RangeError(`No phone at phoneIndex ${phoneIndex}`);
     this.history.recordFault(name);
+    // With `dropToApp`, the server applies the comment and the app repeats it, after a restart too.
+    const networkFault = name === 'restartApp' ? 'dropToApp' : name;
+    phone.proxies.forEach(proxy => proxy.setFault(networkFault));
+    await phone.commentOnLastAlarm(`Written during ${name}`);
+    await delay(durationMs);
+    phone.proxies.forEach(proxy => proxy.setFault(undefined));
     if (name === 'restartApp') {
-      // Alarms still arrive, so the app stops with responses in its queue.
-      phone.proxies.forEach(proxy => proxy.setFault('dropToServer'));
-      await delay(durationMs / 2);
       phone.stopApp();
-      phone.proxies.forEach(proxy => proxy.setFault(undefined));
-      await delay(durationMs / 2);
       await phone.startApp();
-    } else {
-      phone.proxies.forEach(proxy => proxy.setFault(name));
-      await delay(durationMs);
-      phone.proxies.forEach(proxy => proxy.setFault(undefined));
     }
   }
 }

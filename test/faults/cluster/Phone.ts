@@ -24,6 +24,7 @@ export class Phone extends EventEmitter<{ alarm: [Alarm] }> {
   private device!: DeviceServices;
   private runtime?: LinkRuntime;
   private systemId = '';
+  private lastAlarmId?: string;
 
   constructor(
     readonly username: string,
@@ -86,6 +87,14 @@ export class Phone extends EventEmitter<{ alarm: [Alarm] }> {
     return frame;
   }
 
+  async addComment(parentId: string, text: string): Promise<void> {
+    await this.queueAction({ type: 'comment.add', parentType: 'alarm', parentId, text });
+  }
+
+  async commentOnLastAlarm(text: string): Promise<void> {
+    if (this.lastAlarmId) await this.addComment(this.lastAlarmId, text);
+  }
+
   private readonly openSocket: OpenSocket = (serverUrl, handlers) => {
     const url = new URL(serverUrl);
     const proxy = this.proxiesByHost.get(url.host);
@@ -105,6 +114,7 @@ export class Phone extends EventEmitter<{ alarm: [Alarm] }> {
 
   private recordAction(action: Action): void {
     if (alarmsChanged.match(action)) {
+      this.lastAlarmId = action.payload.alarms.at(-1)?.id ?? this.lastAlarmId;
       action.payload.alarms.forEach(alarm => this.emit('alarm', alarm));
     } else if (actionResultReceived.match(action)) {
       const { actionId, type, status, code } = action.payload.result;

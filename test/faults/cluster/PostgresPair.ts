@@ -80,22 +80,24 @@ export class PostgresPair {
     return queryDatabase(this.url, sql, parameters);
   }
 
-  /** The mode `immediate` is a crash: the next start replays the WAL. */
-  async restartPrimary(mode: 'fast' | 'immediate'): Promise<void> {
-    await this.stopNode(this.names.primary, mode);
+  async restartPrimary(): Promise<void> {
+    await this.stopNode(this.names.primary, 'fast');
     await this.startNode(this.names.primary, this.primaryPort);
     await this.waitForReplication();
   }
 
-  /**
-   * The replica stops `isolationMs` before the primary, so the primary holds commits that are then
-   * lost. The replica takes over the primary's port while still read-only, and is promoted.
-   */
+  /** Recovery makes the unconfirmed commits visible, so the retries find their own records. */
+  async crashPrimary(isolationMs: number): Promise<void> {
+    await this.stopWithUnconfirmedCommits(isolationMs);
+    await this.startNode(this.names.primary, this.primaryPort);
+    await this.startNode(this.names.replica, this.replicaPort);
+    await this.waitForReplication();
+  }
+
+  /** The unconfirmed commits are lost. The replica takes over the port while still read-only. */
   async promoteReplica(isolationMs: number): Promise<void> {
     const { primary, replica } = this.names;
-    await this.stopNode(replica);
-    await delay(isolationMs);
-    await this.stopNode(primary);
+    await this.stopWithUnconfirmedCommits(isolationMs);
     this.names = { primary: replica, replica: primary };
     await this.startNode(replica, this.primaryPort);
     await this.runControl('promote', replica);
@@ -109,6 +111,13 @@ export class PostgresPair {
   async restoreBackup(): Promise<void> {
     const options = ['--clean', '--if-exists', '--single-transaction'];
     await this.runProgram('pg_restore', ...options, `--dbname=${this.url}`, 'backup');
+  }
+
+  /** For `isolationMs`, commits reach the primary's WAL and wait for the stopped replica. */
+  private async stopWithUnconfirmedCommits(isolationMs: number): Promise<void> {
+    await this.stopNode(this.names.replica);
+    await delay(isolationMs);
+    await this.stopNode(this.names.primary);
   }
 
   private async createReplica(): Promise<void> {

@@ -99,14 +99,11 @@ export class Workload {
 
   private async respondToAlarm(scenario: Scenario, phone: Phone, alarm: Alarm): Promise<void> {
     const { id: alarmId, signalRound } = alarm;
-    const addComment = (text: string) =>
-      phone.queueAction({ type: 'comment.add', parentType: 'alarm', parentId: alarmId, text });
-
     if (scenario === 'acknowledge') await phone.queueAction({ type: 'ack', alarmId, signalRound });
     if (scenario === 'comment' || scenario === 'emergency') {
       // Unlike a response, a comment is not idempotent by itself. Two of them test the order.
-      await addComment('On my way');
-      await addComment('Arrived');
+      await phone.addComment(alarmId, 'On my way');
+      await phone.addComment(alarmId, 'Arrived');
     }
     if (scenario === 'emergency') {
       const frame = await phone.queueAction({ type: 'emergency' });

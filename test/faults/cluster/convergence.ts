@@ -1,5 +1,5 @@
 import { setTimeout as delay } from 'node:timers/promises';
-import { inspect, isDeepStrictEqual } from 'node:util';
+import { isDeepStrictEqual } from 'node:util';
 import type { Cluster } from './Cluster';
 
 const CONVERGENCE_TIMEOUT_MS = 60_000;
@@ -30,7 +30,7 @@ async function listDivergentPhones({ postgres, phones }: Cluster): Promise<strin
     if (!phone.isConnectedToBothServers) return `${username} is not connected to both servers`;
     if (pendingActionCount > 0) return `${username} has ${pendingActionCount} pending actions`;
     if (isDeepStrictEqual(activeAlarmVersions, expectedVersions)) return [];
-    return `${username} has ${inspect(activeAlarmVersions)}, expected ${inspect(expectedVersions)}`;
+    return `${username} has ${JSON.stringify(activeAlarmVersions)}, expected ${JSON.stringify(expectedVersions)}`;
   });
 }
 
