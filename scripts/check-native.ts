@@ -35,14 +35,14 @@ function checkModuleImplementation(specPath: string): void {
     /public abstract [^(\n]* (\w+)\((.*)\);/g,
   );
   for (const [, name, javaParameters = ''] of methods) {
-    const kotlinParameters = new RegExp(`override fun ${name}\\(([^)]*)\\)`).exec(
-      kotlinSource,
-    )?.[1];
+    const kotlinParameters: string | undefined = new RegExp(
+      `override fun ${name}\\(([^)]*)\\)`,
+    ).exec(kotlinSource)?.[1];
     assert(kotlinParameters !== undefined, `${specName}.${name} is not implemented`);
     const javaTypes = [...javaParameters.matchAll(/(\w+) \w+(?:,|$)/g)].map(([, type]) =>
       type?.toLowerCase(),
     );
-    const kotlinTypes = [...kotlinParameters.matchAll(/: (\w+)/g)].map(([, type]) =>
+    const kotlinTypes: unknown[] = [...kotlinParameters.matchAll(/: (\w+)/g)].map(([, type]) =>
       type?.toLowerCase(),
     );
     assert.deepEqual(kotlinTypes, javaTypes, `The parameter types of ${specName}.${name} differ`);
