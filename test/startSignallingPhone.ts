@@ -1,35 +1,25 @@
 import { createFakeClock } from '../dev/fakes/clock';
 import { createFakeAlertServices } from '../dev/fakes/fakeAlertServices';
 import { createFakeAppLifecycle } from '../dev/fakes/phone';
-import { combineSlices } from '@reduxjs/toolkit';
 import { startPushDelivery } from '../src/app/runtime/startPushDelivery';
 import { startRuntime } from '../src/app/runtime/startRuntime';
-import { alarmsSlice, selectAlarm } from '../src/entities/alarm';
-import { pendingActionsSlice } from '../src/entities/pending-action';
-import { loadSettings, settingsSlice } from '../src/entities/settings';
-import { loadSoundRules, soundRulesSlice } from '../src/entities/sound-rule';
-import { connectionsSlice, systemsSlice } from '../src/entities/system';
-import { annunciationSlice, startAnnunciation } from '../src/features/annunciate-alarm';
+import { selectAlarm } from '../src/entities/alarm';
+import { loadSettings } from '../src/entities/settings';
+import { loadSoundRules } from '../src/entities/sound-rule';
+import { startAnnunciation } from '../src/features/annunciate-alarm';
 import { startDeliverySupervision } from '../src/features/supervise-delivery';
 import { restoreSessions, startRecordSync } from '../src/features/sync-records';
 import type { ApiSchemas } from '../src/shared/api';
 import { advanceClock } from './advanceClock';
 import { createTestDevice } from './createTestDevice';
+import { linkReducer } from './link/startLinkRuntime';
 import { signInToStandIn, StandInSystem } from './stand-in';
 import { waitUntil } from './waitUntil';
 
 type Alarm = ApiSchemas['Alarm'];
 
 const PARTS = {
-  reducer: combineSlices(
-    alarmsSlice,
-    annunciationSlice,
-    connectionsSlice,
-    pendingActionsSlice,
-    settingsSlice,
-    soundRulesSlice,
-    systemsSlice,
-  ),
+  reducer: linkReducer,
   loaders: [loadSettings, loadSoundRules, restoreSessions],
   processes: [startRecordSync, startPushDelivery, startAnnunciation, startDeliverySupervision],
 };

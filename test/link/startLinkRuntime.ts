@@ -17,7 +17,7 @@ import type { DeviceServices } from '../../src/shared/device';
 import { navigationSlice } from '../../src/shared/navigation';
 import type { ProcessThunk } from '../../src/shared/store';
 
-const reducer = combineSlices(
+export const linkReducer = combineSlices(
   alarmsSlice,
   annunciationSlice,
   connectionsSlice,
@@ -38,7 +38,7 @@ export function startLinkRuntime(device: DeviceServices, onAction: (action: Acti
       listeners.startListening({ predicate: () => true, effect: action => onAction(action) });
 
   return startRuntime(device, {
-    reducer,
+    reducer: linkReducer,
     loaders: [restoreSessions],
     processes: [startRecordingActions, startRecordSync, startWifiFallback, startAnnunciation],
   });
