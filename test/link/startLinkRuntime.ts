@@ -31,7 +31,11 @@ export const linkReducer = combineSlices(
 );
 
 /** The app's runtime with only the connection and annunciation features, so that it runs in Node. */
-export function startLinkRuntime(device: DeviceServices, onAction: (action: Action) => void) {
+export function startLinkRuntime(
+  device: DeviceServices,
+  onAction: (action: Action) => void,
+  { hasAnnunciation = true } = {},
+) {
   const startRecordingActions =
     (): ProcessThunk =>
     (_dispatch, _getState, { listeners }) =>
@@ -40,7 +44,12 @@ export function startLinkRuntime(device: DeviceServices, onAction: (action: Acti
   return startRuntime(device, {
     reducer: linkReducer,
     loaders: [restoreSessions],
-    processes: [startRecordingActions, startRecordSync, startWifiFallback, startAnnunciation],
+    processes: [
+      startRecordingActions,
+      startRecordSync,
+      startWifiFallback,
+      ...(hasAnnunciation ? [startAnnunciation] : []),
+    ],
   });
 }
 

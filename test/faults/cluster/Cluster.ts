@@ -10,6 +10,8 @@ import { PostgresPair } from './PostgresPair';
 import { createSite, createStaffCsv, listUsernames } from './site';
 
 const CONCURRENT_SIGN_IN_COUNT = 4;
+/** Sound, notifications and receipts cost a third of a phone's CPU time, so every tenth has them. */
+const ANNUNCIATION_INTERVAL = 10;
 
 /** Two servers, PostgreSQL with a replica, and the signed-in phones. */
 export class Cluster {
@@ -40,7 +42,10 @@ export class Cluster {
       primary: createServer('primary', primaryPort),
       standby: createServer('standby', standbyPort),
     };
-    const phones = listUsernames(phoneCount).map(username => new Phone(username, history));
+    const phones = listUsernames(phoneCount).map(
+      (username, index) =>
+        new Phone(username, history, { hasAnnunciation: index % ANNUNCIATION_INTERVAL === 0 }),
+    );
     return new Cluster(postgres, servers, phones, cli, directory);
   }
 

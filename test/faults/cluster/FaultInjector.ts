@@ -3,6 +3,7 @@ import type { ServerRole } from '../../../src/shared/api';
 import { waitUntil } from '../../waitUntil';
 import type { Cluster } from './Cluster';
 import type { History } from './History';
+import { retryUntilResolved } from './retry';
 import type { DatabaseFault, Fault, PhoneFault, ServerFault } from './schedule';
 
 const RECOVERY_TIMEOUT_MS = 120_000;
@@ -92,12 +93,7 @@ export class FaultInjector {
 
   /** A server exits if the database is down at its start, so this retries like a service manager. */
   private startServer(role: ServerRole): Promise<void> {
-    const tryStart = () =>
-      this.cluster.servers[role].start().then(
-        () => true,
-        () => false,
-      );
-    return waitUntil(tryStart, RECOVERY_TIMEOUT_MS, RETRY_INTERVAL_MS);
+    return retryUntilResolved(() => this.cluster.servers[role].start());
   }
 
   private async injectDatabaseFault({ name }: DatabaseFault, durationMs: number): Promise<void> {

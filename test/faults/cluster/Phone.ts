@@ -18,7 +18,7 @@ import { startLinkRuntime, type LinkRuntime } from '../../link/startLinkRuntime'
 import type { History } from './History';
 import { PIN } from './site';
 
-/** The app's connection, queue, annunciation and SQLite code, behind one proxy for each server. */
+/** The app's connection, queue and SQLite code, behind one proxy for each server. */
 export class Phone extends EventEmitter<{ alarm: [Alarm] }> {
   private readonly proxiesByHost = new Map<string, FaultProxy>();
   private device!: DeviceServices;
@@ -29,6 +29,7 @@ export class Phone extends EventEmitter<{ alarm: [Alarm] }> {
   constructor(
     readonly username: string,
     private readonly history: History,
+    private readonly options: { hasAnnunciation: boolean },
   ) {
     super();
   }
@@ -71,7 +72,11 @@ export class Phone extends EventEmitter<{ alarm: [Alarm] }> {
   }
 
   async startApp(): Promise<void> {
-    this.runtime = await startLinkRuntime(this.device, action => this.recordAction(action));
+    this.runtime = await startLinkRuntime(
+      this.device,
+      action => this.recordAction(action),
+      this.options,
+    );
   }
 
   /** Discards everything in memory, and keeps the database and the secure store. */

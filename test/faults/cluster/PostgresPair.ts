@@ -5,7 +5,7 @@ import { tmpdir, userInfo } from 'node:os';
 import { delimiter, join } from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import { promisify } from 'node:util';
-import { queryDatabase } from '../../../dev/installation';
+import { Pool } from 'pg';
 import { waitUntil } from '../../waitUntil';
 
 const DEBIAN_DIRECTORY = '/usr/lib/postgresql';
@@ -49,6 +49,7 @@ export class PostgresPair {
   readonly url: string;
   private readonly binaryDirectory = findBinaryDirectory();
   private readonly owner = getOwner();
+  private readonly pool: Pool;
   private directory = '';
   private names = { primary: 'first', replica: 'second' };
 
@@ -57,6 +58,9 @@ export class PostgresPair {
     private readonly replicaPort: number,
   ) {
     this.url = `postgres://${ROLE_NAME}@127.0.0.1:${primaryPort}/postgres`;
+    this.pool = new Pool({ connectionString: this.url });
+    // Database faults end the idle connections, which the pool then replaces.
+    this.pool.on('error', () => undefined);
   }
 
   async start(): Promise<void> {
@@ -76,8 +80,8 @@ export class PostgresPair {
     await rm(this.directory, { recursive: true, force: true });
   }
 
-  query(sql: string, parameters?: unknown[]) {
-    return queryDatabase(this.url, sql, parameters);
+  async query(sql: string, parameters?: unknown[]) {
+    return (await this.pool.query(sql, parameters)).rows;
   }
 
   async restartPrimary(): Promise<void> {

@@ -6,16 +6,19 @@ import type { History } from './History';
 import type { Phone } from './Phone';
 import type { Random } from './random';
 
-const MAX_PENDING_REQUEST_COUNT = 64;
-const TICK_MS = 50;
+const MAX_PENDING_REQUEST_COUNT = 128;
+/** The alarms of one tick share the server's commits. */
+const TICK_MS = 500;
 
-type Scenario = 'deliver' | 'acknowledge' | 'comment' | 'escalate' | 'emergency';
+type Scenario = 'inform' | 'clear' | 'acknowledge' | 'comment' | 'escalate' | 'emergency';
 
+/** Per thousand. Information alarms are the cheapest, because the servers clear them in batches. */
 const SCENARIO_WEIGHTS: [Scenario, number][] = [
-  ['deliver', 409],
-  ['acknowledge', 50],
+  ['inform', 849],
+  ['clear', 40],
+  ['acknowledge', 60],
   ['comment', 20],
-  ['escalate', 20],
+  ['escalate', 30],
   ['emergency', 1],
 ];
 const WEIGHTED_SCENARIOS = SCENARIO_WEIGHTS.flatMap(([scenario, weight]) =>
@@ -76,13 +79,15 @@ export class Workload {
   private async runScenario(scenario: Scenario, phone: Phone, message: string): Promise<void> {
     const input = createAlarmInput(message, phone);
     if (scenario === 'escalate') input.type = 'fire';
+    if (scenario === 'inform') input.type = 'other';
     const [alarmId] = await Promise.all([
       this.source.raiseAlarm(input),
       this.waitForAlarm(phone, message, scenario === 'escalate').then(alarm =>
         this.respondToAlarm(scenario, phone, alarm),
       ),
     ]);
-    await this.source.clearAlarm(alarmId);
+    if (scenario === 'inform') await this.source.expireAlarm(alarmId);
+    else await this.source.clearAlarm(alarmId);
   }
 
   private waitForAlarm(phone: Phone, message: string, mustEscalate: boolean): Promise<Alarm> {

@@ -67,6 +67,14 @@ async function checkEscalations(postgres: PostgresPair): Promise<string[]> {
   return rows.map(row => `${row.alarm_id} escalated ${row.gap_sec} s after ${row.previous_type}`);
 }
 
+/** The workload clears each of its alarms, some of them through a deadline. */
+export async function listActiveAlarms(postgres: PostgresPair): Promise<string[]> {
+  const rows = await postgres.query(
+    `SELECT message FROM alarms WHERE cleared_at IS NULL AND type <> 'emergency'`,
+  );
+  return rows.map(row => `${row.message} is still active`);
+}
+
 export async function checkHistory(history: History, postgres: PostgresPair): Promise<Violations> {
   const { countViolations, orderViolations } = await checkActions(history, postgres);
   return {

@@ -28,8 +28,15 @@ export function createSite(usernames: string[], primaryUrl: string, standbyUrl: 
     groups: usernames.map(name => ({ name })),
     policies: {
       escalating: createPolicy(ESCALATING_STEP_TIMEOUT_SEC),
+      information: { ...createPolicy(DEFAULT_STEP_TIMEOUT_SEC), responseMode: 'none' },
       default: createPolicy(DEFAULT_STEP_TIMEOUT_SEC),
     },
-    routing: { rules: [{ types: ['fire'], policy: 'escalating' }], fallbackPolicy: 'default' },
+    routing: {
+      rules: [
+        { types: ['fire'], policy: 'escalating' },
+        { types: ['other'], policy: 'information' },
+      ],
+      fallbackPolicy: 'default',
+    },
   };
 }
