@@ -4,7 +4,7 @@ import { NotifierRoot } from 'react-native-notifier';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PinVerifySheet } from '../features/verify-pin';
 import { ConfirmationProvider } from '../shared/ui';
-import { RefusalDialog, useAlarmResponse, useFloodAcknowledgement } from '../widgets/alarm-actions';
+import { useAlarmResponse, useFloodAcknowledgement } from '../widgets/alarm-actions';
 import { BlockedCallSheet, CallBar } from '../widgets/call-status';
 import { OffDutyStrips } from '../widgets/duty-status';
 import { IncomingAlarmLayer } from '../widgets/incoming-alarm';
@@ -37,7 +37,6 @@ export function AppShell() {
                 </KeyboardAvoidingView>
                 <BlockedCallSheet />
               </BottomSheetModalProvider>
-              <RefusalDialog />
               <RecordRefusalDialog />
             </ConfirmationProvider>
           </ErrorBoundary>

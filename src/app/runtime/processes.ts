@@ -18,7 +18,6 @@ import { loadLoneWorker, startLoneWorkerProtection } from '../../features/protec
 import { startDeliverySupervision } from '../../features/supervise-delivery';
 import { loadFavourites, startContactSync } from '../../features/sync-contacts';
 import { restoreSessions, startRecordSync, startWifiFallback } from '../../features/sync-records';
-import { loadResponseRefusals, startSavingResponseRefusals } from '../../features/respond-to-alarm';
 import { startTemplateSync } from '../../features/sync-templates';
 import { loadSiteData, startSiteDataSync } from '../../features/sync-site-data';
 import { loadPinLock, startPinCleanup } from '../../features/verify-pin';
@@ -36,7 +35,6 @@ export const LOADERS: (() => AppThunk<RootState>)[] = [
   loadFavourites,
   loadSoundRules,
   loadPinLock,
-  loadResponseRefusals,
   loadDrafts,
   loadTemplates,
   loadUploads,
@@ -50,7 +48,6 @@ export const LOADERS: (() => AppThunk<RootState>)[] = [
 /** Run for the life of the JS runtime, with or without a screen. */
 export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
   startPinCleanup,
-  startSavingResponseRefusals,
   startSavingDrafts,
   startSavingTemplates,
   startSavingUploads,

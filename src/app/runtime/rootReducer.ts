@@ -16,7 +16,6 @@ import { voiceSlice } from '../../entities/voice-room';
 import { annunciationSlice } from '../../features/annunciate-alarm';
 import { recordRefusalsSlice } from '../../features/report-refusals';
 import { loneWorkerSlice } from '../../features/protect-lone-worker';
-import { responseRefusalsSlice } from '../../features/respond-to-alarm';
 import { pinSlice } from '../../features/verify-pin';
 import { navigationSlice } from '../../shared/navigation';
 
@@ -34,7 +33,6 @@ export const rootReducer = combineSlices(
   pendingActionsSlice,
   pinSlice,
   recordRefusalsSlice,
-  responseRefusalsSlice,
   settingsSlice,
   siteDataSlice,
   soundRulesSlice,

@@ -1,3 +1,2 @@
 export * from './model/respondToAlarm';
-export * from './model/refusalsSlice';
 export * from './model/acknowledgeFlood';

@@ -2,4 +2,3 @@ export * from './model/useAlarmResponse';
 export * from './model/verifyAndRespond';
 export * from './model/useFloodAcknowledgement';
 export * from './ui/AlarmActionBar';
-export * from './ui/RefusalDialog';

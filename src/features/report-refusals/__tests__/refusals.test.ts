@@ -65,3 +65,15 @@ it('posts a notification for an alarm that is refused in the background', async 
     { title: "The alarm wasn't raised", body: 'Kitchen' },
   ]);
 });
+
+it('explains a refused resolution of an alarm, with the note', async () => {
+  const frame = { type: 'resolve', alarmId: randomUUID(), signalRound: 1, comment: 'Valve reset' };
+  phone.system.handleAction = () => ({ status: 'refused', code: 'resolveNotAllowed' });
+
+  await phone.runtime.dispatch(enqueueAction(phone.system.id, frame));
+
+  expect(await waitForRefusalText()).toEqual({
+    title: "Your answer wasn't accepted",
+    message: 'Only its source can clear this alarm.\n\nYour text is kept: Valve reset',
+  });
+});

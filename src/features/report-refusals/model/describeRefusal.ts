@@ -6,6 +6,10 @@ const EXPLAINED_CODES = [
   'taskClosed',
   'taskNotFound',
   'alarmNotFound',
+  'alarmCleared',
+  'notResponder',
+  'resolveNotAllowed',
+  'commentRequired',
   'invalidTransition',
   'notRecipient',
   'verificationRequired',
@@ -18,13 +22,13 @@ export function describeRefusal(t: TFunction, { kind, code, subject, holderName,
   const isTaken = cause === 'taskTaken' && holderName !== undefined;
   const paragraphs = [
     subject,
-    t(`tasks.refusal.cause.${cause}`),
-    kind === 'launch' && t('tasks.refusal.draftKept'),
+    t(`refusals.cause.${cause}`),
+    kind === 'launch' && t('refusals.draftKept'),
     kind === 'raise' && t('tasks.raise.useAnotherWay'),
-    texts.length > 0 && t('tasks.refusal.textKept', { text: texts.join('\n') }),
+    texts.length > 0 && t('refusals.textKept', { text: texts.join('\n') }),
   ];
   return {
-    title: isTaken ? t('tasks.heldBy', { name: holderName }) : t(`tasks.refusal.title.${kind}`),
+    title: isTaken ? t('tasks.heldBy', { name: holderName }) : t(`refusals.title.${kind}`),
     message: paragraphs.filter(Boolean).join('\n\n'),
   };
 }

@@ -12,11 +12,11 @@ import {
   type SignedInUsersState,
 } from '../../../shared/store';
 
-/** Refused task actions, comments or raised alarms. It is stored until the user has read why. */
+/** A refused action. It is stored until the user has read why. */
 export interface Refusal extends OwnedItem {
   /** The record's id, so that the refusals that follow from the first one are reported with it. */
   id: string;
-  kind: 'transition' | 'launch' | 'comment' | 'raise';
+  kind: 'response' | 'transition' | 'launch' | 'comment' | 'raise';
   code?: string;
   subject?: string;
   holderName?: string;

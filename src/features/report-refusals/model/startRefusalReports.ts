@@ -1,3 +1,4 @@
+import { isAlarmActionFrame } from '../../../entities/alarm';
 import { restoreDraft } from '../../../entities/draft';
 import { actionResultReceived, type ActionResult } from '../../../entities/pending-action';
 import type { ActionFrame } from '../../../shared/api';
@@ -12,6 +13,9 @@ type RefusedInput = Pick<Refusal, 'id' | 'kind' | 'subject'> & {
 };
 
 function getRefusedInput(frame: ActionFrame): RefusedInput | undefined {
+  if (isAlarmActionFrame(frame)) {
+    return { id: frame.alarmId, kind: 'response', text: frame.comment };
+  }
   switch (frame.type) {
     case 'task.transition':
       return { id: frame.taskId, kind: 'transition', text: frame.comment };

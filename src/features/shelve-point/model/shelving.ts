@@ -45,6 +45,6 @@ export function loadShelvings(systemId: string): AppThunk<unknown, Promise<Shelv
 export function describeShelvingError(t: TFunction, error: unknown): string {
   if (!(error instanceof ApiError)) return t('building.shelving.error.other');
   if (error.code === 'notShelvable') return t('building.shelving.error.notShelvable');
-  if (error.code === 'alarmCleared') return t('alarms.refusal.cause.alarmCleared');
+  if (error.code === 'alarmCleared') return t('refusals.cause.alarmCleared');
   return t(error.isTransient ? 'building.shelving.error.offline' : 'building.shelving.error.other');
 }

@@ -25,7 +25,7 @@ export function useTaskTransition({ systemId, id, title }: TaskView) {
     if (outcome === 'notAllowed') {
       showBanner({
         icon: 'wrench',
-        title: t('tasks.refusal.cause.invalidTransition'),
+        title: t('refusals.cause.invalidTransition'),
         description: title,
       });
     }

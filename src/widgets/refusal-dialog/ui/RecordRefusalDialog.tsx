@@ -9,7 +9,7 @@ import {
 import { useAppDispatch } from '../../../shared/store';
 import { useConfirmation } from '../../../shared/ui';
 
-/** Tells the user about each refused task action, comment or raised alarm. */
+/** Tells the user about each action that the server refused. */
 export function RecordRefusalDialog() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -20,7 +20,7 @@ export function RecordRefusalDialog() {
     if (!refusal) return;
     await requestConfirmation({
       ...describeRefusal(t, refusal),
-      confirmLabel: t('alarms.refusal.dismiss'),
+      confirmLabel: t('refusals.dismiss'),
       cancelLabel: null,
     });
     dispatch(refusalDismissed(refusal.id));

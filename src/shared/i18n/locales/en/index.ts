@@ -11,6 +11,7 @@ import map from './map.json';
 import media from './media.json';
 import pin from './pin.json';
 import readiness from './readiness.json';
+import refusals from './refusals.json';
 import server from './server.json';
 import settings from './settings.json';
 import signIn from './signIn.json';
@@ -31,6 +32,7 @@ export default {
   media,
   pin,
   readiness,
+  refusals,
   server,
   settings,
   signIn,
