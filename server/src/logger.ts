@@ -6,6 +6,9 @@ export type { Logger };
 export function serialiseError(error: unknown): object {
   if (!(error instanceof Error)) return { message: String(error) };
   const code = 'code' in error ? error.code : undefined;
+  // These messages quote the input: JSON.parse() errors, and PostgreSQL's data errors (class 22).
+  if (error instanceof SyntaxError || /^22\w{3}$/.test(String(code)))
+    return { type: error.name, code };
   return { type: error.name, message: error.message, code, stack: error.stack };
 }
 

@@ -1,51 +1,15 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { createInterface } from 'node:readline';
-import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import supertest from 'supertest';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { stringify } from 'yaml';
+import { runCli, startServerProcess } from './support/processes.js';
 import { TestClient } from './support/testClient.js';
 import { createTestDatabase } from './support/testDatabase.js';
 import { testSite } from './support/testSite.js';
 import { createTestSystem, testAlarmInput } from './support/testSystem.js';
-
-type Environment = Record<string, string>;
-
-function spawnEntry(entry: string, args: string[], environment: Environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', entry, ...args], {
-    cwd: fileURLToPath(new URL('..', import.meta.url)),
-    env: { PATH: process.env.PATH, ...environment },
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  return child;
-}
-
-/** Returns standard output, or throws with standard error. */
-async function runCli(environment: Environment, args: string[], input = ''): Promise<string> {
-  const child = spawnEntry('src/cli/main.ts', args, environment);
-  child.stdin.end(input);
-  const [stdout, stderr] = await Promise.all([
-    text(child.stdout),
-    text(child.stderr),
-    once(child, 'exit'),
-  ]);
-  if (child.exitCode !== 0) throw new Error(stderr);
-  return stdout.trim();
-}
-
-async function startServerProcess(environment: Environment) {
-  const child = spawnEntry('src/main.ts', [], environment);
-  for await (const line of createInterface(child.stdout)) {
-    const url = /"url":"(.*?)"/.exec(line)?.[1];
-    if (url) return { child, url };
-  }
-  throw new Error(await text(child.stderr));
-}
 
 describe('CLI', { timeout: 240_000 }, () => {
   it('sets up a site from an empty database, through to an acknowledged alarm', async () => {

@@ -47,7 +47,8 @@ async function readBacklogMetrics({ db }: ServerContext): Promise<Metric[]> {
        (SELECT greatest(0, extract(epoch FROM now() - min(deadline_at)))::float FROM alarms) AS "lagSec",
        (SELECT count(*)::int FROM mail_outbox WHERE sent_at IS NULL) AS "mailCount",
        (SELECT count(*)::int FROM outgoing_messages) AS "messageCount",
-       (SELECT count(DISTINCT device_id)::int FROM live_sessions WHERE failed_checks <> '{}')
+       (SELECT count(DISTINCT device_id)::int FROM sessions
+        WHERE failed_checks <> '{}' AND id IN (SELECT id FROM live_sessions))
          AS "deviceCount"`,
   );
   return [
