@@ -4,7 +4,7 @@ import type { NotificationRequest, NotificationResponse } from '../../../shared/
 import { combineUnsubscribes } from '../../../shared/lib';
 import type { RouteTarget } from '../../../shared/navigation';
 import { watchState, type ProcessThunk } from '../../../shared/store';
-import { getPhaseStarts } from './rules';
+import { getPhaseStarts, getWallClockTimes } from './rules';
 import {
   selectActiveEmergency,
   selectCountingTimer,
@@ -61,7 +61,7 @@ export function startNotifications(): ProcessThunk<LoneWorkerState> {
         return { title, body: describeEmergency(t, emergency, isOffline) };
       }
       if (!timer) return undefined;
-      const dueAtMs = clock.getNowMs() + timer.nextCheckAtMonotonicMs - clock.getMonotonicMs();
+      const { dueAtMs } = getWallClockTimes(timer, clock);
       return {
         title: t('loneWorker.notification.status', { time: formatTime(dueAtMs) }),
         body: isOffline

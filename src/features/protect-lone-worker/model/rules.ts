@@ -1,3 +1,4 @@
+import type { Clock } from '../../../shared/device';
 import type { CheckInTimer, Emergency, TimerPhase } from './types';
 
 export const SOS_HOLD_MS = 3000;
@@ -18,6 +19,12 @@ export function getPhaseStarts({ nextCheckAtMonotonicMs, graceMs }: CheckInTimer
     grace: nextCheckAtMonotonicMs,
     expired: nextCheckAtMonotonicMs + graceMs,
   };
+}
+
+/** The phone's wall-clock times of the timer's start and deadline, for display. */
+export function getWallClockTimes(timer: CheckInTimer, clock: Clock) {
+  const dueAtMs = clock.getNowMs() + timer.nextCheckAtMonotonicMs - clock.getMonotonicMs();
+  return { checkedInAtMs: dueAtMs - timer.intervalMin * 60_000, dueAtMs };
 }
 
 export function getPhase(timer: CheckInTimer, monotonicMs: number): TimerPhase {

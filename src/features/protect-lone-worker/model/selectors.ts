@@ -79,13 +79,19 @@ export function selectActiveEmergency(state: LoneWorkerState) {
 }
 
 export type MonitoringStatus =
-  'off' | 'stopPending' | 'stopConfirmed' | 'pending' | 'confirmed' | 'unconfirmed';
+  | 'off'
+  | 'stopPending'
+  | 'stopConfirmed'
+  | 'pending'
+  | 'confirmed'
+  | 'confirmedOffline'
+  | 'unconfirmed';
 
 /** What the server knows about the timer. */
 export function selectMonitoringStatus(state: LoneWorkerState): MonitoringStatus {
   const { timer, outcome } = state.loneWorker;
   const frames = selectPendingFrames(state);
-  if (timer?.isHeldByServer) return 'confirmed';
+  if (timer?.isHeldByServer) return selectIsWorkerOffline(state) ? 'confirmedOffline' : 'confirmed';
   if (timer)
     return frames.some(frame => frame.actionId === timer.checkInId) ? 'pending' : 'unconfirmed';
   if (frames.some(frame => frame.type === 'loneWorker.stop')) return 'stopPending';

@@ -1,5 +1,6 @@
 import type { Signal } from '../../../shared/audio';
 import { combineUnsubscribes, type Unsubscribe } from '../../../shared/lib';
+import { routeRequested } from '../../../shared/navigation';
 import { runForValue, runWhile, watchState, type ProcessThunk } from '../../../shared/store';
 import { phaseChanged } from './loneWorkerSlice';
 import { LONE_WORKER_ROUTE, startNotifications } from './notifications';
@@ -16,12 +17,13 @@ import { startServerSync } from './startServerSync';
 import { startTracking } from './startTracking';
 import { startSavingLoneWorker } from './storage';
 import { reportMissedCheckIn } from './thunks';
-import type { LoneWorkerState } from './types';
+import type { Emergency, LoneWorkerState } from './types';
 
 type WorkerProcess = ProcessThunk<LoneWorkerState>;
 
-// Both sound before a priority 1 alarm, whose repeats would otherwise hold them back.
+// These sound before a priority 1 alarm, whose repeats would otherwise hold them back.
 const REMINDER_SIGNAL: Signal = { priority: 0.5, sound: 'reminder' };
+const MISSED_CHECK_IN_SIGNAL: Signal = { priority: 0.5, sound: 'warning' };
 const GRACE_SIGNAL: Signal = { priority: 0, sound: 'emergency', repeatDelayMs: 500 };
 
 const OFFLINE_WARNING_ID = 'loneWorker.offline';
@@ -75,9 +77,17 @@ function startOfflineWarning(): WorkerProcess {
   };
 }
 
+/** An SOS must not give the worker away, whereas a missed check-in must be noticed. */
+function startEmergencyMode(cause: Emergency['cause']): WorkerProcess {
+  return (dispatch, _getState, { audio }) => {
+    dispatch(routeRequested(LONE_WORKER_ROUTE));
+    return cause === 'sos' ? audio.holdVibrationOnly() : audio.startSignal(MISSED_CHECK_IN_SIGNAL);
+  };
+}
+
 const selectIsInReminder = (state: LoneWorkerState) =>
   selectCountingTimer(state)?.phase === 'reminder';
-const selectIsSosActive = (state: LoneWorkerState) => selectActiveEmergency(state)?.cause === 'sos';
+const selectEmergencyCause = (state: LoneWorkerState) => selectActiveEmergency(state)?.cause;
 const selectIsCountingOffline = (state: LoneWorkerState) =>
   selectCountingTimer(state) !== undefined && selectIsWorkerOffline(state);
 const selectIsAnswered = (state: LoneWorkerState) =>
@@ -94,7 +104,7 @@ export function startLoneWorkerProtection(): WorkerProcess {
       runForValue(selectDeadlineKey, startDeadline),
       runWhile(selectIsInReminder, () => () => audio.startSignal(REMINDER_SIGNAL)),
       runWhile(selectIsInGrace, () => () => audio.startSignal(GRACE_SIGNAL)),
-      runWhile(selectIsSosActive, () => () => audio.holdVibrationOnly()),
+      runForValue(selectEmergencyCause, startEmergencyMode),
       runWhile(selectIsCountingOffline, startOfflineWarning),
       watchState(selectIsAnswered, isAnswered => isAnswered && device.haptics.play('success')),
     ];

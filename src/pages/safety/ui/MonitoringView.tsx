@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   checkIn,
+  getWallClockTimes,
   selectMonitoringStatus,
   selectTimer,
   selectWorkerSettings,
@@ -12,7 +13,17 @@ import {
   type CheckInTimer,
 } from '../../../features/protect-lone-worker';
 import { SPACING } from '../../../shared/config';
-import { Button, Disc, Gutter, ToggleRow, Typography, useTheme } from '../../../shared/ui';
+import { formatTime } from '../../../shared/i18n';
+import { useDevice } from '../../../shared/store';
+import {
+  Button,
+  Disc,
+  Gutter,
+  StatusLine,
+  ToggleRow,
+  Typography,
+  useTheme,
+} from '../../../shared/ui';
 import { Countdown, useWorkerAction } from '../../../widgets/lone-worker';
 import { MonitoringNotices } from './MonitoringNotices';
 import { IntervalRow, SystemRow } from './MonitoringOptions';
@@ -21,6 +32,7 @@ import { WorkerPosition } from './WorkerPosition';
 function TimerBlock({ timer }: { timer: CheckInTimer }) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const time = formatTime(getWallClockTimes(timer, useDevice().clock).checkedInAtMs);
   const runAction = useWorkerAction();
   return (
     <View style={styles.block}>
@@ -34,7 +46,19 @@ function TimerBlock({ timer }: { timer: CheckInTimer }) {
           color={timer.phase === 'running' ? undefined : theme.danger}
         />
       </View>
-      <Button icon="check" label={t('loneWorker.checkIn')} onPress={() => runAction(checkIn())} />
+      <View style={styles.checkIn}>
+        <Button icon="check" label={t('loneWorker.checkIn')} onPress={() => runAction(checkIn())} />
+        <StatusLine
+          tone={timer.isHeldByServer ? 'success' : 'warning'}
+          isHollow={!timer.isHeldByServer}
+          label={t(
+            timer.isHeldByServer
+              ? 'loneWorker.lastCheckIn.confirmed'
+              : 'loneWorker.lastCheckIn.unconfirmed',
+            { time },
+          )}
+        />
+      </View>
     </View>
   );
 }
@@ -45,7 +69,7 @@ function Introduction() {
   return (
     <View style={styles.block}>
       <View style={styles.introduction}>
-        <Disc icon="guard" size={88} />
+        <Disc icon="guard" size={64} />
         <Typography role="heading" variant="bodyBold" isCentered>
           {t('loneWorker.intro.title')}
         </Typography>
@@ -79,11 +103,13 @@ export function MonitoringView({ canStart, accessNotice }: MonitoringViewProps) 
         isDisabled={!timer && !canStart}
         onChange={isOn => runAction(isOn ? startMonitoring() : stopMonitoring())}
       />
+      {timer && <TimerBlock timer={timer} />}
       <MonitoringNotices />
-      {timer ? <TimerBlock timer={timer} /> : canStart && <Introduction />}
-      {accessNotice}
+      {!timer && canStart && <Introduction />}
+      {!canStart && accessNotice}
       <IntervalRow />
       <SystemRow />
+      {canStart && accessNotice}
       {timer && <WorkerPosition />}
       <Gutter>
         <Typography variant="meta" tone="secondary" style={styles.privacy}>
@@ -97,6 +123,7 @@ export function MonitoringView({ canStart, accessNotice }: MonitoringViewProps) 
 const styles = StyleSheet.create({
   block: { gap: SPACING.gutter, paddingHorizontal: SPACING.gutter, paddingVertical: SPACING.md },
   label: { textTransform: 'uppercase' },
+  checkIn: { gap: SPACING.sm },
   introduction: { alignItems: 'center', gap: SPACING.sm },
   privacy: { paddingTop: SPACING.sm },
 });
