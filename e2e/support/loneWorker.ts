@@ -13,7 +13,7 @@ export async function startMonitoring(phone: Phone) {
   await phone.getRow('Check in every').click();
   await phone.page.getByRole('radio', { name: '5 min', exact: true }).click();
   await phone.page.getByRole('switch', { name: 'Monitoring' }).click();
-  await expect(phone.getText('The server is watching your timer')).toBeVisible();
+  await expect(phone.getText('The server has your timer')).toBeVisible();
 }
 
 export async function pressSos(phone: Phone) {
