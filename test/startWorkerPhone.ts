@@ -8,6 +8,7 @@ import { pendingActionsSlice } from '../src/entities/pending-action';
 import { loadSettings, settingsSlice } from '../src/entities/settings';
 import { selectSiteData, siteDataSlice } from '../src/entities/site-data';
 import { connectionsSlice, selectConnectionStatus, systemsSlice } from '../src/entities/system';
+import { tasksSlice } from '../src/entities/task';
 import {
   loadLoneWorker,
   loneWorkerSlice,
@@ -32,6 +33,7 @@ const PARTS = {
     settingsSlice,
     siteDataSlice,
     systemsSlice,
+    tasksSlice,
   ),
   loaders: [loadSettings, restoreSessions, loadSiteData, loadLoneWorker],
   processes: [startRecordSync, startSiteDataSync, startLoneWorkerProtection],

@@ -73,6 +73,17 @@ describe('on a phone', () => {
     expect(await dispatch(readLocationAccess())).toBe('full');
   });
 
+  it('finds the room from the cached access points after an offline restart', async () => {
+    await phone.goOffline();
+    await phone.restart(0);
+    phone.device.location.setScenario({ bssid: '02:4b:4c:00:00:01' });
+
+    await phone.runtime.dispatch(startMonitoring());
+
+    await waitUntil(() => selectLastFix(phone.getState()));
+    expect(selectLastFix(phone.getState())).toMatchObject({ room: 'Boiler room', floor: -1 });
+  });
+
   it('stops tracking in the background while the setting is off', async () => {
     expect(await countReadsInBackground()).toBe(0);
     expect(phone.device.backgroundHost).toMatchObject({ isRunning: true, capabilities: [] });
