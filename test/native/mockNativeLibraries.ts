@@ -17,6 +17,8 @@ function createNotifeeModule() {
     cancelAllNotificationsWithIds: jest.fn(async () => {}),
     getDisplayedNotifications: jest.fn(async () => []),
     getInitialNotification: jest.fn(async () => null),
+    getNotificationSettings: jest.fn(async () => ({ ios: { sound: 1, lockScreen: 1 } })),
+    isChannelBlocked: jest.fn(async () => false),
   };
 }
 
