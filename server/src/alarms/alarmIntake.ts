@@ -1,5 +1,5 @@
 import type { Schemas } from '../api/types.js';
-import { queryRows, runTransaction, type Transaction } from '../db/database.js';
+import { isLockError, queryRows, runTransaction, type Transaction } from '../db/database.js';
 import {
   claimIdempotencyKey,
   completeIdempotencyKey,
@@ -108,8 +108,8 @@ export function createAlarmIntake({
         { retryTimeoutMs: 0 },
       );
     } catch (error) {
-      // The outcome of a failed COMMIT is unknown, so a second attempt could duplicate alarms.
-      if (isCommitStarted) throw error;
+      // After any other failure of COMMIT the outcome is unknown, and a retry could duplicate alarms.
+      if (isCommitStarted && !isLockError(error)) throw error;
       logger.warn({ err: error, alarmCount: requests.length }, 'Intake batch rolled back');
       return undefined;
     }

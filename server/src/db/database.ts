@@ -56,6 +56,14 @@ export function isDataError(error: unknown): boolean {
   return getSqlState(error)?.startsWith('22') ?? false;
 }
 
+/**
+ * Whether PostgreSQL rolled back because of a lock. COMMIT can do so too: NOTIFY takes one global
+ * lock, which an earlier commit holds while it waits for the synchronous replica.
+ */
+export function isLockError(error: unknown): boolean {
+  return LOCK_ERROR_CODES.includes(getSqlState(error) ?? '');
+}
+
 export async function queryRows<Row extends pg.QueryResultRow>(
   db: Queryable,
   statement: string | pg.QueryConfig,
@@ -114,8 +122,7 @@ async function attemptTransaction<Result>(
     return { result };
   } catch (error) {
     await client.query('ROLLBACK').catch(markConnectionLost);
-    const isLockError = LOCK_ERROR_CODES.includes(getSqlState(error) ?? '');
-    return { error, isRetryable: isLockError || (isConnectionLost && !isCommitSent) };
+    return { error, isRetryable: isLockError(error) || (isConnectionLost && !isCommitSent) };
   } finally {
     client.release(isConnectionLost);
     client.off('error', markConnectionLost);

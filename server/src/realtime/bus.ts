@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import pg from 'pg';
 import { z } from 'zod';
-import { getClientConfig, queryOne, type Database } from '../db/database.js';
+import { getClientConfig, queryOne, runTransaction, type Database } from '../db/database.js';
 import { readDatabaseEpoch } from '../db/databaseEpoch.js';
 import { createBatcher } from '../lib/batcher.js';
 import { groupBy } from '../lib/collections.js';
@@ -93,7 +93,9 @@ export class Bus extends EventEmitter<{ interrupted: []; resumed: [] }> {
       await Promise.all([
         once(this.probes, probeId, { signal: AbortSignal.timeout(PROBE_TIMEOUT_MS) }),
         // NOTIFY alone writes no WAL, so it would succeed while commits wait for a replica.
-        publishStoredMessage(this.db, probeTopic, probeId),
+        runTransaction(this.db, transaction =>
+          publishStoredMessage(transaction, probeTopic, probeId),
+        ),
         this.assertSameEpoch(),
       ]);
     } catch (error) {
