@@ -196,7 +196,9 @@ test.describe('with a PBX bridge', () => {
     await installation.raiseAlarm(SAMPLE_ALARMS.fire);
     for (const phone of [mia, jonas]) await phone.press('Acknowledge');
 
-    await expect(mia.getText("On the telephone system's conference line")).toBeVisible();
+    for (const phone of [mia, jonas]) {
+      await expect(phone.getText("On the telephone system's conference line")).toBeVisible();
+    }
     const getCall = () => mia.page.evaluate(() => window.klaxa.device.pbx.getCalls().at(-1));
     expect(await getCall()).toMatchObject({ number: '8900', isMuted: true });
     await mia.press('Open mic');

@@ -62,7 +62,7 @@ function runBridgeCall(number: string): ProcessThunk<RootState> {
           (state: RootState) => selectBridgeCall(state)?.phase,
           phase => {
             if (phase === 'connected') cancelTimeout();
-            if (phase === 'ended') reportBridge('failed');
+            if (phase === undefined || phase === 'ended') reportBridge('failed');
             else reportBridge(phase === 'connected' ? 'connected' : 'connecting');
           },
         ),

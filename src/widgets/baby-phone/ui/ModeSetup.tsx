@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSystems } from '../../../entities/system';
 import {
@@ -36,6 +36,9 @@ export function ModeSetup() {
   const [code, setCode] = useState('');
   const [failure, setFailure] = useState<BabyPhoneFailure>();
   const [isBusy, setIsBusy] = useState(false);
+  const scrollView = useRef<ScrollView>(null);
+  // The field is last, so a small window or the keyboard would hide it and its error.
+  const revealField = () => scrollView.current?.scrollToEnd();
   const systemId = (systems.find(({ id }) => id === selectedSystemId) ?? systems[0])?.id;
 
   async function submitForm() {
@@ -57,7 +60,12 @@ export function ModeSetup() {
   } as const;
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView
+        ref={scrollView}
+        keyboardShouldPersistTaps="handled"
+        onLayout={() => Keyboard.isVisible() && revealField()}
+        onContentSizeChange={() => failure && revealField()}
+      >
         <Typography variant="small" tone="secondary" style={styles.block}>
           {t('babyPhone.setup.introduction')}
         </Typography>
