@@ -95,11 +95,16 @@ export class RoomConnection {
   }
 
   close(): void {
+    this.closeWithoutLeaving();
+    void this.leaveRoom();
+  }
+
+  /** Keeps the room alive for the connection that replaces this one. */
+  closeWithoutLeaving(): void {
     this.isClosed = true;
     this.unsubscribe();
     this.cancelServerTimeout?.();
     this.mesh.close();
-    void this.leaveRoom();
   }
 
   private getRequest() {

@@ -112,7 +112,9 @@ export class VoiceSession {
     const wasBridged = this.isBridged;
     this.isBridged = room.bridgeExtension !== undefined;
     if (wasBridged && !this.isBridged) {
-      this.stop();
+      // If everyone left first, the server would create a new room, on the bridge again.
+      this.connection?.closeWithoutLeaving();
+      this.connection = undefined;
       this.reportStatus(INITIAL_VOICE_STATUS);
       void this.start();
       return;
