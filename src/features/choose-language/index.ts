@@ -1,0 +1,3 @@
+export { applyLanguage } from './model/language';
+export * from './ui/LanguageButton';
+export * from './ui/LanguageRow';
