@@ -1,0 +1,3 @@
+<resources>
+    <string name="service_starting">A iniciar…</string>
+</resources>
