@@ -4,6 +4,10 @@ import { defineConfig } from 'eslint/config';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
 
+const WORD = '/[A-Za-z]{2}/';
+const TEXT_PROPS =
+  '/^(title|subtitle|text|label|description|placeholder|aria-label|accessibility(Label|Hint))$/';
+
 export default defineConfig(
   { ignores: ['server', 'android', 'ios', 'build', 'dev/.state', '**/generated'] },
   js.configs.recommended,
@@ -29,6 +33,18 @@ export default defineConfig(
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },
     },
     rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: [
+            `JSXText[value=${WORD}]`,
+            `JSXElement > JSXExpressionContainer > Literal[value=${WORD}]`,
+            `JSXAttribute[name.name=${TEXT_PROPS}] > Literal[value=${WORD}]`,
+            `Property[key.name=${TEXT_PROPS}] > Literal[value=/^[A-Z][a-z]+( |$)/]`,
+          ].join(),
+          message: 'User-facing text must come from a translation key.',
+        },
+      ],
       '@typescript-eslint/no-floating-promises': 'error',
       '@typescript-eslint/await-thenable': 'error',
       '@typescript-eslint/switch-exhaustiveness-check': [

@@ -9,7 +9,9 @@ import { CJK_TITLE_FONTS } from '../src/shared/config/tokens';
 
 const PROJECT_DIRECTORY = join(__dirname, '..');
 const SOURCE_VARIANTS: Record<string, string> = { ja: 'jp', zh: 'sc' };
-const PRINTABLE_ASCII = String.fromCharCode(...Array.from({ length: 95 }, (_, index) => index + 32));
+const PRINTABLE_ASCII = String.fromCharCode(
+  ...Array.from({ length: 95 }, (_, index) => index + 32),
+);
 
 function readSourceFont(language: string): Font {
   const name = `fusion-pixel-12px-proportional-${SOURCE_VARIANTS[language]}`;
@@ -18,7 +20,9 @@ function readSourceFont(language: string): Font {
 }
 
 function createSubset(source: Font, fontName: string, text: string): Font {
-  const characters = [...new Set(PRINTABLE_ASCII + text)].filter(character => source.hasChar(character));
+  const characters = [...new Set(PRINTABLE_ASCII + text)].filter(character =>
+    source.hasChar(character),
+  );
   const glyphs = characters.sort().map(character => {
     const { advanceWidth, path } = source.charToGlyph(character);
     const unicode = character.codePointAt(0);
@@ -37,7 +41,13 @@ function createSubset(source: Font, fontName: string, text: string): Font {
 }
 
 for (const [language, fontName] of Object.entries(CJK_TITLE_FONTS)) {
-  const text = readFileSync(join(PROJECT_DIRECTORY, `src/shared/i18n/locales/${language}.json`), 'utf8');
+  const text = readFileSync(
+    join(PROJECT_DIRECTORY, `src/shared/i18n/locales/${language}.json`),
+    'utf8',
+  );
   const subset = createSubset(readSourceFont(language), fontName, text);
-  writeFileSync(join(PROJECT_DIRECTORY, `assets/fonts/${fontName}.otf`), Buffer.from(subset.toArrayBuffer()));
+  writeFileSync(
+    join(PROJECT_DIRECTORY, `assets/fonts/${fontName}.otf`),
+    Buffer.from(subset.toArrayBuffer()),
+  );
 }

@@ -33,3 +33,13 @@ input,
 textarea {
   outline: none;
 }
+
+@font-face {
+  font-family: 'KlaxaPixelJa-Regular';
+  src: url('../../assets/fonts/KlaxaPixelJa-Regular.otf');
+}
+
+@font-face {
+  font-family: 'KlaxaPixelZh-Regular';
+  src: url('../../assets/fonts/KlaxaPixelZh-Regular.otf');
+}

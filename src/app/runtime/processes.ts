@@ -7,6 +7,7 @@ import { startUploadQueue } from '../../features/add-photos';
 import { startAnnunciation } from '../../features/annunciate-alarm';
 import { loadBabyPhonePairing, startBabyPhone } from '../../features/baby-phone';
 import { startReadinessReports } from '../../features/check-readiness';
+import { applyLanguage } from '../../features/choose-language';
 import { startTaskNotifications } from '../../features/notify-tasks';
 import {
   loadRecordRefusals,
@@ -32,6 +33,7 @@ import { startTaskResponses } from './startTaskResponses';
 /** Fill the store from the device's storage, in this order, before any process starts. */
 export const LOADERS: (() => AppThunk<RootState>)[] = [
   loadSettings,
+  applyLanguage,
   loadFavourites,
   loadSoundRules,
   loadPinLock,

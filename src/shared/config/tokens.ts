@@ -21,8 +21,13 @@ export const FONTS = {
   bold: 'JetBrainsMono-Bold',
 } as const;
 
+/** Subsets that `npm run generate:title-fonts` builds, by language. */
+export const CJK_TITLE_FONTS: Record<string, string> = {
+  ja: 'KlaxaPixelJa-Regular',
+  zh: 'KlaxaPixelZh-Regular',
+};
+
 export const TEXT_VARIANTS = {
-  title: { fontFamily: FONTS.title, fontSize: 18, lineHeight: 28 },
   numeral: { fontFamily: FONTS.bold, fontSize: 36, lineHeight: 44 },
   headline: { fontFamily: FONTS.bold, fontSize: 22, lineHeight: 30 },
   body: { fontFamily: FONTS.regular, fontSize: 15, lineHeight: 22 },

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config';
 import { IconButton } from './IconButton';
 import { useTheme } from './theme';
-import { Typography } from './Typography';
+import { Title } from './Title';
 
 /** True for the detail pane of the tablet layout, which has no back button. */
 export const IsDetailPaneContext = createContext(false);
@@ -61,13 +61,7 @@ export function Page({
         {hasBackButton && (
           <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
         )}
-        <View style={styles.fill}>
-          {title ? (
-            <Typography role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
-              {title}
-            </Typography>
-          ) : null}
-        </View>
+        <View style={styles.fill}>{title ? <Title text={title} /> : null}</View>
         {headerActions}
       </View>
       {isScrollable ? (

@@ -11,6 +11,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config';
 import { useTheme } from './theme';
+import { Title } from './Title';
 import { Typography } from './Typography';
 import { useBackButton } from './useBackButton';
 
@@ -86,9 +87,7 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
         >
           <View style={styles.header}>
-            <Typography role="heading" variant="title" isCentered style={styles.title}>
-              {title}
-            </Typography>
+            <Title text={title} size={16} isCentered />
             {description ? (
               <Typography variant="small" tone="secondary" isCentered>
                 {description}
@@ -116,5 +115,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SIZES.borderWidth,
   },
   header: { gap: SPACING.sm, padding: SPACING.gutter, paddingBottom: SPACING.lg },
-  title: { fontSize: 16 },
 });

@@ -25,12 +25,20 @@ export function Title({ text, size = 18, ...typographyProps }: TitleProps) {
   const fontSize = Math.min(cjkFont ? size * CJK_SCALE : size, fittingSize);
 
   return (
-    <View style={{ alignSelf: 'stretch' }} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}>
+    <View
+      style={{ alignSelf: 'stretch' }}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
+    >
       <Typography
         role="heading"
         allowFontScaling={false}
         {...typographyProps}
-        style={{ fontFamily: cjkFont ?? FONTS.title, fontSize, lineHeight: Math.round(size * LINE_HEIGHT_FACTOR) }}>
+        style={{
+          fontFamily: cjkFont ?? FONTS.title,
+          fontSize,
+          lineHeight: Math.round(size * LINE_HEIGHT_FACTOR),
+        }}
+      >
         {text}
       </Typography>
     </View>

@@ -11,7 +11,7 @@ export interface TypographyProps extends TextProps {
 }
 
 // The display variants are already large; scaling them fully would push the content off screen.
-const DISPLAY_VARIANTS = new Set(['title', 'numeral', 'headline']);
+const DISPLAY_VARIANTS = new Set(['numeral', 'headline']);
 
 export function Typography({
   variant = 'body',

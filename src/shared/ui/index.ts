@@ -23,3 +23,4 @@ export * from './Typography';
 export * from './useBackButton';
 export * from './useSaveGuard';
 export * from './useHeldValue';
+export * from './Title';

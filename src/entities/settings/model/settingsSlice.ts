@@ -2,10 +2,12 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SignalVolume } from '../../../shared/audio';
 import type { ThemeId } from '../../../shared/config';
 import { readStoredValue, writeStoredValue } from '../../../shared/db';
+import type { Language } from '../../../shared/i18n';
 import type { AppThunk } from '../../../shared/store';
 
 /** Preferences of this phone. They stay when the user signs out. */
 export interface Settings {
+  language: Language | 'system';
   theme: ThemeId | 'system';
   loudspeaker: boolean;
   /** Applies to priorities 2 to 5. */
@@ -24,6 +26,7 @@ export interface SettingsRootState {
 const STORAGE_KEY = 'settings';
 
 const DEFAULT_SETTINGS: Settings = {
+  language: 'system',
   theme: 'system',
   loudspeaker: true,
   nightVolume: 'loud',

@@ -5,7 +5,11 @@ import { startRuntime } from '../../../app/runtime/startRuntime';
 import { loadSettings, settingsSlice } from '../../../entities/settings';
 import { applyLanguage, chooseLanguage } from '../model/language';
 
-const PARTS = { reducer: combineSlices(settingsSlice), loaders: [loadSettings, applyLanguage], processes: [] };
+const PARTS = {
+  reducer: combineSlices(settingsSlice),
+  loaders: [loadSettings, applyLanguage],
+  processes: [],
+};
 
 function createDevice(languageTag) {
   return createTestDevice({ deviceInfo: createFakeDeviceInfo(languageTag) });
@@ -36,5 +40,10 @@ it('selects the Russian plural form by count', async () => {
 
   const texts = [1, 2, 5, 21].map(count => services.i18n.t('pin.wrongPin', { count }));
 
-  expect(texts.map(text => /попыт[а-я]+/.exec(text)[0])).toEqual(['попытка', 'попытки', 'попыток', 'попытка']);
+  expect(texts.map(text => /попыт[а-я]+/.exec(text)[0])).toEqual([
+    'попытка',
+    'попытки',
+    'попыток',
+    'попытка',
+  ]);
 });

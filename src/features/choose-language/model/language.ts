@@ -1,4 +1,9 @@
-import { selectSettings, updateSettings, type Settings, type SettingsRootState } from '../../../entities/settings';
+import {
+  selectSettings,
+  updateSettings,
+  type Settings,
+  type SettingsRootState,
+} from '../../../entities/settings';
 import { loadTranslations, matchLanguage } from '../../../shared/i18n';
 import type { AppThunk } from '../../../shared/store';
 
@@ -8,7 +13,8 @@ export const selectLanguageSetting = (state: SettingsRootState) => selectSetting
 export function applyLanguage(): AppThunk<SettingsRootState> {
   return async (_dispatch, getState, { device, i18n }) => {
     const setting = selectLanguageSetting(getState());
-    const language = setting === 'system' ? matchLanguage(device.deviceInfo.getLanguageTag()) : setting;
+    const language =
+      setting === 'system' ? matchLanguage(device.deviceInfo.getLanguageTag()) : setting;
     await loadTranslations(i18n, language);
     const isStillSelected = selectLanguageSetting(getState()) === setting;
     if (isStillSelected) await i18n.changeLanguage(language);

@@ -16,7 +16,8 @@ export function LanguageButton() {
         role="button"
         accessibilityHint={t('common.language.title')}
         onPress={() => setIsSheetOpen(true)}
-        style={({ pressed }) => [styles.button, pressed && { backgroundColor: theme.fill }]}>
+        style={({ pressed }) => [styles.button, pressed && { backgroundColor: theme.fill }]}
+      >
         <Icon name="translate" tone="secondary" />
         <Typography variant="small" tone="secondary">
           {LANGUAGE_NAMES[matchLanguage(i18n.language)]}

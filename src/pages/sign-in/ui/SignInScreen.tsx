@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { LanguageButton } from '../../../features/choose-language';
 import { SIZES, SPACING } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
-import { Button, ErrorText, Icon, IconButton, Page, Typography } from '../../../shared/ui';
+import { Button, ErrorText, Icon, IconButton, Page, Title, Typography } from '../../../shared/ui';
 import { useSignInForm, type SignInProblem } from '../model/useSignInForm';
 import { SignInField } from './SignInField';
 
@@ -36,6 +37,7 @@ export function SignInScreen({ address, onSignedIn }: SignInScreenProps) {
   return (
     <Page
       isScrollable
+      headerActions={<LanguageButton />}
       footer={
         <View style={styles.column}>
           {problem && <ProblemMessage problem={problem} />}
@@ -51,9 +53,7 @@ export function SignInScreen({ address, onSignedIn }: SignInScreenProps) {
         <View style={styles.column}>
           <View style={styles.brand}>
             <Icon name="megaphone" size={64} tone="danger" />
-            <Typography role="heading" variant="title" style={styles.name}>
-              {t('common.appName')}
-            </Typography>
+            <Title text={t('common.appName')} size={32} />
             <Typography tone="secondary">{t('signIn.introduction')}</Typography>
           </View>
           <SignInField
@@ -99,7 +99,6 @@ const styles = StyleSheet.create({
   page: { paddingHorizontal: SPACING.gutter },
   column: { width: '100%', maxWidth: SIZES.contentWidth, alignSelf: 'center', gap: SPACING.gutter },
   brand: { gap: SPACING.sm, marginBottom: SPACING.md },
-  name: { fontSize: 32, lineHeight: 44 },
   problem: { gap: 2 },
   advice: { marginLeft: 28 },
 });

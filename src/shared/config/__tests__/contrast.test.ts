@@ -29,7 +29,12 @@ describe.each(THEME_IDS)('theme %s', themeId => {
   const priorityColors = PRIORITIES.map(priority => getPriorityColors(theme, priority));
 
   it('has readable text on each surface and row tint', () => {
-    const surfaces = [theme.background, theme.faintFill, theme.fill, ...priorityColors.map(({ tint }) => tint)];
+    const surfaces = [
+      theme.background,
+      theme.faintFill,
+      theme.fill,
+      ...priorityColors.map(({ tint }) => tint),
+    ];
 
     expect(findWeakPairs([theme.foreground, theme.secondary], surfaces)).toEqual([]);
   });
@@ -41,7 +46,9 @@ describe.each(THEME_IDS)('theme %s', themeId => {
   });
 
   it('has readable text on each priority fill', () => {
-    expect(priorityColors.flatMap(({ fill, onFill }) => findWeakPairs([onFill], [fill]))).toEqual([]);
+    expect(priorityColors.flatMap(({ fill, onFill }) => findWeakPairs([onFill], [fill]))).toEqual(
+      [],
+    );
   });
 });
 

@@ -23,12 +23,16 @@ const getPlaceholders = text => [...new Set(text.match(/{{.*?}}/g))].sort();
 const englishTexts = new Map(flattenTexts(english));
 
 describe.each(LANGUAGES)('%s', language => {
-  const texts = new Map(language === 'en' ? englishTexts : flattenTexts(require(`../locales/${language}.json`)));
+  const texts = new Map(
+    language === 'en' ? englishTexts : flattenTexts(require(`../locales/${language}.json`)),
+  );
 
   it('has each English key, in each of its own plural forms, and no other key', () => {
     const { pluralCategories } = new Intl.PluralRules(language).resolvedOptions();
     const expectedKeys = [...englishTexts.keys()].flatMap(key =>
-      PLURAL_SUFFIX.test(key) ? pluralCategories.map(form => key.replace(PLURAL_SUFFIX, `_${form}`)) : key,
+      PLURAL_SUFFIX.test(key)
+        ? pluralCategories.map(form => key.replace(PLURAL_SUFFIX, `_${form}`))
+        : key,
     );
 
     expect([...texts.keys()].sort()).toEqual([...new Set(expectedKeys)].sort());
@@ -44,7 +48,9 @@ describe.each(LANGUAGES)('%s', language => {
   });
 
   it('has no blank text and no U+202F, which the fonts lack', () => {
-    expect([...texts].filter(([, text]) => text.trim() === '' || text.includes('\u202f'))).toEqual([]);
+    expect([...texts].filter(([, text]) => text.trim() === '' || text.includes('\u202f'))).toEqual(
+      [],
+    );
   });
 });
 
@@ -54,7 +60,12 @@ it('uses each key in the app or the server', () => {
   // A key that is built at run time, such as `alarms.type.${type}`, matches one segment per variable.
   const keyPatterns = [...appSource.matchAll(/`([a-z]\w*\.[\w.]*\${[^`]*)`/g)].map(
     ([, template]) =>
-      new RegExp(`^${template.split(/\${.*?}/).map(part => part.replace(/\W/g, '\\$&')).join('\\w+')}$`),
+      new RegExp(
+        `^${template
+          .split(/\${.*?}/)
+          .map(part => part.replace(/\W/g, '\\$&'))
+          .join('\\w+')}$`,
+      ),
   );
   const isUsed = key =>
     key.startsWith('server.')

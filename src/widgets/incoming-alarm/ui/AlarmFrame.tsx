@@ -6,7 +6,7 @@ import { useSelector } from 'react-redux';
 import { getAlarmIcon, type AlarmView } from '../../../entities/alarm';
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
 import { createPriorityTheme, SIZES, SPACING } from '../../../shared/config';
-import { ThemeContext, Typography } from '../../../shared/ui';
+import { ThemeContext, Title, Typography } from '../../../shared/ui';
 import { PulsingIcon } from './PulsingIcon';
 import { SilenceButton } from './SilenceButton';
 
@@ -55,16 +55,7 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
         </View>
         <ScrollView contentContainerStyle={[styles.column, styles.summary]}>
           <PulsingIcon icon={getAlarmIcon(alarm)} size={isCompact ? 64 : 148} />
-          <Typography
-            role="heading"
-            variant="title"
-            isCentered
-            numberOfLines={2}
-            adjustsFontSizeToFit
-            style={[styles.type, !isCompact && styles.largeType]}
-          >
-            {typeName}
-          </Typography>
+          <Title text={typeName.toUpperCase()} size={isCompact ? 22 : 32} isCentered />
           {message ? (
             <Typography variant="headline" isCentered numberOfLines={isCompact ? 3 : 4}>
               {message}
@@ -111,7 +102,5 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingVertical: SPACING.sm,
   },
-  type: { textTransform: 'uppercase' },
-  largeType: { fontSize: 28, lineHeight: 40 },
   controls: { gap: SPACING.sm, paddingVertical: SPACING.sm },
 });

@@ -10,7 +10,7 @@ import {
   selectTimer,
 } from '../../../features/protect-lone-worker';
 import { createPriorityTheme, SIZES, SPACING } from '../../../shared/config';
-import { Button, Icon, ThemeContext, Typography, useBackButton } from '../../../shared/ui';
+import { Button, Icon, ThemeContext, Title, Typography, useBackButton } from '../../../shared/ui';
 import { useWorkerAction } from '../lib/useWorkerAction';
 import { Countdown } from './Countdown';
 import { SosButton } from './SosButton';
@@ -37,9 +37,7 @@ export function GraceAlarm() {
       <SafeAreaView role="alertdialog" aria-modal aria-label={title} style={styles.screen}>
         <ScrollView contentContainerStyle={[styles.column, styles.summary]}>
           <Icon name="stopwatch" size={96} />
-          <Typography role="heading" variant="title" isCentered style={styles.title}>
-            {title}
-          </Typography>
+          <Title text={title} size={24} isCentered />
           <Typography variant="bodyMedium" isCentered>
             {t('loneWorker.grace.description')}
           </Typography>
@@ -86,5 +84,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.lg,
   },
   summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  title: { fontSize: 24, lineHeight: 36 },
 });

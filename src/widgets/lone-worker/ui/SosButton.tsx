@@ -5,7 +5,7 @@ import { sendSos, SOS_HOLD_MS } from '../../../features/protect-lone-worker';
 import { ALERT_COLOR, ON_ALERT_COLOR, SIZES, SPACING, THEMES } from '../../../shared/config';
 import { blendColors, combineUnsubscribes, type Unsubscribe } from '../../../shared/lib';
 import { useDevice } from '../../../shared/store';
-import { RaisedPressable, Typography, useTheme } from '../../../shared/ui';
+import { RaisedPressable, Title, Typography, useTheme } from '../../../shared/ui';
 import { useWorkerAction } from '../lib/useWorkerAction';
 
 const STEP_MS = 100;
@@ -78,9 +78,7 @@ export function SosButton() {
       faceStyle={styles.face}
     >
       <View style={[styles.progress, { width: `${(100 * (heldMs ?? 0)) / SOS_HOLD_MS}%` }]} />
-      <Typography variant="title" tone="onAlert" style={styles.label}>
-        {t('loneWorker.sos.label')}
-      </Typography>
+      <Title text={t('loneWorker.sos.label')} size={24} tone="onAlert" isCentered />
       <Typography variant="smallBold" tone="onAlert" isCentered>
         {heldMs === undefined
           ? t('loneWorker.sos.hint')
@@ -93,5 +91,4 @@ export function SosButton() {
 const styles = StyleSheet.create({
   face: { minHeight: SIZES.button, paddingVertical: SPACING.md, overflow: 'hidden' },
   progress: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: PROGRESS_COLOR },
-  label: { fontSize: 24, lineHeight: 34 },
 });
