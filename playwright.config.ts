@@ -20,6 +20,8 @@ export default defineConfig({
       args: [
         '--allow-loopback-in-peer-connection',
         '--autoplay-policy=no-user-gesture-required',
+        // Emulating a GPU costs more CPU than drawing without one.
+        '--disable-gpu',
         '--use-fake-device-for-media-stream',
         '--use-fake-ui-for-media-stream',
       ],

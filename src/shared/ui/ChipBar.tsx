@@ -1,3 +1,4 @@
+import { useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../config';
 import { useDevice } from '../store';
@@ -26,8 +27,20 @@ export function ChipBar<Value extends string | number>({
 }: ChipBarProps<Value>) {
   const theme = useTheme();
   const { haptics } = useDevice();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [barWidth, setBarWidth] = useState(0);
+  const [chipCentres, setChipCentres] = useState<Record<string, number>>({});
+  const selectedCentre = chipCentres[String(selectedValue)];
+
+  useEffect(() => {
+    if (selectedCentre === undefined || barWidth === 0) return;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCentre - barWidth / 2) });
+  }, [selectedCentre, barWidth]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
+      onLayout={event => setBarWidth(event.nativeEvent.layout.width)}
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
@@ -41,6 +54,9 @@ export function ChipBar<Value extends string | number>({
           <Pressable
             key={value}
             role="tab"
+            onLayout={({ nativeEvent: { layout } }) =>
+              setChipCentres(centres => ({ ...centres, [value]: layout.x + layout.width / 2 }))
+            }
             aria-selected={isSelected}
             onPress={() => {
               haptics.play('selection');
