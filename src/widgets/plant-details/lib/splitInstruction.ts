@@ -3,12 +3,19 @@ export interface InstructionPart {
   isDialable: boolean;
 }
 
-/**
- * An international number, a grouped number with a leading zero, or 3 to 15 plain digits. A number
- * that belongs to a word, a decimal, a time, a date or an identifier is not one.
- */
-const NUMBER_PATTERN =
-  /(^|[\s(:,，：、\u3040-\u9fff])(\+\d(?:[ .-]?\(?\d\)?){6,15}|0\d{1,4}(?:[ /]\d{2,8}){1,4}|\d{3,15})(?![\w°%/-]|[.,:]\d)/g;
+const NUMBER_FORMS = [
+  /\+\d(?:[ .-]?\(?\d(?:\)(?=[ -]?\d))?){6,15}/, // +1 (212) 555-0199
+  /0\d{1,4}(?:[ /-]\d{2,8}){1,4}/, // 044 555 01 23
+  /(?:\d{3}-){1,2}\d{4}/, // 555-0123
+  /\d{3,15}/, // 4410
+];
+// The context excludes digits that belong to a word, a decimal, a time, a date or an identifier.
+const PRECEDING_CONTEXT = /^|[a-z]\.|[\s(:,，：、\u3040-\u9fff]/;
+const FOLLOWING_CONTEXT = /(?![\w°%/-]|[.,:]\d)/;
+const NUMBER_PATTERN = new RegExp(
+  `(${PRECEDING_CONTEXT.source})(${NUMBER_FORMS.map(form => form.source).join('|')})${FOLLOWING_CONTEXT.source}`,
+  'g',
+);
 const UNIT_PATTERN =
   /^ ?(°|%|(k?Pa|m?bar|ppm|rpm|k?[VW]|m?A|Hz|mm|cm|m|ml|l|kg|s|min|h)(?![a-zà-ÿ]))/;
 
