@@ -20,24 +20,36 @@ export class Terminal {
 
   private constructor(
     private readonly socket: Socket,
+    private readonly registrar: string,
     private readonly recordingDirectory: string,
   ) {
     // Latin-1 keeps one character per byte, which is the unit of a netstring's length.
     socket.setEncoding('latin1').on('data', text => this.readEvents(String(text)));
   }
 
-  static async connect(controlPort: number, recordingDirectory: string): Promise<Terminal> {
+  static async connect(
+    controlPort: number,
+    registrar: string,
+    recordingDirectory: string,
+  ): Promise<Terminal> {
     const socket = connect(controlPort, '127.0.0.1');
     await once(socket, 'connect');
-    return new Terminal(socket, recordingDirectory);
+    return new Terminal(socket, registrar, recordingDirectory);
   }
 
+  /** Runs `command` as the account `user`. */
   sendCommand(
-    command: 'dial' | 'accept' | 'hangup' | 'hold' | 'resume' | 'uafind',
+    user: string,
+    command: 'dial' | 'accept' | 'hangup' | 'hold' | 'resume',
     params = '',
   ): void {
-    const json = JSON.stringify({ command, params });
-    this.socket.write(`${json.length}:${json},`);
+    for (const request of [
+      { command: 'uafind', params: `sip:${user}@${this.registrar}` },
+      { command, params },
+    ]) {
+      const json = JSON.stringify(request);
+      this.socket.write(`${json.length}:${json},`);
+    }
   }
 
   countEvents(type: string): number {

@@ -11,8 +11,10 @@ import { Terminal } from './Terminal';
 import { createTerminalToneFile } from './tone';
 
 const DOMAIN = '127.0.0.1';
+const FIRST_RTP_PORT = 20_000;
+const RTP_RANGE_SIZE = 200;
 
-/** 2104 and the trunk answer and play a tone, 2103 plays it as early media, and 2108 only rings. */
+/** 2104 and the trunk answer and play a tone, 2103 sends 183 with SDP, and 2108 only rings. */
 const ANSWER_MODES = { 2104: 'auto', trunk: 'auto', 2103: 'early', 2108: 'manual' };
 
 async function isListening(port: number): Promise<boolean> {
@@ -33,6 +35,9 @@ export class TestPbx {
   private webSocketPort = 0;
   private kamailio?: PbxProcess;
   private startedTerminal?: Terminal;
+
+  /** rtpengine shares a bound port with other instances, so `instanceIndex` selects separate ones. */
+  constructor(private readonly instanceIndex = 0) {}
 
   get webSocketUrl(): string {
     return `ws://127.0.0.1:${this.webSocketPort}`;
@@ -59,7 +64,12 @@ export class TestPbx {
     const [webSocketPort = 0, sipPort = 0, rtpenginePort = 0, controlPort = 0] =
       await findFreePorts(4);
     this.webSocketPort = webSocketPort;
+    const relayPort = FIRST_RTP_PORT + 2 * RTP_RANGE_SIZE * this.instanceIndex;
     await this.writeConfiguration(directory, {
+      RELAY_FIRST_PORT: relayPort,
+      RELAY_LAST_PORT: relayPort + RTP_RANGE_SIZE - 1,
+      TERMINAL_FIRST_PORT: relayPort + RTP_RANGE_SIZE,
+      TERMINAL_LAST_PORT: relayPort + 2 * RTP_RANGE_SIZE - 1,
       WEBSOCKET_PORT: webSocketPort,
       SIP_PORT: sipPort,
       RTPENGINE_PORT: rtpenginePort,
@@ -84,11 +94,15 @@ export class TestPbx {
       directory,
     );
     await this.kamailio.waitUntil('listen', () => isListening(webSocketPort));
-    const baresip = startProcess('baresip', '-4', '-f', directory);
+    const baresip = startProcess('baresip', '-4', '-s', '-f', directory);
     await baresip.waitUntil('register', () =>
       Object.keys(ANSWER_MODES).every(user => new RegExp(`${user}@.*200 OK`).test(baresip.output)),
     );
-    this.startedTerminal = await Terminal.connect(controlPort, join(directory, 'recordings'));
+    this.startedTerminal = await Terminal.connect(
+      controlPort,
+      `${DOMAIN}:${sipPort}`,
+      join(directory, 'recordings'),
+    );
   }
 
   /** Adds this PBX to the site file, and gives each test login an account on it. */

@@ -1,6 +1,8 @@
 import { combineSlices, type Action } from '@reduxjs/toolkit';
 import { startRuntime } from '../../src/app/runtime/startRuntime';
 import { alarmsSlice } from '../../src/entities/alarm';
+import { callsSlice } from '../../src/entities/call';
+import { contactsSlice } from '../../src/entities/contact';
 import { pendingActionsSlice } from '../../src/entities/pending-action';
 import { settingsSlice } from '../../src/entities/settings';
 import { soundRulesSlice } from '../../src/entities/sound-rule';
@@ -20,7 +22,9 @@ import type { ProcessThunk } from '../../src/shared/store';
 export const linkReducer = combineSlices(
   alarmsSlice,
   annunciationSlice,
+  callsSlice,
   connectionsSlice,
+  contactsSlice,
   navigationSlice,
   pendingActionsSlice,
   settingsSlice,

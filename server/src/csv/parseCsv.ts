@@ -15,8 +15,8 @@ function parseRecords(text: string, delimiter: string): string[][] {
     record_delimiter: ['\r\n', '\n', '\r'],
     relax_column_count: true,
     relax_quotes: true,
-    // Allows a space between the delimiter and an opening quote.
-    ltrim: true,
+    // Allows spaces outside the quotes of a cell.
+    trim: true,
   });
 }
 

@@ -15,7 +15,6 @@ import { getPeerConnection, terminateSession, type SipLine, type StartSession } 
 /** From `connect()` to the PBX's first progress report, and from the answer to audio. */
 const SETUP_TIMEOUT_MS = 20_000;
 const RING_TIMEOUT_MS = 90_000;
-const RECONNECT_TIMEOUT_MS = 30_000;
 /** JsSIP waits for ICE gathering, which an unreachable TURN server prolongs to 40 s. */
 const ICE_GATHERING_TIMEOUT_MS = 1500;
 /** ICE recovers from a shorter interruption by itself. */
@@ -195,7 +194,7 @@ export class SipCall implements TelephonyCall {
       this.cancelDeadline?.();
       this.setProgress('connected');
     } else if (this.progress === 'connected') {
-      this.setDeadline(RECONNECT_TIMEOUT_MS, 'noConnection');
+      // No deadline: audio can continue without the socket, and JsSIP ends the call if ICE fails.
       this.setProgress('reconnecting');
     }
   }

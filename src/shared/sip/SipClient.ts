@@ -88,7 +88,8 @@ export class SipClient implements TelephonyClient {
   }
 
   private async start(account: ApiSchemas['SipAccount']): Promise<void> {
-    const JsSIP = await import('jssip');
+    // JsSIP answers an incoming INVITE with 488 unless WebRTC's globals are already defined.
+    const [JsSIP] = await Promise.all([import('jssip'), this.device.loadWebRtc()]);
     if (this.isStopped) return;
     const socket = new SipSocket(this.device, account.webSocketUrls, account.domain);
     const userAgent = new JsSIP.UA({

@@ -1,11 +1,14 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { DeviceContact } from '../../../shared/device';
 import { parseDialString, resolveDialTarget, type DialPlan } from '../../../shared/dial-plan';
 import { extractDigits, foldSearchText, toKeypadDigits } from './searchText';
 import { getSortKey } from './sections';
-import type { Contact, ContactNumber, Directory, DirectoryEntry, IndexedContact } from './types';
+import type { Contact, Directory, DirectoryEntry, IndexedContact } from './types';
 
 /** Every spelling of one public number ends in the same digits. */
 const SUFFIX_LENGTH = 6;
+/** Most stored numbers match this, which spares them the full parser. */
+const PLAIN_NUMBER = /^\+?\d[\d ()-]{0,30}$/;
 
 function fromDirectoryEntry(systemId: string, entry: DirectoryEntry): Contact {
   return {
@@ -22,7 +25,9 @@ function fromDirectoryEntry(systemId: string, entry: DirectoryEntry): Contact {
 }
 
 function fromDeviceContact(deviceContact: DeviceContact): Contact[] {
-  const numbers = deviceContact.numbers.filter(({ number }) => parseDialString(number));
+  const numbers = deviceContact.numbers.filter(
+    ({ number }) => PLAIN_NUMBER.test(number) || parseDialString(number),
+  );
   if (!numbers[0]) return [];
   const name = deviceContact.name.trim() || deviceContact.company?.trim() || numbers[0].number;
   const affiliations = [deviceContact.company, deviceContact.department];
@@ -42,50 +47,65 @@ function getNumberKey(number: string, plan: DialPlan): string {
   return target ? target.displayNumber + target.postDialDigits : number;
 }
 
-// Parsing a number is about a hundred times slower than comparing its digits, so that comes first.
-function isSameNumber(first: string, second: string, plan: DialPlan): boolean {
-  const [firstDigits, secondDigits] = [extractDigits(first), extractDigits(second)];
-  const areBothPublic = Math.min(firstDigits.length, secondDigits.length) > plan.maxExtensionLength;
-  if (areBothPublic && !firstDigits.endsWith(secondDigits.slice(-SUFFIX_LENGTH))) return false;
-  return getNumberKey(first, plan) === getNumberKey(second, plan);
-}
-
-function removeDuplicateNumbers(numbers: ContactNumber[], plan: DialPlan): ContactNumber[] {
-  return numbers.filter(({ number }, index) =>
-    numbers.slice(0, index).every(earlier => !isSameNumber(earlier.number, number, plan)),
-  );
+/** The last digits of the public number, if there is one. It needs no libphonenumber-js. */
+function getNumberSuffix(number: string, plan: DialPlan): string {
+  const digits = extractDigits(number);
+  const isExtension = digits.length <= plan.maxExtensionLength && plan.numberRanges.length > 0;
+  const publicNumber = isExtension ? resolveDialTarget(digits, plan)?.mobileNumber : undefined;
+  return (publicNumber ?? digits).slice(-SUFFIX_LENGTH);
 }
 
 /**
- * Merges a device contact into an earlier contact with the same name and a number in common. Two
- * people can share a name, so the name alone merges nothing.
+ * Drops repeated numbers, and merges a device contact into an earlier one with the same name and a
+ * number in common. Two people can share a name, so the name alone merges nothing.
  */
 function mergeDuplicates(namesakes: Contact[], plan: DialPlan): Contact[] {
+  if (namesakes.length === 1 && namesakes[0]?.numbers.length === 1) return namesakes;
   const mergedContacts: Contact[] = [];
+  // Parsing is slow, so only numbers with an equal suffix are parsed and compared.
+  const ownersBySuffix = new Map<string, { number: string; owner: Contact }[]>();
+  const listOwners = (number: string, suffix: string) =>
+    (ownersBySuffix.get(suffix) ?? [])
+      .filter(
+        other =>
+          other.number === number ||
+          getNumberKey(other.number, plan) === getNumberKey(number, plan),
+      )
+      .map(({ owner }) => owner);
+
   for (const contact of namesakes) {
-    const original =
-      contact.systemId === undefined &&
-      mergedContacts.find(({ numbers }) =>
-        numbers.some(first =>
-          contact.numbers.some(second => isSameNumber(first.number, second.number, plan)),
-        ),
-      );
-    if (original) {
-      original.numbers = removeDuplicateNumbers([...original.numbers, ...contact.numbers], plan);
-      original.isDefaultFavourite ||= contact.isDefaultFavourite;
-    } else {
-      mergedContacts.push({ ...contact, numbers: removeDuplicateNumbers(contact.numbers, plan) });
+    const numbers = contact.numbers.map(entry => ({
+      entry,
+      suffix: getNumberSuffix(entry.number, plan),
+    }));
+    const [original] = contact.systemId
+      ? []
+      : numbers.flatMap(({ entry, suffix }) => listOwners(entry.number, suffix));
+    const owner: Contact = original ?? { ...contact, numbers: [] };
+    if (!original) mergedContacts.push(owner);
+    owner.isDefaultFavourite ||= contact.isDefaultFavourite;
+    for (const { entry, suffix } of numbers) {
+      if (listOwners(entry.number, suffix).includes(owner)) continue;
+      owner.numbers.push(entry);
+      ownersBySuffix.set(suffix, [
+        ...(ownersBySuffix.get(suffix) ?? []),
+        { number: entry.number, owner },
+      ]);
     }
   }
   return mergedContacts;
 }
 
-function indexContact(contact: Contact, foldedName: string): IndexedContact {
-  const details = [contact.department, contact.room].filter(Boolean).join(' ');
+function indexContact(
+  contact: Contact,
+  foldedName: string,
+  foldDetail: (text: string) => string,
+): IndexedContact {
+  const { department = '', room = '' } = contact;
   return {
     contact,
     nameText: ` ${foldedName}`,
-    fullText: details ? `${foldedName} ${foldSearchText(details)}` : foldedName,
+    fullText: `${foldedName} ${foldDetail(department)} ${foldDetail(room)}`,
     digitText: ` ${contact.numbers.map(({ number }) => extractDigits(number)).join(' ')} `,
     keypadText: ` ${toKeypadDigits(foldedName)}`,
   };
@@ -100,6 +120,8 @@ export function buildPhoneBook(
   const directoryContacts = Object.entries(directoryBySystemId).flatMap(([systemId, { entries }]) =>
     entries.map(entry => fromDirectoryEntry(systemId, entry)),
   );
+  // Departments and rooms repeat.
+  const foldDetail = weakMapMemoize(foldSearchText);
   const contactsByName = new Map<string, Contact[]>();
   for (const contact of [...directoryContacts, ...deviceContacts.flatMap(fromDeviceContact)]) {
     const foldedName = foldSearchText(contact.name);
@@ -111,7 +133,9 @@ export function buildPhoneBook(
     .map(([foldedName, namesakes]) => ({ foldedName, namesakes, sortKey: getSortKey(foldedName) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .flatMap(({ foldedName, namesakes }) =>
-      mergeDuplicates(namesakes, plan).map(contact => indexContact(contact, foldedName)),
+      mergeDuplicates(namesakes, plan).map(contact =>
+        indexContact(contact, foldedName, foldDetail),
+      ),
     );
 }
 
@@ -124,14 +148,16 @@ export function findContactByNumber(
 ): Contact | undefined {
   const target = resolveDialTarget(number, plan);
   if (!target) return undefined;
+  // The end of a stored number must match, or a short extension would select thousands to parse.
   const suffixes = [target.displayNumber, target.mobileNumber ?? target.displayNumber].map(
-    spelling => `${extractDigits(spelling).slice(-SUFFIX_LENGTH)} `,
+    spelling => `${extractDigits(spelling + target.postDialDigits).slice(-SUFFIX_LENGTH)} `,
   );
+  const numberKey = getNumberKey(number, plan);
   const matches = phoneBook
     .filter(({ digitText }) => suffixes.some(suffix => digitText.includes(suffix)))
     .map(({ contact }) => contact)
     .filter(contact =>
-      contact.numbers.some(other => getNumberKey(other.number, plan) === target.displayNumber),
+      contact.numbers.some(other => getNumberKey(other.number, plan) === numberKey),
     );
   return (
     matches.find(contact => contact.systemId === systemId) ??

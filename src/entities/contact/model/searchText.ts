@@ -36,6 +36,7 @@ const KEYPAD_DIGITS = new Map(
 
 /** Folds case, accents, width and kana, and leaves words that single spaces separate. */
 export function foldSearchText(text: string): string {
+  if (/^[a-z\d]+( [a-z\d]+)*$/i.test(text)) return text.toLowerCase();
   return foldText(normaliseDigits(text))
     .replace(/[æđðıłøœþς]/g, letter => PLAIN_LETTERS[letter] ?? letter)
     .replace(/[\u30a1-\u30f6]/g, kana => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET))
@@ -46,11 +47,12 @@ export function foldSearchText(text: string): string {
 }
 
 export function extractDigits(number: string): string {
-  return normaliseDigits(number)
-    .replace('(0)', '')
-    .replace(/[^\d*#]/g, '');
+  const asciiNumber = /[^ -~]/.test(number) ? normaliseDigits(number) : number;
+  return asciiNumber.replace(/\(0\)|[^\d*#]/g, '');
 }
 
 export function toKeypadDigits(foldedText: string): string {
-  return foldedText.replace(/[^ \d]/g, letter => KEYPAD_DIGITS.get(letter) ?? '-');
+  let digits = '';
+  for (const character of foldedText) digits += KEYPAD_DIGITS.get(character) ?? character;
+  return digits;
 }

@@ -13,7 +13,6 @@ import type { TelephonyState } from './types';
 const RINGTONE_PRIORITY = 2.5;
 const RINGTONE_PAUSE_MS = 1500;
 const RINGBACK_INTERVAL_MS = 4000;
-const RECONNECT_TONE_INTERVAL_MS = 5000;
 const ENDED_CALL_DISPLAY_MS = 2000;
 const FAILED_CALL_DISPLAY_MS = 8000;
 
@@ -44,14 +43,11 @@ function signalPhase(call: Call): ProcessThunk<TelephonyState> {
         });
       case 'ringing':
         return dispatch(repeatEvery(RINGBACK_INTERVAL_MS, async () => audio.playTone('ringback')));
-      case 'reconnecting':
-        return dispatch(
-          repeatEvery(RECONNECT_TONE_INTERVAL_MS, async () => audio.playTone('attention')),
-        );
       case 'ended':
         return dispatch(signalEnd(call));
       default:
         if (call.phase === 'connected') device.haptics.play('success');
+        if (call.phase === 'reconnecting') device.haptics.play('warning');
         return () => undefined;
     }
   };

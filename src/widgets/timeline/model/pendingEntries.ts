@@ -26,9 +26,13 @@ export function predictEntry(
   frame: ActionFrame,
   recordId: string,
   earlierEntries: { type: EntryType }[],
-): { type: EntryType; text?: string } | undefined {
+): Pick<ApiSchemas['TimelineEntry'], 'type' | 'text' | 'call'> | undefined {
   if (isAlarmActionFrame(frame) && frame.alarmId === recordId) {
     return { type: ALARM_ENTRY_TYPES[frame.type], text: frame.comment };
+  }
+  if (frame.type === 'call.report' && frame.alarmId === recordId) {
+    const { number, outcome, durationSec } = frame;
+    return { type: outcome ? 'callEnded' : 'callStarted', call: { number, outcome, durationSec } };
   }
   if (frame.type === 'comment.add' && frame.parentId === recordId) {
     return { type: 'commented', text: frame.text };
