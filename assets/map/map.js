@@ -65,7 +65,7 @@ function createStreetLayer({ box, minZoom, maxZoom, attribution }) {
   });
 }
 
-const streetLayer = window.siteTileset && createStreetLayer(window.siteTileset).addTo(map);
+const streetLayer = globalThis.siteTileset && createStreetLayer(globalThis.siteTileset).addTo(map);
 const worldLayer = new TintedTileLayer({
   directory: 'world',
   maxNativeZoom: WORLD_TILE_MAX_ZOOM,

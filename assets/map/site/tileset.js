@@ -1,2 +1,2 @@
 // This build has no street tiles. `npm run generate:site-tiles` adds them and replaces this file.
-window.siteTileset = null;
+globalThis.siteTileset = null;
