@@ -1,6 +1,5 @@
-import { z } from 'zod';
-import { getTestLogin, readDevelopmentSite } from '../dev/installation';
 import { expect, test } from './support';
+import { requireFirstGroup } from './support/requireFirstGroup';
 
 test('the set-up link fills in the server address', async ({ installation, openPhone }) => {
   const phone = await openPhone();
@@ -63,11 +62,7 @@ test('the last person of a required group is warned before going off duty', asyn
   openPhone,
 }) => {
   const phone = await openPhone('m.keller');
-  const [groupName = ''] = getTestLogin('m.keller').groupNames;
-  const groups = z.array(z.object({ name: z.string() })).parse(readDevelopmentSite().groups);
-  await installation.applySite({
-    groups: groups.map(({ name }) => ({ name, isRequired: name === groupName })),
-  });
+  const groupName = await requireFirstGroup(installation, 'm.keller');
   await phone.press('On duty');
 
   await phone.page.getByRole('switch').click();

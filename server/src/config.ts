@@ -72,7 +72,10 @@ export function loadConfig(environment: Environment): Config {
 }
 
 /** Rethrows the failure of `work` with the names of the settings that caused it. */
-export async function attributeToSettings<Result>(names: string, work: () => Promise<Result>) {
+export async function attributeToSettings<Result>(
+  names: string,
+  work: () => Result | Promise<Result>,
+) {
   try {
     return await work();
   } catch (cause) {

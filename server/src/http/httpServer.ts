@@ -19,7 +19,7 @@ export async function readTlsOptions(config: Config): Promise<SecureContextOptio
     cert: await attributeToSettings('TLS_CERT_FILE', () => readFile(TLS_CERT_FILE)),
     key: await attributeToSettings('TLS_KEY_FILE', () => readFile(TLS_KEY_FILE)),
   };
-  return attributeToSettings('TLS_CERT_FILE, TLS_KEY_FILE', async () => {
+  return attributeToSettings('TLS_CERT_FILE, TLS_KEY_FILE', () => {
     // createSecureContext() accepts an empty file, and every handshake then fails.
     if (options.cert.length === 0 || options.key.length === 0) throw new Error('a file is empty');
     createSecureContext(options);
