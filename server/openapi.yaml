@@ -772,6 +772,9 @@ components:
           maxItems: 5
           items: { $ref: '#/components/schemas/UserSummary' }
         canResolve: { type: boolean, description: Whether a responder may clear the alarm }
+        isPersonal:
+          type: boolean
+          description: True if the alarm is for named users, not for groups. It signals off duty too
         escalation:
           description: Present while the escalation timer runs
           type: object

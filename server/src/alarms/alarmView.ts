@@ -51,6 +51,7 @@ export function createRecipientView(alarm: AlarmSnapshot, ownResponse: OwnRespon
     requiresPin: policy.requiresPin,
     responseMode: policy.responseMode,
     canResolve: policy.canResolve,
+    isPersonal: policy.steps[0]?.userIds?.length ? true : undefined,
     responderCount: acknowledgedIds.length,
     escalation: getEscalation(alarm),
   };

@@ -4,6 +4,7 @@ import { updateSettings } from '../../../entities/settings';
 import { updateSoundRules } from '../../../entities/sound-rule';
 import { selectIsOnline } from '../../../entities/system';
 import { respondToAlarm } from '../../respond-to-alarm';
+import { setDuty } from '../../set-duty';
 import { SILENCE_DURATION_MS, silenceAlarms } from '..';
 
 const FIRE = { type: 'fire', priority: 1, responseMode: 'all', location: 'Kitchen' } as const;
@@ -196,4 +197,21 @@ it('field failure 22: an acknowledgement at 59 s ends the sound, also with no se
   await phone.advance(20_000);
 
   expect(phone.listSounds()).toHaveLength(soundCount);
+});
+
+it('stays silent off duty when an earlier alarm starts a new round', async () => {
+  const { id } = await phone.raiseAlarm({ state: 'acknowledged', ownResponse: 'acknowledged' });
+  await phone.runtime.dispatch(setDuty(false));
+
+  await phone.updateAlarm(id, { state: 'new', ownResponse: undefined, signalRound: 2 });
+
+  expect(phone.listSounds()).toEqual([]);
+});
+
+it('sounds a personal alarm off duty', async () => {
+  await phone.runtime.dispatch(setDuty(false));
+
+  await phone.raiseAlarm({ type: 'other', priority: 2, isPersonal: true });
+
+  expect(phone.listSounds()).toEqual(['medium']);
 });

@@ -9,7 +9,7 @@ import {
 } from '../../../entities/alarm';
 import { selectSettings, type SettingsRootState } from '../../../entities/settings';
 import type { SoundRulesState } from '../../../entities/sound-rule';
-import type { SystemsState } from '../../../entities/system';
+import { selectIsOnDuty, type DutyState, type SystemsState } from '../../../entities/system';
 import type { SignalVolume } from '../../../shared/audio';
 import type { Annunciation } from './annunciationSlice';
 
@@ -29,19 +29,28 @@ export function isFullScreenAlarm(alarm: Alarm): boolean {
   return isAwaitingResponse(alarm) && alarm.priority <= LOWEST_FULL_SCREEN_PRIORITY;
 }
 
+const selectOnDutySystemIds = createSelector(
+  [(state: DutyState) => state.systems, (state: DutyState) => state.pendingActions],
+  (systems, pendingActions) =>
+    systems.items.map(({ id }) => id).filter(id => selectIsOnDuty({ systems, pendingActions }, id)),
+  { memoizeOptions: { resultEqualityCheck: (first, second) => first.join() === second.join() } },
+);
+
 /**
  * Unanswered alarms and information alarms by priority. Unlike in the inbox, the oldest comes first,
  * so that a new alarm of equal priority never replaces the one that is sounding and on screen.
+ * Off duty, the user keeps the alarms that they had, but only personal ones signal.
  */
 export const selectSignalledAlarms = createSelector(
-  [selectActiveAlarms, (state: AlarmViewsState) => state.alarms],
-  (alarms, alarmsBySystemId) => {
+  [selectActiveAlarms, (state: AlarmViewsState) => state.alarms, selectOnDutySystemIds],
+  (alarms, alarmsBySystemId, onDutySystemIds) => {
     // The alarms of one server transaction share createdAt. The store keeps their arrival order.
     const storedIds = Object.values(alarmsBySystemId).flatMap(Object.keys);
     const indexesById = new Map(storedIds.map((id, index) => [id, index]));
     const getArrivalIndex = (alarm: Alarm) => indexesById.get(alarm.id) ?? 0;
     return alarms
       .filter(alarm => alarm.state === 'new' || alarm.state === 'escalated')
+      .filter(alarm => alarm.isPersonal || onDutySystemIds.includes(alarm.systemId))
       .sort(
         (first, second) =>
           first.priority - second.priority ||
