@@ -1,6 +1,7 @@
 import { Router } from 'express';
 import { PROTOCOL_VERSION } from '../api/apiDocument.js';
 import type { Schemas } from '../api/types.js';
+import { runTransaction } from '../db/database.js';
 import { Problem } from '../http/problem.js';
 import { createBatcher } from '../lib/batcher.js';
 import type { ServerContext, ServerModule } from '../serverModule.js';
@@ -43,8 +44,8 @@ export function createRealtimeModule(context: ServerContext): ServerModule {
   bus.on('resumed', () => {
     logger.info('Delivery resumed');
     // Publishing reloads the site through the queue, where a failure is retried.
-    publishMessage(db, siteTopic, null).catch((error: unknown) =>
-      logger.error({ err: error }, 'Site reload failed'),
+    runTransaction(db, transaction => publishMessage(transaction, siteTopic, null)).catch(
+      (error: unknown) => bus.reportFailure(error),
     );
   });
   bus.subscribe(siteTopic, () => site.refresh());
