@@ -1,0 +1,63 @@
+/**
+ * Lists the visible text that is clipped or broken inside a word, and the controls that are too
+ * small or have no accessible name. It runs in the page, so it can use no import.
+ */
+export function findLayoutFaults(): string[] {
+  const MIN_TARGET_SIZE = 48;
+  const TOLERANCE = 1.5;
+  const CONTROL_SELECTOR =
+    'input, textarea, [role=button], [role=tab], [role=switch], [role=radio], [role=checkbox], [role=slider]';
+  const faults = new Set<string>();
+
+  const isDisplayed = (element: Element) =>
+    element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
+    element.getBoundingClientRect().width > 0;
+
+  function isClipped(element: Element, text: DOMRect): boolean {
+    let isScrollableX = false;
+    let isScrollableY = false;
+    for (let ancestor = element; ancestor; ancestor = ancestor.parentElement) {
+      const { overflowX, overflowY } = getComputedStyle(ancestor);
+      isScrollableX ||= overflowX === 'auto' || overflowX === 'scroll';
+      isScrollableY ||= overflowY === 'auto' || overflowY === 'scroll';
+      if (overflowX === 'visible') continue;
+      const box = ancestor.getBoundingClientRect();
+      const excessX = Math.max(box.left - text.left, text.right - box.right);
+      // The glyph box may exceed the line box, so only a hidden third of a line counts.
+      const excessY = Math.max(box.top - text.top, text.bottom - box.bottom);
+      if (!isScrollableX && excessX > TOLERANCE) return true;
+      if (!isScrollableY && excessY > text.height / 3) return true;
+    }
+    return false;
+  }
+
+  function checkText(node: Node) {
+    const range = document.createRange();
+    range.selectNodeContents(node);
+    if ([...range.getClientRects()].some(line => isClipped(node.parentElement, line))) {
+      faults.add(`clipped: ${node.textContent}`);
+    }
+    const words = node.textContent.matchAll(/[\p{Script=Latin}\p{Script=Cyrillic}]{2,}/gu);
+    for (const { 0: word, index } of words) {
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      const lineTops = new Set([...range.getClientRects()].map(line => line.top));
+      if (lineTops.size > 1) faults.add(`broken word: ${word}`);
+    }
+  }
+
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  while (walker.nextNode()) {
+    if (isDisplayed(walker.currentNode.parentElement)) checkText(walker.currentNode);
+  }
+
+  for (const control of [...document.querySelectorAll(CONTROL_SELECTOR)].filter(isDisplayed)) {
+    const name = control.getAttribute('aria-label') || control.textContent;
+    const { width, height } = control.getBoundingClientRect();
+    if (!name) faults.add(`no accessible name: ${control.role ?? control.tagName}`);
+    if (Math.min(width, height) < MIN_TARGET_SIZE - TOLERANCE) {
+      faults.add(`small target: ${name} (${Math.round(width)}x${Math.round(height)})`);
+    }
+  }
+  return [...faults];
+}
