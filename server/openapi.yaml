@@ -63,9 +63,60 @@ paths:
       responses:
         '204': { description: Signed out }
         default: { $ref: '#/components/responses/Problem' }
+  /auth/pin:
+    post:
+      operationId: changePin
+      summary: Changes the caller's PIN, and revokes their other sessions
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PinChange' }
+      responses:
+        '204': { description: Changed }
+        default: { $ref: '#/components/responses/Problem' }
 
   # Alarms
   /alarms:
+    get:
+      operationId: listAlarms
+      summary: The caller's alarm history, newest first, in pages of 50
+      parameters:
+        - name: query
+          in: query
+          description: Each word must occur in the message or the location. Ignores case and accents
+          allowEmptyValue: true
+          allowReserved: true
+          schema: { type: string, maxLength: 200 }
+        - name: type
+          in: query
+          schema: { $ref: '#/components/schemas/AlarmType' }
+        - name: from
+          in: query
+          description: The earliest `createdAt`, inclusive
+          allowReserved: true
+          schema: { $ref: '#/components/schemas/Timestamp' }
+        - name: to
+          in: query
+          description: The latest `createdAt`, exclusive
+          allowReserved: true
+          schema: { $ref: '#/components/schemas/Timestamp' }
+        - name: isCleared
+          in: query
+          description: If true, omits active alarms
+          schema: { type: boolean }
+        - name: cursor
+          in: query
+          description: The previous page's `nextCursor`
+          schema:
+            { type: string, pattern: '^[0-9]{1,14}_[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$' }
+      responses:
+        '200':
+          description: One page
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AlarmPage' }
+        default: { $ref: '#/components/responses/Problem' }
     post:
       operationId: createAlarm
       summary: Raises an alarm
@@ -496,6 +547,32 @@ paths:
         default: { $ref: '#/components/responses/Problem' }
 
   # Settings and administration
+  /sound-rules:
+    get:
+      operationId: getSoundRules
+      summary: The sound rules of the site file
+      responses:
+        '200':
+          description: The rules
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/SiteSoundRules' }
+        default: { $ref: '#/components/responses/Problem' }
+  /sound-files:
+    get:
+      operationId: getSoundFile
+      summary: Reads the audio file of a sound rule
+      parameters:
+        - name: hash
+          in: query
+          required: true
+          schema: { type: string, pattern: '^[0-9a-f]{1,64}$' }
+      responses:
+        '200':
+          description: A WAV, MP3 or M4A file
+          content:
+            application/octet-stream: {}
+        default: { $ref: '#/components/responses/Problem' }
   /metrics:
     get:
       operationId: getMetrics
@@ -788,6 +865,12 @@ components:
           $ref: '#/components/schemas/Timestamp'
           description: The first acknowledgement by anyone
         clearedAt: { $ref: '#/components/schemas/Timestamp' }
+    AlarmPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Alarm' } }
+        nextCursor: { type: [string, 'null'], description: Null on the last page }
     TimelineEntry:
       type: object
       required: [id, type, occurredAt]
@@ -1539,6 +1622,35 @@ components:
         occurredAt: { $ref: '#/components/schemas/Timestamp' }
 
     # Settings and administration
+    PinChange:
+      type: object
+      required: [currentPin, newPin]
+      properties:
+        currentPin: { type: string, pattern: '^[0-9]{4,6}$' }
+        newPin: { type: string, pattern: '^[0-9]{4,6}$' }
+    AlarmSoundName:
+      type: string
+      enum: [fire, emergency, intrusion, high, medium, low, information]
+    SiteSoundRules:
+      type: object
+      required: [rules]
+      properties:
+        rules:
+          type: array
+          items:
+            type: object
+            required: [type]
+            properties:
+              type: { $ref: '#/components/schemas/AlarmType' }
+              level: { $ref: '#/components/schemas/AlarmRank' }
+              priority: { $ref: '#/components/schemas/AlarmRank' }
+              sound: { $ref: '#/components/schemas/AlarmSoundName' }
+              file:
+                type: object
+                required: [name, hash]
+                properties:
+                  name: { type: string }
+                  hash: { type: string, description: The SHA-256 of the content }
     DeviceStatus:
       type: object
       required: [appVersion, failedChecks]

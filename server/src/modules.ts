@@ -7,6 +7,7 @@ import { createConnectorModule } from './connectors/connectorModule.js';
 import { createCoverageModule } from './coverage/coverageModule.js';
 import { createEscalationModule } from './escalation/escalationModule.js';
 import { createGuestModule } from './guests/guests.js';
+import { createHistoryModule } from './history/historyModule.js';
 import { createLicenceModule } from './licence/licenceModule.js';
 import { createLoneWorkerModule } from './lone-worker/loneWorkerModule.js';
 import { createMailModule } from './mail/mailModule.js';
@@ -15,6 +16,7 @@ import { createPresenceModule } from './presence/presenceModule.js';
 import { createRealtimeModule } from './realtime/realtimeModule.js';
 import { createRetentionModule } from './retention/retention.js';
 import type { ServerModuleFactory } from './serverModule.js';
+import { createSoundModule } from './sounds/soundModule.js';
 import { createStaffModule } from './staff/staffModule.js';
 import { createStatusModule } from './status/statusModule.js';
 import { createTaskModule } from './tasks/taskModule.js';
@@ -29,6 +31,8 @@ export const moduleFactories: ServerModuleFactory[] = [
   createPresenceModule,
   createLicenceModule,
   createAlarmModule,
+  createHistoryModule,
+  createSoundModule,
   createEscalationModule,
   createLoneWorkerModule,
   createMailModule,

@@ -1,6 +1,7 @@
 import type { Schemas } from '../api/types.js';
 import { USER_SUMMARY_JSON } from '../auth/users.js';
 import { queryRows, type Queryable, type Transaction } from '../db/database.js';
+import { getSearchText } from '../history/searchText.js';
 import { sanitiseText, serialiseJson } from '../lib/text.js';
 import type { AlarmRecord } from './alarmRecord.js';
 
@@ -42,7 +43,8 @@ const COLUMNS = {
 } satisfies Record<keyof AlarmRecord, string>;
 
 const COLUMN_ENTRIES = Object.entries(COLUMNS);
-const COLUMN_LIST = Object.values(COLUMNS).join(', ');
+const WRITTEN_COLUMNS = [...Object.values(COLUMNS), 'search_text'];
+const COLUMN_LIST = WRITTEN_COLUMNS.join(', ');
 
 /** SQL that formats a timestamptz as `Date.toISOString` does. */
 export function formatSqlTimestamp(expression: string): string {
@@ -79,14 +81,15 @@ export interface AlarmSnapshot extends Omit<AlarmRecord, 'recipientIds'> {
 const COLUMN_BY_PROPERTY = new Map(COLUMN_ENTRIES);
 
 function serialiseRows(records: AlarmRecord[]): string {
-  const rows = records.map(record =>
-    Object.fromEntries(
+  const rows = records.map(record => ({
+    search_text: getSearchText(record),
+    ...Object.fromEntries(
       Object.entries(record).flatMap(([property, value]: [string, unknown]) => {
         const column = COLUMN_BY_PROPERTY.get(property);
         return column ? [[column, value]] : [];
       }),
     ),
-  );
+  }));
   return serialiseJson(rows);
 }
 
@@ -104,9 +107,9 @@ export async function insertAlarms(db: Queryable, records: AlarmRecord[]): Promi
 }
 
 export async function updateAlarms(db: Queryable, records: AlarmRecord[]): Promise<void> {
-  const assignments = Object.values(COLUMNS)
-    .filter(column => column !== 'id')
-    .map(column => `${column} = changed.${column}`);
+  const assignments = WRITTEN_COLUMNS.filter(column => column !== 'id').map(
+    column => `${column} = changed.${column}`,
+  );
   await db.query(
     `UPDATE alarms SET ${assignments.join(', ')}
      FROM json_populate_recordset(NULL::alarms, $1) AS changed

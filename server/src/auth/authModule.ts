@@ -6,6 +6,7 @@ import { getUnique } from '../lib/collections.js';
 import type { ServerContext, ServerModule } from '../serverModule.js';
 import { siteTopic } from '../site/siteStore.js';
 import { getSession } from './authentication.js';
+import { changePin } from './changePin.js';
 import { refreshAllConnections, refreshConnections } from './profiles.js';
 import { signIn, signOut } from './signIn.js';
 import { deleteExpiredFailures } from './throttling.js';
@@ -25,6 +26,10 @@ export function createAuthModule(context: ServerContext): ServerModule {
       response.set('Cache-Control', 'no-store').json(result);
     },
   );
+  router.post('/auth/pin', async (request: ValidatedRequest<Schemas['PinChange']>, response) => {
+    await changePin(db, getSession(request), request.body, getClientOrigin(request));
+    response.status(204).end();
+  });
   router.post('/auth/logout', async (request, response) => {
     await signOut(context, getSession(request));
     response.status(204).end();

@@ -10,6 +10,7 @@ import { policiesSchema } from './sections/policies.js';
 import { retentionSchema } from './sections/retention.js';
 import { routingSchema } from './sections/routing.js';
 import { serversSchema } from './sections/servers.js';
+import { soundRulesSchema } from './sections/soundRules.js';
 import { telephonySchema } from './sections/telephony.js';
 import { alarmTemplatesSchema, taskTemplatesSchema } from './sections/templates.js';
 import { voiceSchema } from './sections/voice.js';
@@ -36,6 +37,7 @@ export const siteSchema = z.strictObject({
   voice: voiceSchema,
   loneWorker: loneWorkerSchema,
   map: mapSchema,
+  soundRules: soundRulesSchema,
 });
 
 export type Site = z.output<typeof siteSchema>;

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import { Command } from 'commander';
 import { stringify } from 'yaml';
 import { queryOne, runTransaction, type Queryable } from '../../db/database.js';
@@ -6,6 +7,7 @@ import { listSiteChanges } from '../../site/siteChanges.js';
 import { parseSiteFile } from '../../site/siteFile.js';
 import { siteSchema, type Site } from '../../site/siteSchema.js';
 import { applySiteFile } from '../../site/siteStore.js';
+import { readSoundFiles, replaceSoundFiles } from '../../sounds/soundFiles.js';
 import { listAccounts } from '../../staff/accounts.js';
 import { useDatabase } from '../support.js';
 
@@ -29,12 +31,17 @@ async function warnOfUnlistedGroups(db: Queryable, site: Site): Promise<void> {
 async function applySite(file: string, { dryRun }: { dryRun?: boolean }): Promise<void> {
   const text = await readFile(file, 'utf8');
   const document = parseSiteFile(text);
+  const site = siteSchema.parse(document);
+  const soundFiles = await readSoundFiles(site, dirname(file));
   await useDatabase(async db => {
     const changes = listSiteChanges((await readSiteDocument(db)) ?? {}, document);
     console.log(changes.join('\n') || 'No changes');
-    await warnOfUnlistedGroups(db, siteSchema.parse(document));
+    await warnOfUnlistedGroups(db, site);
     if (dryRun) return console.log('Dry run: the file is valid, and nothing was applied');
-    const version = await runTransaction(db, transaction => applySiteFile(transaction, text));
+    const version = await runTransaction(db, async transaction => {
+      await replaceSoundFiles(transaction, soundFiles);
+      return applySiteFile(transaction, text);
+    });
     console.log(`Applied site version ${version}`);
   });
 }
