@@ -1,0 +1,3 @@
+export * from './model/importSoundFile';
+export * from './model/startSiteSoundSync';
+export * from './model/userRules';

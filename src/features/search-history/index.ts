@@ -1,0 +1,3 @@
+export * from './model/dateRange';
+export * from './model/matching';
+export * from './model/useAlarmHistory';

@@ -1,0 +1,107 @@
+import type { TFunction } from 'i18next';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, Text, View } from 'react-native';
+import {
+  describeResponders,
+  getAlarmIcon,
+  getAlarmMessage,
+  type Alarm,
+} from '../../../entities/alarm';
+import { splitAtMatches } from '../../../features/search-history';
+import { SPACING } from '../../../shared/config';
+import { formatDuration, formatTime } from '../../../shared/i18n';
+import type { RecordReference } from '../../../shared/navigation';
+import {
+  Disc,
+  Icon,
+  PriorityTag,
+  Typography,
+  useTheme,
+  type IconName,
+  type Tone,
+} from '../../../shared/ui';
+
+interface HistoryRowProps {
+  alarm: Alarm;
+  query: string;
+  isSelected: boolean;
+  onSelect(record: RecordReference): void;
+}
+
+function getOutcome(t: TFunction, alarm: Alarm): { icon: IconName; label: string; tone: Tone } {
+  const responders = describeResponders(t, alarm);
+  if (responders) {
+    const { ackAt, createdAt } = alarm;
+    const duration = ackAt && formatDuration(t, Date.parse(ackAt) - Date.parse(createdAt));
+    const parts = [responders, duration && t('history.responseTime', { duration })];
+    return { icon: 'check', label: parts.filter(Boolean).join(' · '), tone: 'foreground' };
+  }
+  if (alarm.responseMode === 'none') {
+    return { icon: 'information', label: t('history.outcome.information'), tone: 'secondary' };
+  }
+  return alarm.ownResponse === 'rejected'
+    ? { icon: 'close', label: t('history.outcome.rejected'), tone: 'secondary' }
+    : { icon: 'warning', label: t('history.outcome.unanswered'), tone: 'warning' };
+}
+
+function HighlightedText({ text, query }: { text: string; query: string }) {
+  const theme = useTheme();
+  const matchStyle = { backgroundColor: theme.foreground, color: theme.background };
+  return splitAtMatches(text, query).map((segment, index) => (
+    <Text key={index} style={segment.isMatch && matchStyle}>
+      {segment.text}
+    </Text>
+  ));
+}
+
+export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps) {
+  const { alarm, query, isSelected, onSelect } = props;
+  const { t, i18n } = useTranslation();
+  const theme = useTheme();
+  const { icon, label, tone } = getOutcome(t, alarm);
+  return (
+    <Pressable
+      role="button"
+      aria-selected={isSelected}
+      accessibilityHint={t(`alarms.type.${alarm.type}`)}
+      onPress={() => onSelect({ systemId: alarm.systemId, id: alarm.id })}
+      style={({ pressed }) => [
+        styles.row,
+        (pressed || isSelected) && { backgroundColor: theme.faintFill },
+      ]}
+    >
+      <Disc icon={getAlarmIcon(alarm)} />
+      <View style={styles.fill}>
+        <View style={styles.line}>
+          <Typography variant="bodyMedium" numberOfLines={query ? 6 : 2} style={styles.fill}>
+            <HighlightedText text={getAlarmMessage(i18n, alarm)} query={query} />
+          </Typography>
+          <Typography variant="meta" tone="secondary" style={styles.time}>
+            {formatTime(alarm.createdAt)}
+          </Typography>
+        </View>
+        {alarm.location ? (
+          <Typography variant="small" tone="secondary">
+            <HighlightedText text={alarm.location} query={query} />
+          </Typography>
+        ) : null}
+        <View style={[styles.line, styles.outcome]}>
+          <PriorityTag priority={alarm.priority} />
+          <Icon name={icon} size={16} tone={tone} />
+          <Typography variant="meta" tone={tone} style={styles.fill}>
+            {label}
+          </Typography>
+        </View>
+      </View>
+    </Pressable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, paddingHorizontal: SPACING.gutter },
+  fill: { flex: 1 },
+  line: { flexDirection: 'row', gap: 6 },
+  time: { lineHeight: 22 },
+  outcome: { alignItems: 'center', marginTop: SPACING.xs },
+});

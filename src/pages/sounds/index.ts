@@ -1,0 +1,3 @@
+export * from './ui/SoundCheckScreen';
+export * from './ui/SoundRuleScreen';
+export * from './ui/SoundsScreen';
