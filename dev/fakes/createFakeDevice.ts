@@ -1,6 +1,7 @@
 import type { DeviceServices } from '../../src/shared/device';
 import { createFakeClock } from './clock';
 import { createFakeAlertServices } from './fakeAlertServices';
+import { createFakeDialogServices } from './fakeDialogs';
 import { createFakeIncomingLinks } from './fakeIncomingLinks';
 import { createFakeLocation, FakeMapFrame } from './fakeLocation';
 import { createFakeTelephonyServices } from './fakeTelephony';
@@ -28,6 +29,7 @@ export function createFakeDevice() {
     ...createFakeAlertServices(clock, appLifecycle),
     ...createFakeTelephonyServices(clock),
     ...createFakeVoiceServices(),
+    ...createFakeDialogServices(),
     ...createFakeFileServices(),
     appLifecycle,
     biometrics: createFakeBiometrics(),

@@ -13,6 +13,11 @@ export function createFakeFileStorage(blobs: BlobStore = new Map<string, Blob>()
     if (response.status !== 200) throw new Error(`Status ${response.status} for path ${path}`);
     await blobs.set(path, await response.blob());
   }
+  async function getBlob(path: string): Promise<Blob> {
+    const blob = await blobs.get(path);
+    if (!blob) throw new Error(`No file at path ${path}`);
+    return blob;
+  }
   const listPaths = async () => [...(await blobs.keys())];
 
   const storage: FileStorage = {
@@ -23,11 +28,9 @@ export function createFakeFileStorage(blobs: BlobStore = new Map<string, Blob>()
       const blob = await blobs.get(path);
       return blob && URL.createObjectURL(blob);
     },
-    appendFileToForm: async (form, fieldName, path) => {
-      const blob = await blobs.get(path);
-      if (!blob) throw new Error(`No file at path ${path}`);
-      form.append(fieldName, blob);
-    },
+    readBytes: async (path, maxByteCount) =>
+      new Uint8Array(await (await getBlob(path)).slice(0, maxByteCount).arrayBuffer()),
+    appendFileToForm: async (form, fieldName, path) => form.append(fieldName, await getBlob(path)),
     deletePath: async path => {
       for (const storedPath of await listPaths()) {
         if (`${storedPath}/`.startsWith(`${path}/`)) await blobs.delete(storedPath);

@@ -3,6 +3,7 @@ import type { DeviceServices } from '../../src/shared/device';
 import { createFakeDevice } from '../fakes/createFakeDevice';
 import { createDevTelephonyClient } from '../fakes/fakeTelephony';
 import { createFakeDeviceInfo } from '../fakes/phone';
+import { createPreviewDialogServices } from './dialogs';
 import { HtmlVideoView } from './HtmlVideoView';
 import { IframeMapFrame } from './IframeMapFrame';
 import { createPreviewNetwork } from './network';
@@ -15,6 +16,7 @@ export async function createPreviewDevice() {
   const sipDevice = { ...fakeDevice, ...createPreviewNetwork(), ...createPreviewVoiceServices() };
   return {
     ...sipDevice,
+    ...createPreviewDialogServices(),
     ...(await createPreviewFileServices()),
     createTelephonyClient: createDevTelephonyClient(sipDevice, fakeDevice.pbx),
     database: await openPreviewDatabase(),

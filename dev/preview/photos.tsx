@@ -2,6 +2,7 @@ import { useEffect, useImperativeHandle, useRef } from 'react';
 import type { CameraViewProps, PhotoLibrary } from '../../src/shared/device';
 import { fitImageSize } from '../../src/shared/lib';
 import { createFakeFileStorage, type BlobStore } from '../fakes/files';
+import { chooseFiles } from './chooseFiles';
 import { drawScene } from './drawScene';
 
 async function resizeImage(source: ImageBitmapSource, maxEdgePx: number): Promise<string> {
@@ -38,14 +39,8 @@ function PreviewCameraView({ ref, isTorchOn, onReady }: CameraViewProps) {
 
 const previewPhotoLibrary: PhotoLibrary = {
   async pickPhotos({ maxEdgePx }) {
-    const input = document.createElement('input');
-    Object.assign(input, { type: 'file', accept: 'image/*', multiple: true });
-    await new Promise(resolve => {
-      input.addEventListener('change', resolve);
-      input.addEventListener('cancel', resolve);
-      input.click();
-    });
-    return Promise.all([...(input.files ?? [])].map(file => resizeImage(file, maxEdgePx)));
+    const files = await chooseFiles({ accept: 'image/*', multiple: true });
+    return Promise.all(files.map(file => resizeImage(file, maxEdgePx)));
   },
   deleteTemporaryPhoto: async uri => URL.revokeObjectURL(uri),
 };

@@ -7,6 +7,7 @@ import { createClock } from './clock';
 import { createCrashReporter } from './crashReporter';
 import { openDatabase } from './database';
 import { createDeviceInfo } from './deviceInfo';
+import { createDialogServices } from './dialogs';
 import { createFileServices } from './files';
 import { createHaptics } from './haptics';
 import { createIncomingLinks } from './incomingLinks';
@@ -29,6 +30,7 @@ export function createNativeServices(): DeviceServices {
   const voiceServices = createVoiceServices();
   return {
     ...createAlertServices(appLifecycle, crashReporter),
+    ...createDialogServices(),
     ...createFileServices(),
     ...createLocationServices(clock),
     ...createPhotoServices(),

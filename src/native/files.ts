@@ -6,6 +6,7 @@ import {
   exists,
   mkdir,
   moveFile,
+  read,
   unlink,
 } from '@dr.pogodin/react-native-fs';
 import { v4 as createUuid } from 'uuid';
@@ -60,6 +61,11 @@ function createFileStorage(rootDirectory: string): FileStorage {
         if (statusCode !== 200) throw new Error(`Download to ${path} gave status ${statusCode}`);
       }),
     findFileUri: async path => ((await exists(resolvePath(path))) ? getFileUri(path) : undefined),
+    readBytes: async (path, maxByteCount) => {
+      // The library's `ascii` encoding gives one character for each byte, also above 127.
+      const text = await read(resolvePath(path), maxByteCount, 0, 'ascii');
+      return Uint8Array.from(text, character => character.charCodeAt(0));
+    },
     appendFileToForm: async (form: NativeFormData, fieldName, path) =>
       form.append(fieldName, {
         uri: getFileUri(path),

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ComponentType } from 'react';
+import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../../shared/config';
@@ -11,6 +10,7 @@ import {
   useTheme,
   type IconName,
 } from '../../shared/ui';
+import { useListSelection } from './useListSelection';
 
 interface ListDetailLayoutProps {
   List: ComponentType<RecordListProps>;
@@ -28,17 +28,8 @@ export function ListDetailLayout({
 }: ListDetailLayoutProps) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const navigation = useNavigation();
   const isTablet = useIsTablet();
-  const [selection, setSelection] = useState<RecordReference>();
-
-  const selectRecord = useCallback(
-    (record: RecordReference) => {
-      setSelection(record);
-      if (!isTablet) navigation.navigate(detailRouteName, record);
-    },
-    [isTablet, navigation, detailRouteName],
-  );
+  const { selection, selectRecord } = useListSelection(detailRouteName, isTablet);
 
   return (
     <View style={styles.row}>

@@ -3,10 +3,13 @@ import { useSelector } from 'react-redux';
 import { selectIsSignedIn } from '../../entities/system';
 import { showReadinessOnce } from '../../features/check-readiness';
 import { useSetupLinks } from '../../features/open-setup-link';
+import { AboutScreen } from '../../pages/about';
 import { ActiveCallScreen } from '../../pages/active-call';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { CameraScreen } from '../../pages/camera';
+import { ChangePinScreen } from '../../pages/change-pin';
 import { ConferenceScreen } from '../../pages/conference';
+import { HistoryScreen } from '../../pages/history';
 import { NewTaskScreen } from '../../pages/new-task';
 import { PhotoViewerScreen } from '../../pages/photo-viewer';
 import { RaiseAlarmScreen } from '../../pages/raise-alarm';
@@ -16,12 +19,25 @@ import { ReadinessScreen } from '../../pages/readiness';
 import { LiveVideoScreen } from '../../pages/live-video';
 import { ShelvedPointsScreen } from '../../pages/shelved-points';
 import { SignInScreen } from '../../pages/sign-in';
+import { SoundCheckScreen, SoundRuleScreen, SoundsScreen } from '../../pages/sounds';
 import { TaskDetailScreen } from '../../pages/task-detail';
-import type { StackRoutes } from '../../shared/navigation';
+import { routeRequested, type StackRoutes } from '../../shared/navigation';
 import { useAppDispatch } from '../../shared/store';
+import { ListDetailLayout } from './ListDetailLayout';
 import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
+
+function HistoryLayout() {
+  return (
+    <ListDetailLayout
+      List={HistoryScreen}
+      Detail={AlarmDetailScreen}
+      detailRouteName="AlarmDetail"
+      placeholderIcon="history"
+    />
+  );
+}
 
 export function RootNavigator() {
   const dispatch = useAppDispatch();
@@ -59,6 +75,26 @@ export function RootNavigator() {
             component={ActiveCallScreen}
             options={{ animation: 'slide_from_bottom' }}
           />
+          <Stack.Screen name="History" component={HistoryLayout} />
+          <Stack.Screen name="About" component={AboutScreen} />
+          <Stack.Screen name="ChangePin">
+            {({ route }) => <ChangePinScreen {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="Sounds" component={SoundsScreen} />
+          <Stack.Screen name="SoundCheck" component={SoundCheckScreen} />
+          <Stack.Screen name="SoundRule">
+            {({ route }) => <SoundRuleScreen {...route.params} />}
+          </Stack.Screen>
+          <Stack.Screen name="SwitchUser">
+            {({ route }) => (
+              <SignInScreen
+                {...route.params}
+                onSignedIn={() =>
+                  dispatch(routeRequested({ name: 'Tabs', params: { screen: 'Alarms' } }))
+                }
+              />
+            )}
+          </Stack.Screen>
           <Stack.Screen name="Servers" component={ServersScreen} />
           <Stack.Screen name="ServerEditor" component={ServerEditorScreen} />
           <Stack.Screen name="Readiness">

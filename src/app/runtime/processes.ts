@@ -8,6 +8,7 @@ import { startAnnunciation } from '../../features/annunciate-alarm';
 import { loadBabyPhonePairing, startBabyPhone } from '../../features/baby-phone';
 import { startReadinessReports } from '../../features/check-readiness';
 import { applyLanguage } from '../../features/choose-language';
+import { startSiteSoundSync } from '../../features/customise-sounds';
 import { startTaskNotifications } from '../../features/notify-tasks';
 import {
   loadRecordRefusals,
@@ -67,6 +68,7 @@ export const PROCESSES: (() => ProcessThunk<RootState>)[] = [
   startNotificationResponses,
   startDeliverySupervision,
   startSiteDataSync,
+  startSiteSoundSync,
   startReadinessReports,
   startLoneWorkerProtection,
   startWifiFallback,

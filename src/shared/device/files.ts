@@ -14,6 +14,8 @@ export interface FileStorage {
   downloadFile(source: DownloadSource, path: string): Promise<void>;
   /** Resolves to `undefined` if there is no file at `path`. */
   findFileUri(path: string): Promise<string | undefined>;
+  /** Reads the start of a file. */
+  readBytes(path: string, maxByteCount: number): Promise<Uint8Array>;
   appendFileToForm(form: FormData, fieldName: string, path: string): Promise<void>;
   /** Deletes a file, or a directory with its content. An absent path is no error. */
   deletePath(path: string): Promise<void>;

@@ -13,6 +13,7 @@ export type * from './photos';
 export type * from './services';
 export type * from './sound';
 export type * from './storage';
+export type * from './systemDialogs';
 export type * from './systemSettings';
 export type * from './telephony';
 export type * from './webRtc';

@@ -14,6 +14,7 @@ import type { AppLifecycle, CrashReporter, DeviceInfo, Haptics } from './phone';
 import type { CameraViewProps, PhotoLibrary } from './photos';
 import type { AlarmPlayer, AudioSession } from './sound';
 import type { SecureStore, SqlDatabase } from './storage';
+import type { DatePickerProps, PickAudioFile, ShareText } from './systemDialogs';
 import type { LockScreen, SystemSettings } from './systemSettings';
 import type {
   ContactsProvider,
@@ -53,12 +54,16 @@ export interface DeviceServices {
   openSystemDialler: OpenSystemDialler;
   permissions: Permissions;
   photoLibrary: PhotoLibrary;
+  pickAudioFile: PickAudioFile;
   pushGateway: PushGateway;
   readClipboardText: ReadClipboardText;
   secureStore: SecureStore;
+  shareText: ShareText;
   systemSettings: SystemSettings;
   /** Loads lazily, so it needs a `Suspense` boundary. */
   CameraView: ComponentType<CameraViewProps>;
+  /** Loads lazily, so it needs a `Suspense` boundary. */
+  DatePicker: ComponentType<DatePickerProps>;
   /** Loads lazily, so it needs a `Suspense` boundary. */
   MapFrame: MapFrame;
   SheetTextInput: ComponentType<TextInputProps>;

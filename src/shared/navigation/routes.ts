@@ -45,6 +45,13 @@ export type StackRoutes = {
   Map: { systemId: string; alarm?: ApiSchemas['Alarm'] };
   LiveVideo: { url: string; location: string };
   ShelvedPoints: undefined;
+  History: undefined;
+  About: undefined;
+  ChangePin: { systemId: string };
+  Sounds: undefined;
+  SoundCheck: undefined;
+  SoundRule: { ruleKey?: string };
+  SwitchUser: { replacedSystemId: string };
   Servers: undefined;
   ServerEditor: { systemId: string; role: ServerRole };
 };

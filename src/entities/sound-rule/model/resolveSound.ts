@@ -12,11 +12,14 @@ export interface SoundRule {
   sound?: AlarmSoundName;
   /** An imported file. If it cannot be played, `sound` or the default takes its place. */
   fileUri?: string;
+  /** The display name and the storage path of that file. */
+  file?: { name: string; path: string };
 }
 
 export interface ResolvedSound {
   sound: AlarmSoundName;
   fileUri?: string;
+  file?: SoundRule['file'];
   origin: 'user' | 'site' | 'default';
 }
 
@@ -53,6 +56,7 @@ export function resolveSound(
   return {
     sound: rule.sound ?? getDefaultSound(criteria),
     fileUri: rule.fileUri,
+    file: rule.fileUri ? rule.file : undefined,
     origin: userRule ? 'user' : 'site',
   };
 }

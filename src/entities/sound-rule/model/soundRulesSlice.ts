@@ -45,7 +45,13 @@ export function selectAlarmSound(
 export function loadSoundRules(): AppThunk {
   return async (dispatch, _getState, { device }) => {
     const storedRules = await readStoredValue<SoundRules>(device.database, STORAGE_KEY);
-    if (storedRules) dispatch(soundRulesSlice.actions.soundRulesChanged(storedRules));
+    if (!storedRules) return;
+    // iOS moves the app's directory in an update, so a stored URI can be stale.
+    const { userRules, siteRulesBySystemId } = storedRules;
+    for (const rule of [userRules, ...Object.values(siteRulesBySystemId)].flat()) {
+      if (rule.file) rule.fileUri = await device.files.findFileUri(rule.file.path);
+    }
+    dispatch(soundRulesSlice.actions.soundRulesChanged(storedRules));
   };
 }
 

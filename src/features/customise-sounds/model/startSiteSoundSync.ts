@@ -82,7 +82,9 @@ export function startSiteSoundSync(): ProcessThunk<State> {
   return dispatch =>
     combineUnsubscribes(
       dispatch(
-        runForEachSystem<State>(({ id }) => watchSiteData(id, () => dispatch(refreshSiteRules(id)))),
+        runForEachSystem<State>(({ id }) =>
+          watchSiteData(id, () => dispatch(refreshSiteRules(id))),
+        ),
       ),
       dispatch(
         watchAction(systemSignedOut, ({ payload }) =>

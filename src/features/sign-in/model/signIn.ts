@@ -6,6 +6,7 @@ import {
   selectIsSignedIn,
   selectSystem,
   systemSignedIn,
+  type AlarmSystem,
   type SystemsState,
 } from '../../../entities/system';
 import {
@@ -39,11 +40,18 @@ export type SignInFailure =
   | 'enrolmentCodeInvalid'
   | 'throttled'
   | 'alreadySignedIn'
+  | 'sameUser'
   | 'serverError';
 
 export type SignInOutcome =
   | { status: 'signedIn'; systemId: string; userId: string }
   | { status: SignInFailure; retryAfterSec?: number };
+
+/** The session that a sign-in replaces. It keeps receiving alarms until the new one is granted. */
+export interface SessionReplacement {
+  system: AlarmSystem;
+  endSession(): Promise<unknown>;
+}
 
 type SignInResponse = ApiSchemas['SignInSuccess'] | ApiSchemas['SignInLicenceRefusal'];
 
@@ -84,15 +92,16 @@ function findServer(
 function startSession(
   signInUrl: string,
   { token, user, system: profile }: ApiSchemas['SignInSuccess'],
+  replacedSystem?: AlarmSystem,
 ): AppThunk<SystemsState, Promise<SignInOutcome>> {
   return async (dispatch, getState, { device }) => {
     const owner = { systemId: profile.id, userId: user.id };
     await device.secureStore.writeSecret(getTokenKey(profile.id), token);
     await dispatch(loadPendingActions(owner));
 
-    const previousSystem = selectForcedSignOuts(getState()).find(
-      ({ system }) => system.id === profile.id,
-    )?.system;
+    const previousSystem =
+      replacedSystem ??
+      selectForcedSignOuts(getState()).find(({ system }) => system.id === profile.id)?.system;
     const confirmedUrls = new Set(previousSystem?.confirmedCleartextUrls);
     if (isCleartextUrl(signInUrl)) confirmedUrls.add(signInUrl);
     dispatch(
@@ -112,14 +121,23 @@ function startSession(
 }
 
 /** Signs in to one more system. Rejects only if the phone cannot store the session. */
-export function signIn(input: SignInInput): AppThunk<SystemsState, Promise<SignInOutcome>> {
+export function signIn(
+  input: SignInInput,
+  replacement?: SessionReplacement,
+): AppThunk<SystemsState, Promise<SignInOutcome>> {
   return async (dispatch, getState, { device }) => {
     const { clock, deviceInfo } = device;
     const baseUrl = normaliseServerAddress(input.address);
     if (!baseUrl) return { status: 'invalidAddress' };
     const fields = signInInputSchema.safeParse(input).data;
     if (!fields) return { status: 'wrongCredentials' };
-    if (isCleartextUrl(baseUrl) && !input.isCleartextConfirmed) {
+    const replacedSystem = replacement?.system;
+    // Ending the replaced session would also revoke a new one of the same user on this device.
+    if (fields.username.normalize('NFKC').toLowerCase() === replacedSystem?.user.username)
+      return { status: 'sameUser' };
+    const isCleartextConfirmed =
+      input.isCleartextConfirmed || replacedSystem?.confirmedCleartextUrls.includes(baseUrl);
+    if (isCleartextUrl(baseUrl) && !isCleartextConfirmed) {
       return { status: 'unconfirmedCleartext' };
     }
 
@@ -127,7 +145,9 @@ export function signIn(input: SignInInput): AppThunk<SystemsState, Promise<SignI
     const deadlineMs = clock.getMonotonicMs() + SIGN_IN_TIMEOUT_MS;
     const probe = await dispatch(findServer(baseUrl, deadlineMs));
     if (!probe.isKlaxaServer) return { status: probe.diagnosis };
-    if (selectSystem(getState(), probe.systemId)) return { status: 'alreadySignedIn' };
+    if (replacedSystem && probe.systemId !== replacedSystem.id) return { status: 'notKlaxaServer' };
+    if (!replacedSystem && selectSystem(getState(), probe.systemId))
+      return { status: 'alreadySignedIn' };
 
     const request: ApiSchemas['SignInRequest'] = {
       username: fields.username,
@@ -146,7 +166,8 @@ export function signIn(input: SignInInput): AppThunk<SystemsState, Promise<SignI
       });
       const body = readResponseBody(response);
       if (!body.licenceValid) return { status: 'licenceInvalid' };
-      return await dispatch(startSession(baseUrl, body));
+      await replacement?.endSession();
+      return await dispatch(startSession(baseUrl, body, replacedSystem));
     } catch (error) {
       if (error instanceof ApiError) return classifyError(error);
       throw error;

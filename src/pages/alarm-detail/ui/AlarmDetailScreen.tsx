@@ -20,6 +20,7 @@ import { AlarmProgress } from './AlarmProgress';
 import { AlarmResponders } from './AlarmResponders';
 import { CallBackButton } from './CallButtons';
 import { JoinConferenceButton } from './JoinConferenceButton';
+import { ShareReportButton } from './ShareReportButton';
 
 export function AlarmDetailScreen(record: RecordReference) {
   const { t } = useTranslation();
@@ -64,7 +65,21 @@ export function AlarmDetailScreen(record: RecordReference) {
     </>
   );
   return (
-    <Page title={title} isScrollable scrollViewRef={scrollViewRef} footer={footer}>
+    <Page
+      title={title}
+      headerActions={
+        timelineStatus !== 'loading' && (
+          <ShareReportButton
+            alarm={alarm}
+            entries={timelineRows}
+            isIncomplete={timelineStatus === 'unavailable'}
+          />
+        )
+      }
+      isScrollable
+      scrollViewRef={scrollViewRef}
+      footer={footer}
+    >
       <OfflineBanner />
       <AlarmHeadline alarm={alarm} />
       <AlarmProgress alarm={alarm} />

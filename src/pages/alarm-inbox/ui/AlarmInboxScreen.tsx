@@ -38,6 +38,11 @@ export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
               label={t('building.shelving.open')}
               onPress={() => navigation.navigate('ShelvedPoints')}
             />
+            <IconButton
+              icon="history"
+              label={t('history.title')}
+              onPress={() => navigation.navigate('History')}
+            />
           </>
         )
       }

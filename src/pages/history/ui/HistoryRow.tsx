@@ -99,7 +99,12 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps) {
 });
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md, paddingHorizontal: SPACING.gutter },
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    padding: SPACING.md,
+    paddingHorizontal: SPACING.gutter,
+  },
   fill: { flex: 1 },
   line: { flexDirection: 'row', gap: 6 },
   time: { lineHeight: 22 },

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectIsGuest, selectSystems } from '../../../entities/system';
+import { LanguageRow } from '../../../features/choose-language';
 import { Disc, ListRow, Page, SectionLabel } from '../../../shared/ui';
 import { BackgroundLocationRow } from '../../../widgets/lone-worker';
 import { LoudspeakerRow, NightVolumeRow, ReadinessRow, ServersRow } from './AlarmRows';
+import { AboutRow, AccountRows, SoundsRow } from './LinkRows';
 import { SignOutRow } from './SignOutRow';
+import { ThemeRow } from './ThemeRow';
 
 export function SettingsScreen() {
   const { t } = useTranslation();
@@ -24,6 +27,7 @@ export function SettingsScreen() {
       <ReadinessRow />
       <LoudspeakerRow />
       <NightVolumeRow />
+      <SoundsRow />
       <ServersRow />
       {!isGuest && (
         <>
@@ -31,7 +35,14 @@ export function SettingsScreen() {
           <BackgroundLocationRow />
         </>
       )}
+      <SectionLabel label={t('settings.display')} />
+      <LanguageRow />
+      <ThemeRow />
+      <AboutRow />
       <SectionLabel label={t('settings.account')} />
+      {systems.map(system => (
+        <AccountRows key={system.id} system={system} />
+      ))}
       {systems.map(system => (
         <SignOutRow key={system.id} system={system} />
       ))}

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectSettings, updateSettings } from '../../../entities/settings';
-import { selectForcedSignOuts, selectIsSignedIn } from '../../../entities/system';
+import { selectForcedSignOuts, selectIsSignedIn, type AlarmSystem } from '../../../entities/system';
 import {
   signIn,
   signInInputSchema,
@@ -12,8 +12,9 @@ import {
   type SignInInput,
   type SignInOutcome,
 } from '../../../features/sign-in';
+import { signOut } from '../../../features/sign-out';
 import { writePinVerifier } from '../../../features/verify-pin';
-import { useAppDispatch, useDevice } from '../../../shared/store';
+import { useAppDispatch, useDevice, useServices } from '../../../shared/store';
 import { useConfirmation } from '../../../shared/ui';
 
 export interface SignInProblem {
@@ -21,12 +22,18 @@ export interface SignInProblem {
   retryAfterSec?: number;
 }
 
-export function useSignInForm(linkedAddress: string | undefined, onSignedIn?: () => void) {
+export function useSignInForm(
+  linkedAddress: string | undefined,
+  onSignedIn?: () => void,
+  replacedSystem?: AlarmSystem,
+) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { crashReporter, permissions, secureStore } = useDevice();
   const requestConfirmation = useConfirmation();
-  const forcedSignOut = useSelector(selectForcedSignOuts).at(-1);
+  const { realtime } = useServices();
+  const forcedSignOuts = useSelector(selectForcedSignOuts);
+  const forcedSignOut = replacedSystem ? undefined : forcedSignOuts.at(-1);
   const { lastAddress } = useSelector(selectSettings);
   const isAddingSystem = useSelector(selectIsSignedIn);
   const [problem, setProblem] = useState<SignInProblem | undefined>(
@@ -46,8 +53,17 @@ export function useSignInForm(linkedAddress: string | undefined, onSignedIn?: ()
     if (linkedAddress) form.setValue('address', linkedAddress);
   }, [linkedAddress, form]);
 
+  const replacement = replacedSystem && {
+    system: replacedSystem,
+    async endSession() {
+      // Signing out deletes the queue, so the previous user's actions go first.
+      await realtime.waitUntilIdle(replacedSystem.id);
+      await dispatch(signOut(replacedSystem.id));
+    },
+  };
+
   async function signInWithConfirmation(input: SignInInput): Promise<SignInOutcome> {
-    const outcome = await dispatch(signIn(input));
+    const outcome = await dispatch(signIn(input, replacement));
     if (outcome.status !== 'unconfirmedCleartext') return outcome;
     const isCleartextConfirmed = await requestConfirmation({
       title: t('signIn.cleartext.title'),
@@ -55,7 +71,9 @@ export function useSignInForm(linkedAddress: string | undefined, onSignedIn?: ()
       confirmLabel: t('signIn.cleartext.confirm'),
       isDestructive: true,
     });
-    return isCleartextConfirmed ? dispatch(signIn({ ...input, isCleartextConfirmed })) : outcome;
+    return isCleartextConfirmed
+      ? dispatch(signIn({ ...input, isCleartextConfirmed }, replacement))
+      : outcome;
   }
 
   const submitForm = form.handleSubmit(async input => {

@@ -2,8 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LanguageButton } from '../../../features/choose-language';
+import { useSelector } from 'react-redux';
+import { selectSystems } from '../../../entities/system';
 import { SIZES, SPACING } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
+import { useServices } from '../../../shared/store';
 import { Button, ErrorText, Icon, IconButton, Page, Title, Typography } from '../../../shared/ui';
 import { useSignInForm, type SignInProblem } from '../model/useSignInForm';
 import { SignInField } from './SignInField';
@@ -11,6 +14,8 @@ import { SignInField } from './SignInField';
 interface SignInScreenProps {
   /** The address from a set-up link. */
   address?: string;
+  /** Switches this system's user, instead of adding a system. */
+  replacedSystemId?: string;
   onSignedIn?(): void;
 }
 
@@ -26,9 +31,18 @@ function ProblemMessage({ problem: { status, retryAfterSec = 1 } }: { problem: S
   );
 }
 
-export function SignInScreen({ address, onSignedIn }: SignInScreenProps) {
+export function SignInScreen({ address, replacedSystemId, onSignedIn }: SignInScreenProps) {
   const { t } = useTranslation();
-  const { form, problem, submitForm } = useSignInForm(address, onSignedIn);
+  const { api } = useServices();
+  const replacedSystem = useSelector(selectSystems).find(({ id }) => id === replacedSystemId);
+  // The server in use, because the one that the previous user signed in at may be down.
+  const addressInUse =
+    replacedSystem && (api.getSource(replacedSystem.id, '')?.uri ?? replacedSystem.signInUrl);
+  const { form, problem, submitForm } = useSignInForm(
+    addressInUse ?? address,
+    onSignedIn,
+    replacedSystem,
+  );
   const [isPinVisible, setIsPinVisible] = useState(false);
   const [hasEnrolmentField, setHasEnrolmentField] = useState(false);
   if (problem?.status === 'enrolmentRequired' && !hasEnrolmentField) setHasEnrolmentField(true);
@@ -54,17 +68,23 @@ export function SignInScreen({ address, onSignedIn }: SignInScreenProps) {
           <View style={styles.brand}>
             <Icon name="megaphone" size={64} tone="danger" />
             <Title text={t('common.appName')} size={32} />
-            <Typography tone="secondary">{t('signIn.introduction')}</Typography>
+            <Typography tone="secondary">
+              {replacedSystem
+                ? t('settings.switchUser.introduction', { name: replacedSystem.user.name })
+                : t('signIn.introduction')}
+            </Typography>
           </View>
-          <SignInField
-            control={control}
-            name="address"
-            placeholder={t('signIn.addressExample')}
-            inputMode="url"
-            enterKeyHint="next"
-            submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('username')}
-          />
+          {!replacedSystem && (
+            <SignInField
+              control={control}
+              name="address"
+              placeholder={t('signIn.addressExample')}
+              inputMode="url"
+              enterKeyHint="next"
+              submitBehavior="submit"
+              onSubmitEditing={() => form.setFocus('username')}
+            />
+          )}
           <SignInField
             control={control}
             name="username"

@@ -20,7 +20,11 @@ export function SoundCheckScreen() {
       <RankFields ranks={criteria} onChange={changes => setCriteria({ ...criteria, ...changes })} />
       <SectionLabel label={t('settings.sounds.sound')} />
       {systems.map(({ id, profile }) => {
-        const { origin, ...sound } = resolveSound(criteria, userRules, siteRulesBySystemId[id] ?? []);
+        const { origin, ...sound } = resolveSound(
+          criteria,
+          userRules,
+          siteRulesBySystemId[id] ?? [],
+        );
         const rule = { ...criteria, ...sound };
         const details = [systems.length > 1 && profile.name, t(`settings.sounds.origin.${origin}`)];
         return (
