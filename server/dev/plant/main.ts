@@ -29,20 +29,23 @@ async function reportFilter(state: EventState, value: number): Promise<void> {
   await airHandler.sendConfirmed(airHandler.setEvent({ instance: 1, state, value, limit: 250 }));
 }
 
-async function publish(topic: string, value: string | object): Promise<void> {
+async function publishWhenSubscribed(topic: string, value: string | object): Promise<void> {
   await broker.firstSubscription;
   await broker.publish(topic, value);
 }
 
 async function setRoomTemperatures(temperature: number): Promise<void> {
   for (let index = 0; index < FLOOD_ROOM_COUNT; index++) {
-    await publish(`rooms/C${100 + index}/temperature`, String(temperature + (index % 20) / 10));
+    await publishWhenSubscribed(
+      `rooms/C${100 + index}/temperature`,
+      String(temperature + (index % 20) / 10),
+    );
   }
 }
 
 async function toggleSumpLevel(): Promise<void> {
   for (let index = 0; index < CHATTER_COUNT; index++) {
-    await publish('basement/sump', index % 2 === 0 ? 'on' : 'off');
+    await publishWhenSubscribed('basement/sump', index % 2 === 0 ? 'on' : 'off');
   }
 }
 
@@ -54,10 +57,10 @@ const commands = new Map<string, () => unknown>([
   ['Fridge normal', () => setFridgeRegister(46)],
   ['Filter blocked', () => reportFilter(EventState.HIGH_LIMIT, 287)],
   ['Filter changed', () => reportFilter(EventState.NORMAL, 90)],
-  ['Lift trapped', () => publish('lifts/2/status', { trapped: true, floor: '4–5' })],
-  ['Lift freed', () => publish('lifts/2/status', { trapped: false, floor: 4 })],
-  ['Door forced', () => publish('doors/B-07', 'open')],
-  ['Door shut', () => publish('doors/B-07', 'closed')],
+  ['Lift trapped', () => publishWhenSubscribed('lifts/2/status', { trapped: true, floor: '4–5' })],
+  ['Lift freed', () => publishWhenSubscribed('lifts/2/status', { trapped: false, floor: 4 })],
+  ['Door forced', () => publishWhenSubscribed('doors/B-07', 'open')],
+  ['Door shut', () => publishWhenSubscribed('doors/B-07', 'closed')],
   ['Bed call', () => nurseCall.sendCall({ text: 'CALL ROOM 112' })],
   ['Bed call reset', () => nurseCall.sendCall({ text: 'CALL ROOM 112', isReset: true })],
   ['Chatter 1,000 times', toggleSumpLevel],

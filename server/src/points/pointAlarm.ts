@@ -41,7 +41,10 @@ function composeMessage({
   if (limitValue === undefined) return compose(condition, `${name} too ${condition}`);
   const limit = `${roundValue(limitValue)} ${description.unit ?? ''}`.trim();
   const direction = condition === 'high' ? 'above' : 'below';
-  return compose(direction, `${name} ${direction} ${limit}`, { limit });
+  // The app's text has a no-break space, so that a line never ends between the number and its unit.
+  return compose(direction, `${name} ${direction} ${limit}`, {
+    limit: limit.replace(' ', '\u00a0'),
+  });
 }
 
 export function createPlantDetails(point: Point): Schemas['PlantDetails'] {

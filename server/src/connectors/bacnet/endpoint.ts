@@ -22,7 +22,7 @@ interface EndpointOptions {
   config: BacnetConfig;
   logger: Logger;
   /** A confirmed notification is acknowledged only after the returned promise resolves. */
-  onNotification(device: BacnetDevice, notification: EventNotification): Promise<void>;
+  onNotification: (device: BacnetDevice, notification: EventNotification) => Promise<void>;
 }
 
 /** Opens the UDP socket. It sends unicast only, and only to configured devices. */

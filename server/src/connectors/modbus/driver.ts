@@ -36,7 +36,7 @@ type Reading = [point: ModbusPoint, rawValue: number];
 /** Other exceptions come from a busy device, or from a gateway whose device does not answer. */
 function isPointException(error: unknown): boolean {
   if (!modbus.errors.isUserRequestError(error)) return false;
-  const { response } = error;
+  const response: unknown = error.response;
   const body: unknown = response instanceof modbus.ModbusTCPResponse ? response.body : undefined;
   return (
     body instanceof modbus.responses.ExceptionResponseBody &&

@@ -47,9 +47,9 @@ function readPath(document: unknown, path?: string): string | undefined {
     if (typeof value !== 'object' || value === null) return undefined;
     value = new Map(Object.entries(value)).get(key);
   }
-  if (value === null) return 'null';
-  const isScalar = typeof value === 'number' || typeof value === 'boolean';
-  return typeof value === 'string' || isScalar ? String(value).trim() : undefined;
+  if (typeof value === 'string') return value.trim();
+  const isScalar = value === null || typeof value === 'number' || typeof value === 'boolean';
+  return isScalar ? JSON.stringify(value) : undefined;
 }
 
 function interpretValue(point: MqttPoint, text: string): Pick<SourceEvent, 'condition' | 'value'> {

@@ -56,7 +56,12 @@ export function Instructions({ instructions, onCall }: InstructionsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingLeft: SPACING.gutter, paddingRight: SPACING.sm },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACING.gutter,
+    paddingRight: SPACING.sm,
+  },
   step: {
     flex: 1,
     flexDirection: 'row',
