@@ -1,6 +1,7 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { NotifierRoot } from 'react-native-notifier';
+import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PinVerifySheet } from '../features/verify-pin';
 import { ConfirmationProvider } from '../shared/ui';
@@ -19,6 +20,7 @@ import { RootNavigator } from './navigation/RootNavigator';
 export function AppShell() {
   const respondToAlarm = useAlarmResponse();
   const acknowledgeFlood = useFloodAcknowledgement();
+  const isMotionReduced = useReducedMotion();
   return (
     <NavigationProvider>
       <GraceAlarmLayer>
@@ -45,7 +47,7 @@ export function AppShell() {
       <BottomSheetModalProvider>
         <PinVerifySheet />
       </BottomSheetModalProvider>
-      <NotifierRoot />
+      <NotifierRoot animationDuration={isMotionReduced ? 0 : undefined} />
     </NavigationProvider>
   );
 }

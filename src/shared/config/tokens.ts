@@ -9,9 +9,14 @@ export const SIZES = {
   button: 56,
   /** From this window width, a list and its detail sit side by side. */
   tabletWidth: 768,
-  /** Forms, sheets and dialogs grow no wider than this. */
+  /** Sheets and dialogs grow no wider than this. */
   contentWidth: 520,
+  /** A page's column of content grows no wider than this. */
+  pageWidth: 640,
 } as const;
+
+/** The font scale limits. Controls that never scroll away must leave room for the content. */
+export const MAX_FONT_SCALE = { content: 2, control: 1.4, display: 1.3 } as const;
 
 /** Each name is both the file name (Android) and the PostScript name (iOS). */
 export const FONTS = {

@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ALERT_COLOR, ON_ALERT_COLOR, SIZES, SPACING, type Theme } from '../config';
+import { ALERT_COLOR, MAX_FONT_SCALE, ON_ALERT_COLOR, SIZES, SPACING, type Theme } from '../config';
 import { blendColors } from '../lib';
 import { useDevice } from '../store';
 import { Icon, type IconName } from './Icon';
@@ -76,7 +76,13 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors.label} />}
       {icon && !isBusy && <Icon name={icon} size={20} color={colors.label} />}
-      <Typography variant="bodyBold" color={colors.label} isCentered style={styles.label}>
+      <Typography
+        variant="bodyBold"
+        color={colors.label}
+        isCentered
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        style={styles.label}
+      >
         {label}
       </Typography>
     </RaisedPressable>

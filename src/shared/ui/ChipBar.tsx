@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Pressable, ScrollView, StyleSheet } from 'react-native';
-import { SIZES, SPACING } from '../config';
+import { useReducedMotion } from 'react-native-reanimated';
+import { MAX_FONT_SCALE, SIZES, SPACING } from '../config';
 import { useDevice } from '../store';
 import { useTheme } from './theme';
 import { Typography } from './Typography';
@@ -27,6 +28,7 @@ export function ChipBar<Value extends string | number>({
 }: ChipBarProps<Value>) {
   const theme = useTheme();
   const { haptics } = useDevice();
+  const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [barWidth, setBarWidth] = useState(0);
   const [chipCentres, setChipCentres] = useState<Record<string, number>>({});
@@ -34,8 +36,11 @@ export function ChipBar<Value extends string | number>({
 
   useEffect(() => {
     if (selectedCentre === undefined || barWidth === 0) return;
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedCentre - barWidth / 2) });
-  }, [selectedCentre, barWidth]);
+    scrollViewRef.current?.scrollTo({
+      x: Math.max(0, selectedCentre - barWidth / 2),
+      animated: !isMotionReduced,
+    });
+  }, [selectedCentre, barWidth, isMotionReduced]);
 
   return (
     <ScrollView
@@ -67,6 +72,7 @@ export function ChipBar<Value extends string | number>({
             <Typography
               variant={isSelected ? 'smallBold' : 'small'}
               tone={isSelected ? 'background' : 'foreground'}
+              maxFontSizeMultiplier={MAX_FONT_SCALE.control}
               style={[styles.chip, { backgroundColor: isSelected ? theme.foreground : theme.fill }]}
             >
               {count ? `${label} ${count}` : label}

@@ -2,8 +2,10 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../config';
 import { Icon } from './Icon';
 import { Typography } from './Typography';
+import { useLiveRegion } from './useLiveRegion';
 
 export function ErrorText({ message }: { message: string }) {
+  useLiveRegion(message);
   return (
     <View accessible role="alert" aria-live="polite" style={styles.row}>
       <Icon name="warning" size={20} tone="danger" />

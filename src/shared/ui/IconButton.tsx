@@ -10,6 +10,7 @@ interface IconButtonProps {
   tone?: Tone;
   iconSize?: number;
   isDisabled?: boolean;
+  isExpanded?: boolean;
 }
 
 export function IconButton({
@@ -19,12 +20,14 @@ export function IconButton({
   tone,
   iconSize = 26,
   isDisabled,
+  isExpanded,
 }: IconButtonProps) {
   const theme = useTheme();
   return (
     <Pressable
       role="button"
       aria-label={label}
+      aria-expanded={isExpanded}
       disabled={isDisabled}
       onPress={onPress}
       style={({ pressed }) => [

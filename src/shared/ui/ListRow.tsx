@@ -1,6 +1,12 @@
 import type { ReactNode } from 'react';
-import { Pressable, StyleSheet, View, type AccessibilityProps } from 'react-native';
-import { SIZES, SPACING } from '../config';
+import {
+  Pressable,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type AccessibilityProps,
+} from 'react-native';
+import { SIZES, SPACING, TEXT_VARIANTS } from '../config';
 import { Icon, type IconName } from './Icon';
 import { useTheme, type Tone } from './theme';
 import { Typography } from './Typography';
@@ -26,13 +32,20 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   children?: ReactNode;
 }
 
+/** Each glyph of JetBrains Mono is 0.6 em wide. */
+const TITLE_CHARACTER_WIDTH = 0.6 * TEXT_VARIANTS.bodyMedium.fontSize;
+
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, leading, value, tone, onPress } = props;
   const theme = useTheme();
+  const { fontScale } = useWindowDimensions();
+  // The value moves under the text if it would make the title wrap.
+  const titleWidth = title.length * TITLE_CHARACTER_WIDTH * fontScale;
   return (
     <Pressable
       role={props.role ?? (onPress && 'button')}
       aria-checked={props['aria-checked']}
+      aria-selected={props.isSelected}
       accessible={onPress !== undefined}
       disabled={props.isDisabled}
       onPress={onPress}
@@ -43,29 +56,31 @@ export function ListRow(props: ListRowProps) {
       ]}
     >
       {leading ?? (icon && <Icon name={icon} size={26} tone={tone} />)}
-      <View style={styles.text}>
-        <View style={styles.titleLine}>
-          <Typography variant="bodyMedium" tone={tone} style={styles.title}>
-            {title}
-          </Typography>
-          {props.titleAccessory}
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: titleWidth }]}>
+          <View style={styles.titleLine}>
+            <Typography variant="bodyMedium" tone={tone} style={styles.title}>
+              {title}
+            </Typography>
+            {props.titleAccessory}
+          </View>
+          {subtitle ? (
+            <Typography variant="small" tone="secondary">
+              {subtitle}
+            </Typography>
+          ) : null}
+          {props.children}
         </View>
-        {subtitle ? (
-          <Typography variant="small" tone="secondary">
-            {subtitle}
+        {value ? (
+          <Typography
+            variant={props.valueTone ? 'smallBold' : 'small'}
+            tone={props.valueTone ?? 'secondary'}
+            style={styles.value}
+          >
+            {value}
           </Typography>
         ) : null}
-        {props.children}
       </View>
-      {value ? (
-        <Typography
-          variant={props.valueTone ? 'smallBold' : 'small'}
-          tone={props.valueTone ?? 'secondary'}
-          style={styles.value}
-        >
-          {value}
-        </Typography>
-      ) : null}
       {props.trailing}
       {props.hasChevron && <Icon name="chevronRight" size={20} tone="secondary" />}
     </Pressable>
@@ -95,9 +110,21 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.sm,
   },
-  text: { flex: 1 },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   title: { flexShrink: 1 },
-  value: { maxWidth: '40%', textAlign: 'right' },
+  value: { flexShrink: 1 },
   disabled: { opacity: 0.5 },
 });

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { ALERT_COLOR, SIZES, SPACING } from '../config';
+import { ALERT_COLOR, MAX_FONT_SCALE, SIZES, SPACING } from '../config';
 import { Icon, type IconName } from './Icon';
 import { useTheme, useToneColor, type Tone } from './theme';
 import { Typography } from './Typography';
+import { useLiveRegion } from './useLiveRegion';
 
 interface NoticeContentProps {
   icon: IconName;
@@ -17,6 +18,7 @@ type NoticeLayoutProps = NoticeContentProps & {
   iconTone: Tone;
   titleTone: Tone;
   descriptionTone: Tone;
+  maxFontScale: number;
 };
 
 function NoticeLayout(props: NoticeLayoutProps) {
@@ -24,11 +26,19 @@ function NoticeLayout(props: NoticeLayoutProps) {
     <>
       <Icon name={props.icon} size={28} tone={props.iconTone} />
       <View style={styles.text}>
-        <Typography variant="bodyBold" tone={props.titleTone}>
+        <Typography
+          variant="bodyBold"
+          tone={props.titleTone}
+          maxFontSizeMultiplier={props.maxFontScale}
+        >
           {props.title}
         </Typography>
         {props.description ? (
-          <Typography variant="meta" tone={props.descriptionTone}>
+          <Typography
+            variant="meta"
+            tone={props.descriptionTone}
+            maxFontSizeMultiplier={props.maxFontScale}
+          >
             {props.description}
           </Typography>
         ) : null}
@@ -59,6 +69,7 @@ export function Notice({ tone = 'warning', ...content }: NoticeContentProps & { 
         iconTone={tone}
         titleTone="foreground"
         descriptionTone="secondary"
+        maxFontScale={MAX_FONT_SCALE.content}
       />
     </Pressable>
   );
@@ -68,6 +79,7 @@ export function Notice({ tone = 'warning', ...content }: NoticeContentProps & { 
 export function StatusStrip({ isAlert, ...content }: NoticeContentProps & { isAlert?: boolean }) {
   const theme = useTheme();
   const tone = isAlert ? 'onAlert' : 'background';
+  useLiveRegion(isAlert ? content.title : undefined);
   return (
     <Pressable
       role={content.onPress ? 'button' : 'alert'}
@@ -80,7 +92,13 @@ export function StatusStrip({ isAlert, ...content }: NoticeContentProps & { isAl
         pressed && content.onPress && styles.pressed,
       ]}
     >
-      <NoticeLayout {...content} iconTone={tone} titleTone={tone} descriptionTone={tone} />
+      <NoticeLayout
+        {...content}
+        iconTone={tone}
+        titleTone={tone}
+        descriptionTone={tone}
+        maxFontScale={MAX_FONT_SCALE.control}
+      />
     </Pressable>
   );
 }

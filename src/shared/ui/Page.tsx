@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config';
 import { IconButton } from './IconButton';
@@ -20,17 +20,15 @@ interface PageProps {
   footer?: ReactNode;
   /** Scrolls `children`. Leave it off for a page that holds its own list. */
   isScrollable?: boolean;
+  /** Lets a picture or a map exceed the column that centres a page on a tablet. */
+  isFullWidth?: boolean;
   scrollViewRef?: Ref<ScrollView>;
   children: ReactNode;
 }
 
-export function useIsTablet(): boolean {
-  return useWindowDimensions().width >= SIZES.tabletWidth;
-}
-
 /** The main actions under a page's content, for a section that brings its own. */
 export function PageFooter({ children }: { children: ReactNode }) {
-  return <View style={styles.footer}>{children}</View>;
+  return <View style={[styles.column, styles.footer]}>{children}</View>;
 }
 
 /** The frame of every screen. The app shell handles the top inset and the keyboard. */
@@ -39,6 +37,7 @@ export function Page({
   headerActions,
   footer,
   isScrollable,
+  isFullWidth,
   scrollViewRef,
   children,
 }: PageProps) {
@@ -49,6 +48,7 @@ export function Page({
   const isInTab = useContext(BottomTabBarHeightContext) !== undefined;
   const isDetailPane = useContext(IsDetailPaneContext);
   const hasBackButton = !isInTab && !isDetailPane && navigation.canGoBack();
+  const columnStyle = !isFullWidth && styles.column;
 
   return (
     <View
@@ -57,7 +57,7 @@ export function Page({
         { backgroundColor: theme.background, paddingBottom: isInTab ? 0 : insets.bottom },
       ]}
     >
-      <View style={[styles.header, hasBackButton && styles.headerWithBackButton]}>
+      <View style={[columnStyle, styles.header, hasBackButton && styles.headerWithBackButton]}>
         {hasBackButton && (
           <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
         )}
@@ -68,12 +68,12 @@ export function Page({
         <ScrollView
           ref={scrollViewRef}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={styles.scrollContent}
+          contentContainerStyle={[columnStyle, styles.scrollContent]}
         >
           {children}
         </ScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={[columnStyle, styles.fill]}>{children}</View>
       )}
       {footer ? <PageFooter>{footer}</PageFooter> : null}
     </View>
@@ -82,6 +82,7 @@ export function Page({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  column: { width: '100%', maxWidth: SIZES.pageWidth, alignSelf: 'center' },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

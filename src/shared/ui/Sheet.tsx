@@ -7,7 +7,7 @@ import {
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config';
 import { useTheme } from './theme';
@@ -50,6 +50,7 @@ function SheetBackground({ style }: BottomSheetBackgroundProps) {
 /** A bottom sheet that is open for as long as it is mounted. */
 export function Sheet({ title, description, onClose, children }: SheetProps) {
   const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
   const modalRef = useRef<BottomSheetModal>(null);
   const isMountedRef = useRef(false);
 
@@ -71,6 +72,9 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
       accessibilityRole="none"
       stackBehavior="push"
       topInset={insets.top + SPACING.sm}
+      style={{ marginHorizontal: Math.max(0, (width - SIZES.contentWidth) / 2) }}
+      // The library pads a sheet below the screen's edge in proportion to this factor.
+      overDragResistanceFactor={0}
       animationConfigs={SHEET_SPRING}
       keyboardBlurBehavior="restore"
       handleComponent={null}
@@ -108,11 +112,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: 2 * SIZES.radius,
     borderTopRightRadius: 2 * SIZES.radius,
   },
-  content: {
-    width: '100%',
-    maxWidth: SIZES.contentWidth,
-    alignSelf: 'center',
-    paddingHorizontal: SIZES.borderWidth,
-  },
+  content: { paddingHorizontal: SIZES.borderWidth },
   header: { gap: SPACING.sm, padding: SPACING.gutter, paddingBottom: SPACING.lg },
 });

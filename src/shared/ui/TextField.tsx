@@ -1,7 +1,7 @@
 import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { FONTS, SIZES, SPACING, TEXT_VARIANTS } from '../config';
+import { FONTS, MAX_FONT_SCALE, SIZES, SPACING, TEXT_VARIANTS } from '../config';
 import { useDevice } from '../store';
 import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
@@ -56,7 +56,7 @@ export function TextField({
           placeholderTextColor={theme.secondary}
           cursorColor={theme.foreground}
           keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={isLabelHidden ? MAX_FONT_SCALE.control : MAX_FONT_SCALE.content}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);

@@ -1,5 +1,5 @@
 import { Text, type TextProps } from 'react-native';
-import { TEXT_VARIANTS } from '../config';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../config';
 import { useToneColor, type Tone } from './theme';
 
 export interface TypographyProps extends TextProps {
@@ -24,7 +24,9 @@ export function Typography({
   const toneColor = useToneColor(tone);
   return (
     <Text
-      maxFontSizeMultiplier={DISPLAY_VARIANTS.has(variant) ? 1.3 : 2}
+      maxFontSizeMultiplier={
+        DISPLAY_VARIANTS.has(variant) ? MAX_FONT_SCALE.display : MAX_FONT_SCALE.content
+      }
       {...textProps}
       style={[
         TEXT_VARIANTS[variant],

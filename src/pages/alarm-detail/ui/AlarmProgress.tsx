@@ -1,6 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getRemainingEscalationMs, type AlarmView } from '../../../entities/alarm';
+import {
+  describeResponders,
+  getRemainingEscalationMs,
+  type AlarmView,
+} from '../../../entities/alarm';
 import { useServerClockValue } from '../../../entities/system';
 import { getPriorityColors, SPACING } from '../../../shared/config';
 import { formatTimer } from '../../../shared/lib';
@@ -23,6 +27,8 @@ export function AlarmProgress({ alarm }: { alarm: AlarmView }) {
     escalation ? getRemainingEscalationMs(escalation, nowMs) : 0,
   );
   const stateLabel = t(`alarms.state.${state}`);
+  const responders = state === 'acknowledged' && describeResponders(t, alarm);
+  const detail = isPendingSync ? t('common.pendingSync') : responders;
 
   return (
     <View style={styles.container}>
@@ -30,7 +36,7 @@ export function AlarmProgress({ alarm }: { alarm: AlarmView }) {
         <View style={styles.state}>
           <Icon name={isPendingSync ? 'clock' : STATE_ICONS[state]} size={18} />
           <Typography variant="smallBold" style={styles.label}>
-            {isPendingSync ? `${stateLabel} · ${t('common.pendingSync')}` : stateLabel}
+            {[stateLabel, detail].filter(Boolean).join(' · ')}
           </Typography>
         </View>
         {escalation && !isPendingSync && (

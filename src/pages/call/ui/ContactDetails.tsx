@@ -35,7 +35,7 @@ function NumberRow({ contact, onCall, number, label }: ContactActionsProps & Con
   return (
     <ListRow
       leading={<Disc icon="phone" fillColor={theme.foreground} contentColor={theme.background} />}
-      title={number}
+      title={number.replace(';ext=', ', ')}
       subtitle={[label, target && t(`calls.route.${target.route}`)].filter(Boolean).join(' · ')}
       onPress={() => {
         onCall?.();

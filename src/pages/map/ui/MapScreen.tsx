@@ -19,7 +19,7 @@ export function MapScreen({ route }: NativeStackScreenProps<StackRoutes, 'Map'>)
   const location = alarm ? alarm.location : ownFix?.room;
 
   return (
-    <Page title={t('map.title')}>
+    <Page title={t('map.title')} isFullWidth>
       {location ? (
         <Gutter>
           <Typography variant="bodyBold" numberOfLines={2}>

@@ -116,6 +116,7 @@ export function PhotoViewerScreen({
   return (
     <Page
       title={t('media.viewer.title')}
+      isFullWidth
       headerActions={<RemovePhotoButton id={id} />}
       footer={total > 1 && footer}
     >

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { listAllowedActions, type TaskAction, type TaskView } from '../../../entities/task';
-import { SPACING } from '../../../shared/config';
-import { Button, useConfirmation } from '../../../shared/ui';
+import { Button, ButtonRow, CollapsibleActions, useConfirmation } from '../../../shared/ui';
 import { useTaskTransition } from '../model/useTaskTransition';
 import { CloseTaskSheet, type ClosingAction } from './CloseTaskSheet';
 
@@ -42,23 +40,25 @@ export function TaskActionBar({ task }: { task: TaskView }) {
     return action === 'reject' || action === 'closeNegative' ? 'danger' : 'outline';
   }
 
+  const renderButton = (action: TaskAction) => (
+    <Button
+      key={action}
+      variant={getVariant(action)}
+      label={t(`tasks.action.${action}`)}
+      onPress={() => runAction(action)}
+    />
+  );
+  const mainAction = allowedActions.length > 1 ? allowedActions[0] : undefined;
+
   return (
     <>
-      {rows
-        .filter(row => row.length > 0)
-        .map(row => (
-          <View key={row.join()} style={styles.row}>
-            {row.map(action => (
-              <View key={action} style={styles.cell}>
-                <Button
-                  variant={getVariant(action)}
-                  label={t(`tasks.action.${action}`)}
-                  onPress={() => runAction(action)}
-                />
-              </View>
-            ))}
-          </View>
-        ))}
+      <CollapsibleActions mainButton={mainAction && renderButton(mainAction)}>
+        {rows
+          .filter(row => row.length > 0)
+          .map(row => (
+            <ButtonRow key={row.join()}>{row.map(renderButton)}</ButtonRow>
+          ))}
+      </CollapsibleActions>
       {closingAction && allowedActions.includes(closingAction) && (
         <CloseTaskSheet
           task={task}
@@ -69,8 +69,3 @@ export function TaskActionBar({ task }: { task: TaskView }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  cell: { flex: 1 },
-});

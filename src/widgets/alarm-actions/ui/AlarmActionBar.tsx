@@ -1,7 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAwaitingResponse, type AlarmView } from '../../../entities/alarm';
-import { Button, ButtonRow, showBanner, useConfirmation } from '../../../shared/ui';
+import {
+  Button,
+  ButtonRow,
+  CollapsibleActions,
+  showBanner,
+  useConfirmation,
+} from '../../../shared/ui';
 import { getAvailableActions } from '../model/availableActions';
 import { useAlarmResponse } from '../model/useAlarmResponse';
 import { ResponseSheet } from './ResponseSheet';
@@ -41,37 +47,50 @@ export function AlarmActionBar({ alarm, contactButton }: AlarmActionBarProps) {
     }
   }
 
+  const acknowledgeButton = actions.includes('ack') && (
+    <Button
+      variant={isAwaitingResponse(alarm) ? 'primary' : 'outline'}
+      icon="check"
+      label={t('alarms.action.acknowledge')}
+      onPress={() => sendResponse(alarm, 'ack')}
+    />
+  );
+  const resolveButton = actions.includes('resolve') && (
+    <Button label={t('alarms.action.resolve')} onPress={() => setSheetType('resolve')} />
+  );
+
   // After Acknowledge the layout changes under the finger, so each button that can take its
   // position asks before it acts.
   return (
     <>
-      {actions.includes('ack') && (
-        <Button
-          variant={isAwaitingResponse(alarm) ? 'primary' : 'outline'}
-          icon="check"
-          label={t('alarms.action.acknowledge')}
-          onPress={() => sendResponse(alarm, 'ack')}
-        />
-      )}
-      <ButtonRow>
-        {contactButton}
-        {actions.includes('reject') && (
-          <Button
-            variant="danger"
-            label={t('alarms.action.reject')}
-            onPress={() => setSheetType('reject')}
-          />
-        )}
-        {actions.includes('resolve') && (
-          <Button label={t('alarms.action.resolve')} onPress={() => setSheetType('resolve')} />
-        )}
-      </ButtonRow>
-      {actions.includes('withdraw') && (
+      <CollapsibleActions mainButton={acknowledgeButton || resolveButton}>
+        {acknowledgeButton}
         <ButtonRow>
-          <Button variant="outline" label={t('alarms.action.requestHelp')} onPress={requestHelp} />
-          <Button variant="danger" label={t('alarms.action.withdraw')} onPress={withdrawResponse} />
+          {contactButton}
+          {actions.includes('reject') && (
+            <Button
+              variant="danger"
+              label={t('alarms.action.reject')}
+              onPress={() => setSheetType('reject')}
+            />
+          )}
+          {resolveButton}
         </ButtonRow>
-      )}
+        {actions.includes('withdraw') && (
+          <ButtonRow>
+            <Button
+              variant="outline"
+              label={t('alarms.action.requestHelp')}
+              onPress={requestHelp}
+            />
+            <Button
+              variant="danger"
+              label={t('alarms.action.withdraw')}
+              onPress={withdrawResponse}
+            />
+          </ButtonRow>
+        )}
+      </CollapsibleActions>
       {sheetType && alarm.state !== 'cleared' && (
         <ResponseSheet
           alarm={alarm}

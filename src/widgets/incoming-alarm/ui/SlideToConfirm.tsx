@@ -43,6 +43,7 @@ export function SlideToConfirm({ label, accessibilityLabel, onConfirm }: SlideTo
       aria-label={accessibilityLabel}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={onConfirm}
+      onAccessibilityTap={onConfirm}
       onLayout={({ nativeEvent }) =>
         setMaxOffset(nativeEvent.layout.width - THUMB_SIZE - 2 * TRACK_INSET)
       }

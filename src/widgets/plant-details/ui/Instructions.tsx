@@ -36,7 +36,7 @@ export function Instructions({ instructions, onCall }: InstructionsProps) {
               )}
             </Typography>
           </View>
-          <View>
+          <View style={styles.buttons}>
             {parts
               .filter(part => part.isDialable)
               .map(({ text: number }, partIndex) => (
@@ -69,6 +69,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     paddingRight: SPACING.md,
   },
+  // Centres the icon on the first line of the step.
+  buttons: { marginVertical: -10 },
   text: { flex: 1 },
   number: { textDecorationLine: 'underline' },
 });
