@@ -45,6 +45,12 @@ export async function createDatabase(name: string, templateName = 'template1'): 
   await queryDatabase(getMaintenanceUrl(), `CREATE DATABASE "${name}" TEMPLATE "${templateName}"`);
 }
 
+// WITH (FORCE) fails for an ordinary role while autovacuum is connected; a plain DROP ends it.
 export async function dropDatabase(name: string): Promise<void> {
-  await queryDatabase(getMaintenanceUrl(), `DROP DATABASE IF EXISTS "${name}" WITH (FORCE)`);
+  await queryDatabase(
+    getMaintenanceUrl(),
+    'SELECT pg_terminate_backend(pid) FROM pg_stat_activity WHERE datname = $1 AND usename = current_user',
+    [name],
+  );
+  await queryDatabase(getMaintenanceUrl(), `DROP DATABASE IF EXISTS "${name}"`);
 }

@@ -22,11 +22,20 @@ async function runAdminStatement(statement: string): Promise<void> {
   }
 }
 
+// WITH (FORCE) fails for an ordinary role while autovacuum is connected; a plain DROP ends it.
+async function dropDatabase(name: string): Promise<void> {
+  await runAdminStatement(
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE datname = '${name}' AND usename = current_user`,
+  );
+  await runAdminStatement(`DROP DATABASE ${name}`);
+}
+
 /** Creates an empty database with a random name. */
 export async function createTestDatabase(): Promise<TestDatabase> {
   const name = `klaxa_test_${randomBytes(8).toString('hex')}`;
   await runAdminStatement(`CREATE DATABASE ${name}`);
   const url = new URL(ADMIN_URL);
   url.pathname = name;
-  return { url: url.href, drop: () => runAdminStatement(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return { url: url.href, drop: () => dropDatabase(name) };
 }
