@@ -44,7 +44,7 @@ function createFakeCall(clock: Clock, number: string, isIncoming: boolean) {
     emit({ type: 'quality', quality: 'good' });
   }
 
-  function dial(): void {
+  function startDialling(): void {
     const failure = FAILURES[number.slice(-3)];
     cancelTimers = combineUnsubscribes(
       failure
@@ -61,7 +61,7 @@ function createFakeCall(clock: Clock, number: string, isIncoming: boolean) {
   }
   const call: TelephonyCall = {
     subscribe: events.subscribe,
-    connect: () => void (state.isEnded || (isIncoming ? connectAudio() : dial())),
+    connect: () => void (state.isEnded || (isIncoming ? connectAudio() : startDialling())),
     hangUp: () => emit({ type: 'ended', reason: 'hungUp' }),
     setMuted: isMuted => (state.isMuted = isMuted),
     setHeld: isHeld => (state.isHeld = isHeld),

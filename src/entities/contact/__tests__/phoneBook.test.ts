@@ -22,25 +22,25 @@ const ENTRIES: DirectoryEntry[] = [
   { id: '4', kind: 'service', name: 'ナースステーション', numbers: ['41270'] },
 ];
 
-function build(deviceContacts = FICTIONAL_CONTACTS, entries = ENTRIES) {
+function createPhoneBook(deviceContacts = FICTIONAL_CONTACTS, entries = ENTRIES) {
   return buildPhoneBook({ site: { revision: '1', entries } }, deviceContacts, PLAN);
 }
 function createDeviceContact(name: string, ...numbers: string[]): DeviceContact {
   return { id: name + numbers[0], name, numbers: numbers.map(number => ({ label: '', number })) };
 }
 const getNames = (contacts: { name: string }[]) => contacts.map(({ name }) => name);
-const listNumbers = (phoneBook: ReturnType<typeof build>) =>
+const listNumbers = (phoneBook: ReturnType<typeof createPhoneBook>) =>
   phoneBook.map(({ contact }) => contact.numbers.map(({ number }) => number));
 
 describe('buildPhoneBook', () => {
   it('omits a contact without a dialable number', () => {
     expect(
-      build([createDeviceContact('Nobody'), createDeviceContact('Note', 'ask Ben')], []),
+      createPhoneBook([createDeviceContact('Nobody'), createDeviceContact('Note', 'ask Ben')], []),
     ).toEqual([]);
   });
 
   it('names a nameless contact by its company or its number', () => {
-    const names = getNames(build().map(({ contact }) => contact));
+    const names = getNames(createPhoneBook().map(({ contact }) => contact));
     expect(names).toEqual(expect.arrayContaining(['Ventilation support', '+49 171 3920015']));
   });
 
@@ -49,13 +49,13 @@ describe('buildPhoneBook', () => {
       createDeviceContact('Jo', '0171 3920011', '030 23125101'),
       createDeviceContact('JO', '+49 171 3920011', '030 23125102'),
     ];
-    expect(listNumbers(build(duplicates, []))).toEqual([
+    expect(listNumbers(createPhoneBook(duplicates, []))).toEqual([
       ['0171 3920011', '030 23125101', '030 23125102'],
     ]);
   });
 
   it('merges a device contact into the colleague whose public number it has', () => {
-    const phoneBook = build(
+    const phoneBook = createPhoneBook(
       [createDeviceContact('Ana Costa', '069 90009127', '0171 3920011')],
       [ENTRIES[0]],
     );
@@ -63,18 +63,22 @@ describe('buildPhoneBook', () => {
   });
 
   it('keeps two people with the same name apart', () => {
-    expect(build([createDeviceContact('Ana Costa', '0171 3920011')], [ENTRIES[0]])).toHaveLength(2);
+    expect(
+      createPhoneBook([createDeviceContact('Ana Costa', '0171 3920011')], [ENTRIES[0]]),
+    ).toHaveLength(2);
   });
 
   it('sorts numbers within names by value', () => {
-    expect(getNames(searchContacts(build([]), 'bed'))).toEqual(['Bed 9', 'Bed 10']);
+    expect(getNames(searchContacts(createPhoneBook([]), 'bed'))).toEqual(['Bed 9', 'Bed 10']);
   });
 
   it('has sections by script and letter, with # last', () => {
     const contacts = ['3M', '山田', 'Ольга', 'Émile', 'Øystein', 'ana'].map(name =>
       createDeviceContact(name, '123'),
     );
-    const titles = groupIntoSections(build(contacts, [ENTRIES[3]])).map(({ title }) => title);
+    const titles = groupIntoSections(createPhoneBook(contacts, [ENTRIES[3]])).map(
+      ({ title }) => title,
+    );
     expect(titles).toEqual(['A', 'E', 'O', 'О', 'な', '漢', '#']);
   });
 });
@@ -98,29 +102,32 @@ describe('searchContacts', () => {
     ['+49 30 23125 104', 'Taxi'],
     ['030 23125 100', 'Atlas Lift Service'],
   ])('finds by %s only %s', (query, expectedName) => {
-    expect(getNames(searchContacts(build(), query))).toEqual([expectedName]);
+    expect(getNames(searchContacts(createPhoneBook(), query))).toEqual([expectedName]);
   });
 
   it('ranks the start of a name above a match inside it', () => {
     const contacts = [createDeviceContact('Adriana', '1'), createDeviceContact('Zoe Anand', '2')];
-    expect(getNames(searchContacts(build(contacts, []), 'ana'))).toEqual(['Zoe Anand', 'Adriana']);
+    expect(getNames(searchContacts(createPhoneBook(contacts, []), 'ana'))).toEqual([
+      'Zoe Anand',
+      'Adriana',
+    ]);
   });
 
   it.each(['.*', '(', '\\', '%'])('treats %s as text', query => {
-    expect(searchContacts(build(), query)).toEqual([]);
+    expect(searchContacts(createPhoneBook(), query)).toEqual([]);
   });
 });
 
 describe('matchKeypadInput', () => {
   it('lists the whole number before a longer one', () => {
-    expect(getNames(matchKeypadInput(build([]), '4127'))).toEqual([
+    expect(getNames(matchKeypadInput(createPhoneBook([]), '4127'))).toEqual([
       'Ana Costa',
       'ナースステーション',
     ]);
   });
 
   it("matches a name by the keys' letters", () => {
-    expect(getNames(matchKeypadInput(build(), '26782'))).toEqual(['Ana Costa']);
+    expect(getNames(matchKeypadInput(createPhoneBook(), '26782'))).toEqual(['Ana Costa']);
   });
 });
 
@@ -133,10 +140,10 @@ describe('findContactByNumber', () => {
     ['127', undefined],
     ['+41 44 23125104', undefined],
   ])('identifies %s as %s', (number, expectedName) => {
-    expect(findContactByNumber(build(), number, 'site', PLAN)?.name).toBe(expectedName);
+    expect(findContactByNumber(createPhoneBook(), number, 'site', PLAN)?.name).toBe(expectedName);
   });
 
   it("does not take another site's extension for the caller", () => {
-    expect(findContactByNumber(build(), '2109', 'otherSite', PLAN)).toBeUndefined();
+    expect(findContactByNumber(createPhoneBook(), '2109', 'otherSite', PLAN)).toBeUndefined();
   });
 });

@@ -16,18 +16,18 @@ let phone: CallingPhone;
 beforeEach(async () => (phone = await startCallingPhone()));
 afterEach(() => phone.stop());
 
-const dial = (number: string, fields: Partial<CallRequest> = {}) =>
+const dialNumber = (number: string, fields: Partial<CallRequest> = {}) =>
   phone.runtime.dispatch(startCall({ number, ...fields }));
 
 async function connectCall(number = '4127', fields?: Partial<CallRequest>) {
-  await dial(number, fields);
+  await dialNumber(number, fields);
   await phone.advance(2000);
   expect(phone.getCall()?.phase).toBe('connected');
 }
 
 describe('a call through the PBX', () => {
   it('plays the ringback tone until the answer', async () => {
-    await dial('2480');
+    await dialNumber('2480');
     await phone.advance(5000);
     expect(phone.device.alarmPlayer.playedTones).toEqual(['ringback', 'ringback']);
   });
@@ -58,13 +58,16 @@ describe('a call through the PBX', () => {
   });
 
   it('starts once when the button is pressed twice', async () => {
-    expect(await Promise.all([dial('4127'), dial('4127')])).toEqual(['started', 'started']);
+    expect(await Promise.all([dialNumber('4127'), dialNumber('4127')])).toEqual([
+      'started',
+      'started',
+    ]);
     expect(phone.device.pbx.getCalls()).toHaveLength(1);
   });
 
   it('is replaced by a second call only on request', async () => {
     await connectCall();
-    expect(await dial('2104')).toBe('callInProgress');
+    expect(await dialNumber('2104')).toBe('callInProgress');
 
     await phone.runtime.dispatch(replaceActiveCall({ number: '2104' }));
     await phone.advance(2000);
@@ -122,19 +125,19 @@ describe('a call through the PBX', () => {
 describe('a call that cannot use the PBX', () => {
   it('opens the dialler for an emergency number, also without the microphone', async () => {
     phone.device.permissions.setStatus('microphone', 'blocked');
-    expect(await dial('112')).toBe('systemDialler');
+    expect(await dialNumber('112')).toBe('systemDialler');
     expect(phone.device.systemDialler.openedNumbers).toEqual(['112']);
     expect(phone.device.pbx.getCalls()).toEqual([]);
   });
 
   it('says so if the device has no dialler', async () => {
     phone.device.systemDialler.isAvailable = false;
-    expect(await dial('112')).toBe('noDialler');
+    expect(await dialNumber('112')).toBe('noDialler');
   });
 
   it('is blocked without the microphone', async () => {
     phone.device.permissions.setStatus('microphone', 'blocked');
-    await dial('4127');
+    await dialNumber('4127');
     expect(selectBlockedCall(phone.getState())?.reason).toBe('microphoneDenied');
     expect(phone.device.pbx.getCalls()).toEqual([]);
   });
@@ -144,7 +147,7 @@ describe('a call that cannot use the PBX', () => {
     ['2104', undefined],
   ])('to %s offers the mobile number %s', async (number, mobileNumber) => {
     phone.device.pbx.setStatus('unreachable');
-    await dial(number);
+    await dialNumber(number);
     expect(selectBlockedCall(phone.getState())).toEqual(
       expect.objectContaining({ reason: 'unreachable', mobileNumber }),
     );
@@ -152,7 +155,7 @@ describe('a call that cannot use the PBX', () => {
 
   it('waits for a line that is still registering', async () => {
     phone.device.pbx.setStatus('connecting');
-    const result = dial('4127');
+    const result = dialNumber('4127');
     await phone.advance(1000);
     phone.device.pbx.setStatus('registered');
     expect(await result).toBe('started');
@@ -164,7 +167,7 @@ describe('records', () => {
     await connectCall();
     await phone.advance(3000);
     phone.runtime.dispatch(hangUpRequested());
-    await dial('2486');
+    await dialNumber('2486');
     await phone.advance(500);
     await phone.restart();
 

@@ -74,7 +74,8 @@ export function ActiveCallScreen() {
   const hasCall = call !== undefined && !call.isConference;
 
   useEffect(() => {
-    if (isFocused && !hasCall) navigation.goBack();
+    // isFocused is stale in the render that follows Back, and a second goBack would close two screens.
+    if (isFocused && !hasCall && navigation.isFocused()) navigation.goBack();
   }, [isFocused, hasCall, navigation]);
   useEffect(() => {
     Keyboard.dismiss();
