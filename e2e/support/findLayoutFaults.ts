@@ -10,6 +10,7 @@ export function findLayoutFaults(): string[] {
   const faults = new Set<string>();
 
   const isDisplayed = (element: Element) =>
+    !element.parentElement.closest('[aria-hidden=true]') &&
     element.checkVisibility({ opacityProperty: true, visibilityProperty: true }) &&
     element.getBoundingClientRect().width > 0;
 

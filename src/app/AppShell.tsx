@@ -1,10 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
-import { NotifierRoot } from 'react-native-notifier';
-import { useReducedMotion } from 'react-native-reanimated';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PinVerifySheet } from '../features/verify-pin';
-import { ConfirmationProvider } from '../shared/ui';
+import { BannerLayer, ConfirmationProvider, LimitedFontScale } from '../shared/ui';
 import { useAlarmResponse, useFloodAcknowledgement } from '../widgets/alarm-actions';
 import { BlockedCallSheet, CallBar } from '../widgets/call-status';
 import { OffDutyStrips } from '../widgets/duty-status';
@@ -20,7 +18,6 @@ import { RootNavigator } from './navigation/RootNavigator';
 export function AppShell() {
   const respondToAlarm = useAlarmResponse();
   const acknowledgeFlood = useFloodAcknowledgement();
-  const isMotionReduced = useReducedMotion();
   return (
     <NavigationProvider>
       <GraceAlarmLayer>
@@ -30,10 +27,12 @@ export function AppShell() {
               <BottomSheetModalProvider>
                 <KeyboardAvoidingView behavior="padding" style={styles.fill}>
                   <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-                    <OffDutyStrips />
-                    <LoneWorkerStrip />
-                    <VoiceActivityStrips />
-                    <CallBar />
+                    <LimitedFontScale>
+                      <OffDutyStrips />
+                      <LoneWorkerStrip />
+                      <VoiceActivityStrips />
+                      <CallBar />
+                    </LimitedFontScale>
                     <RootNavigator />
                   </SafeAreaView>
                 </KeyboardAvoidingView>
@@ -47,7 +46,7 @@ export function AppShell() {
       <BottomSheetModalProvider>
         <PinVerifySheet />
       </BottomSheetModalProvider>
-      <NotifierRoot animationDuration={isMotionReduced ? 0 : undefined} />
+      <BannerLayer />
     </NavigationProvider>
   );
 }

@@ -1,11 +1,13 @@
+import { useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Notifier } from 'react-native-notifier';
+import { Notifier, NotifierRoot } from 'react-native-notifier';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config';
 import { Disc } from './Disc';
 import type { IconName } from './Icon';
 import { useTheme } from './theme';
-import { Typography } from './Typography';
+import { LimitedFontScale, Typography } from './Typography';
 
 interface BannerProps {
   title?: string;
@@ -40,6 +42,23 @@ function Banner({ title, description, ...discProps }: BannerProps) {
   );
 }
 
+/** Hosts the banners. The last one stays mounted above the screen, where a screen reader must skip it. */
+export function BannerLayer() {
+  const isMotionReduced = useReducedMotion();
+  const [isShown, setIsShown] = useState(false);
+  return (
+    <View aria-hidden={!isShown} collapsable={false} style={styles.layer}>
+      <LimitedFontScale>
+        <NotifierRoot
+          animationDuration={isMotionReduced ? 0 : undefined}
+          onShown={() => setIsShown(true)}
+          onHidden={() => setIsShown(false)}
+        />
+      </LimitedFontScale>
+    </View>
+  );
+}
+
 /** Slides a message in from the top for a few seconds. It takes no focus from a text field. */
 export function showBanner(options: BannerProps & { title: string; onPress?(): void }): void {
   const { title, description, onPress, ...componentProps } = options;
@@ -55,6 +74,7 @@ export function showBanner(options: BannerProps & { title: string; onPress?(): v
 }
 
 const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   container: { alignItems: 'center', paddingHorizontal: SPACING.md },
   banner: {
     flexDirection: 'row',

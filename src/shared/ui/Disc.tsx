@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES } from '../config';
 import { getInitials } from '../lib';
 import { Icon, type IconName } from './Icon';
+import { useIsSingleColumn } from './layout';
 import { useTheme } from './theme';
 import { Typography } from './Typography';
 
@@ -38,6 +39,11 @@ export function Disc({
       )}
     </View>
   );
+}
+
+/** The disc at the start of a row. It gives up its width to large text. */
+export function RowDisc(props: DiscProps) {
+  return useIsSingleColumn() ? null : <Disc {...props} />;
 }
 
 const styles = StyleSheet.create({ disc: { alignItems: 'center', justifyContent: 'center' } });

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { SIZES, SPACING, TEXT_VARIANTS } from '../config';
 import { Icon, type IconName } from './Icon';
+import { useIsSingleColumn } from './layout';
 import { useTheme, type Tone } from './theme';
 import { Typography } from './Typography';
 
@@ -39,6 +40,7 @@ export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, leading, value, tone, onPress } = props;
   const theme = useTheme();
   const { fontScale } = useWindowDimensions();
+  const isSingleColumn = useIsSingleColumn();
   // The value moves under the text if it would make the title wrap.
   const titleWidth = title.length * TITLE_CHARACTER_WIDTH * fontScale;
   return (
@@ -55,7 +57,7 @@ export function ListRow(props: ListRowProps) {
         props.isDisabled && styles.disabled,
       ]}
     >
-      {leading ?? (icon && <Icon name={icon} size={26} tone={tone} />)}
+      {leading ?? (icon && !isSingleColumn && <Icon name={icon} size={26} tone={tone} />)}
       <View style={styles.content}>
         <View style={[styles.text, { flexBasis: titleWidth }]}>
           <View style={styles.titleLine}>

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
-import { ALERT_COLOR, MAX_FONT_SCALE, SIZES, SPACING } from '../config';
+import { ALERT_COLOR, SIZES, SPACING } from '../config';
 import { Icon, type IconName } from './Icon';
+import { useIsSingleColumn } from './layout';
 import { useTheme, useToneColor, type Tone } from './theme';
-import { Typography } from './Typography';
+import { LimitedFontScale, Typography } from './Typography';
 import { useLiveRegion } from './useLiveRegion';
 
 interface NoticeContentProps {
@@ -18,27 +19,19 @@ type NoticeLayoutProps = NoticeContentProps & {
   iconTone: Tone;
   titleTone: Tone;
   descriptionTone: Tone;
-  maxFontScale: number;
 };
 
 function NoticeLayout(props: NoticeLayoutProps) {
+  const isSingleColumn = useIsSingleColumn();
   return (
     <>
-      <Icon name={props.icon} size={28} tone={props.iconTone} />
+      {!isSingleColumn && <Icon name={props.icon} size={28} tone={props.iconTone} />}
       <View style={styles.text}>
-        <Typography
-          variant="bodyBold"
-          tone={props.titleTone}
-          maxFontSizeMultiplier={props.maxFontScale}
-        >
+        <Typography variant="bodyBold" tone={props.titleTone}>
           {props.title}
         </Typography>
         {props.description ? (
-          <Typography
-            variant="meta"
-            tone={props.descriptionTone}
-            maxFontSizeMultiplier={props.maxFontScale}
-          >
+          <Typography variant="meta" tone={props.descriptionTone}>
             {props.description}
           </Typography>
         ) : null}
@@ -69,7 +62,6 @@ export function Notice({ tone = 'warning', ...content }: NoticeContentProps & { 
         iconTone={tone}
         titleTone="foreground"
         descriptionTone="secondary"
-        maxFontScale={MAX_FONT_SCALE.content}
       />
     </Pressable>
   );
@@ -92,13 +84,9 @@ export function StatusStrip({ isAlert, ...content }: NoticeContentProps & { isAl
         pressed && content.onPress && styles.pressed,
       ]}
     >
-      <NoticeLayout
-        {...content}
-        iconTone={tone}
-        titleTone={tone}
-        descriptionTone={tone}
-        maxFontScale={MAX_FONT_SCALE.control}
-      />
+      <LimitedFontScale>
+        <NoticeLayout {...content} iconTone={tone} titleTone={tone} descriptionTone={tone} />
+      </LimitedFontScale>
     </Pressable>
   );
 }

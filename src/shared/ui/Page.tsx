@@ -8,6 +8,7 @@ import { SIZES, SPACING } from '../config';
 import { IconButton } from './IconButton';
 import { useTheme } from './theme';
 import { Title } from './Title';
+import { LimitedFontScale } from './Typography';
 
 /** True for the detail pane of the tablet layout, which has no back button. */
 export const IsDetailPaneContext = createContext(false);
@@ -28,7 +29,11 @@ interface PageProps {
 
 /** The main actions under a page's content, for a section that brings its own. */
 export function PageFooter({ children }: { children: ReactNode }) {
-  return <View style={[styles.column, styles.footer]}>{children}</View>;
+  return (
+    <View style={[styles.column, styles.footer]}>
+      <LimitedFontScale>{children}</LimitedFontScale>
+    </View>
+  );
 }
 
 /** The frame of every screen. The app shell handles the top inset and the keyboard. */
@@ -62,7 +67,7 @@ export function Page({
           <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
         )}
         <View style={styles.fill}>{title ? <Title text={title} /> : null}</View>
-        {headerActions}
+        <LimitedFontScale>{headerActions}</LimitedFontScale>
       </View>
       {isScrollable ? (
         <ScrollView

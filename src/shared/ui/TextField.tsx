@@ -49,7 +49,11 @@ export function TextField({
         ]}
       >
         <View aria-hidden style={styles.leading}>
-          {leading ?? <Typography variant="bodyBold">{'>'}</Typography>}
+          {leading ?? (
+            <Typography variant="bodyBold" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+              {'>'}
+            </Typography>
+          )}
         </View>
         <Input
           aria-label={label}

@@ -13,8 +13,10 @@ import {
   Keypad,
   KeypadGap,
   KeypadKey,
+  LimitedFontScale,
   Sheet,
   Typography,
+  useLiveRegion,
   useTheme,
 } from '../../../shared/ui';
 import { getRemainingLockMs, MAX_FAILURE_COUNT } from '../model/pinLock';
@@ -87,6 +89,8 @@ function PinEntrySheet({ request }: { request: VerificationRequest }) {
     });
   }
 
+  const errorMessage = getErrorMessage();
+  useLiveRegion(errorMessage);
   const cancelVerification = () => dispatch(verificationEnded(undefined));
   const renderDigit = (digit: string) => (
     <KeypadKey
@@ -103,45 +107,54 @@ function PinEntrySheet({ request }: { request: VerificationRequest }) {
       description={t('pin.description', { name: system?.user.name })}
       onClose={cancelVerification}
     >
-      <Gutter gap={SPACING.md}>
-        {request.subject ? (
-          <Typography variant="smallBold" isCentered numberOfLines={2}>
-            {request.subject}
+      <LimitedFontScale>
+        <Gutter gap={SPACING.md}>
+          {request.subject ? (
+            <Typography variant="smallBold" isCentered numberOfLines={2}>
+              {request.subject}
+            </Typography>
+          ) : null}
+          <PinSquares digitCount={pin.length} />
+          <Typography
+            role="alert"
+            aria-live="polite"
+            variant="smallBold"
+            tone="danger"
+            isCentered
+            style={styles.error}
+          >
+            {errorMessage}
           </Typography>
-        ) : null}
-        <PinSquares digitCount={pin.length} />
-        <Typography role="alert" variant="smallBold" tone="danger" isCentered style={styles.error}>
-          {getErrorMessage()}
-        </Typography>
-        <Keypad>
-          {[...'123456789'].map(renderDigit)}
-          {hasBiometrics && system?.profile.isBiometricsAllowed ? (
+          <Keypad>
+            {[...'123456789'].map(renderDigit)}
+            {hasBiometrics && system?.profile.isBiometricsAllowed ? (
+              <KeypadKey
+                icon="fingerprint"
+                label={t('pin.useBiometrics')}
+                isDisabled={isLocked}
+                onPress={() => dispatch(submitBiometrics())}
+              />
+            ) : (
+              <KeypadGap />
+            )}
+            {renderDigit('0')}
             <KeypadKey
-              icon="fingerprint"
-              label={t('pin.useBiometrics')}
+              icon="backspace"
+              label={t('pin.deleteDigit')}
               isDisabled={isLocked}
-              onPress={() => dispatch(submitBiometrics())}
+              onPress={() => setPin(current => current.slice(0, -1))}
             />
-          ) : (
-            <KeypadGap />
-          )}
-          {renderDigit('0')}
-          <KeypadKey
-            icon="backspace"
-            label={t('pin.deleteDigit')}
-            isDisabled={isLocked}
-            onPress={() => setPin(current => current.slice(0, -1))}
-          />
-        </Keypad>
-        <ButtonRow>
-          <Button variant="outline" label={t('common.cancel')} onPress={cancelVerification} />
-          <Button
-            label={t('pin.confirm')}
-            isDisabled={isLocked || pin.length < MIN_PIN_LENGTH}
-            onPress={confirmPin}
-          />
-        </ButtonRow>
-      </Gutter>
+          </Keypad>
+          <ButtonRow>
+            <Button variant="outline" label={t('common.cancel')} onPress={cancelVerification} />
+            <Button
+              label={t('pin.confirm')}
+              isDisabled={isLocked || pin.length < MIN_PIN_LENGTH}
+              onPress={confirmPin}
+            />
+          </ButtonRow>
+        </Gutter>
+      </LimitedFontScale>
     </Sheet>
   );
 }

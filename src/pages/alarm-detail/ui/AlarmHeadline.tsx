@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getAlarmIcon, getAlarmMessage, type AlarmView } from '../../../entities/alarm';
 import { getPriorityColors, SPACING } from '../../../shared/config';
-import { Icon, PriorityTag, Typography, useTheme } from '../../../shared/ui';
+import { Icon, LimitedFontScale, PriorityTag, Typography, useTheme } from '../../../shared/ui';
 
 export function AlarmHeadline({ alarm }: { alarm: AlarmView }) {
   const { t, i18n } = useTranslation();
@@ -17,10 +17,12 @@ export function AlarmHeadline({ alarm }: { alarm: AlarmView }) {
     <View style={styles.container}>
       <View style={[styles.priorityBar, { backgroundColor: fill }]} />
       <View style={styles.classificationLine}>
-        <PriorityTag priority={alarm.priority} />
-        <Typography variant="metaBold" style={styles.classification}>
-          {classification.filter(Boolean).join(' · ')}
-        </Typography>
+        <LimitedFontScale>
+          <PriorityTag priority={alarm.priority} />
+          <Typography variant="metaBold" style={styles.classification}>
+            {classification.filter(Boolean).join(' · ')}
+          </Typography>
+        </LimitedFontScale>
         <Icon name={getAlarmIcon(alarm)} size={32} />
       </View>
       <Typography role="heading" variant="headline" selectable>

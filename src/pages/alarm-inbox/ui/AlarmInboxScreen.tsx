@@ -7,7 +7,15 @@ import { selectActiveAlarms, selectFloodByAlarm } from '../../../entities/alarm'
 import { selectIsGuest } from '../../../entities/system';
 import { SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
-import { ChipBar, EmptyState, IconButton, Notice, Page, useHeldValue } from '../../../shared/ui';
+import {
+  ChipBar,
+  EmptyState,
+  IconButton,
+  LimitedFontScale,
+  Notice,
+  Page,
+  useHeldValue,
+} from '../../../shared/ui';
 import { ConnectionLine, OfflineBanner } from '../../../widgets/connection-status';
 import { DutyButton } from '../../../widgets/duty-status';
 import { RaiseAlarmButton, RaisedAlarmStatus } from '../../../widgets/raise-alarm';
@@ -48,8 +56,10 @@ export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
       }
     >
       <View style={styles.statusLine}>
-        <ConnectionLine />
-        {!isGuest && <DutyButton />}
+        <LimitedFontScale>
+          <ConnectionLine />
+          {!isGuest && <DutyButton />}
+        </LimitedFontScale>
       </View>
       <OfflineBanner isHeld={isRowPressed} />
       <RaisedAlarmStatus />

@@ -16,7 +16,14 @@ import {
 import { getPriorityColors } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
 import type { RecordReference } from '../../../shared/navigation';
-import { Disc, Icon, PriorityTag, Typography, useTheme } from '../../../shared/ui';
+import {
+  Icon,
+  LimitedFontScale,
+  PriorityTag,
+  RowDisc,
+  Typography,
+  useTheme,
+} from '../../../shared/ui';
 import { AlarmRowStatus } from './AlarmRowStatus';
 import { rowStyles } from './rowStyles';
 
@@ -69,7 +76,7 @@ export const AlarmRow = memo(function AlarmRow({
       ]}
     >
       <View style={[rowStyles.priorityBar, { backgroundColor: colors.fill }]} />
-      <Disc
+      <RowDisc
         icon={getAlarmIcon(alarm)}
         fillColor={isUnanswered ? colors.fill : undefined}
         contentColor={isUnanswered ? colors.onFill : undefined}
@@ -78,15 +85,17 @@ export const AlarmRow = memo(function AlarmRow({
         <View style={rowStyles.titleLine}>
           <Typography
             variant={isUnanswered ? 'bodyBold' : 'bodyMedium'}
-            numberOfLines={2}
+            numberOfLines={4}
             style={rowStyles.text}
           >
             {getAlarmMessage(i18n, alarm)}
           </Typography>
-          <AlarmAge alarm={alarm} />
+          <LimitedFontScale>
+            <AlarmAge alarm={alarm} />
+          </LimitedFontScale>
         </View>
         {locationText ? (
-          <Typography variant="small" tone="secondary" numberOfLines={2}>
+          <Typography variant="small" tone="secondary" numberOfLines={3}>
             {locationText}
           </Typography>
         ) : null}

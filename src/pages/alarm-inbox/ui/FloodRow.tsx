@@ -9,7 +9,7 @@ import {
 } from '../../../entities/alarm';
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
 import { getPriorityColors, SIZES, SPACING } from '../../../shared/config';
-import { Button, Disc, Icon, PriorityTag, Typography, useTheme } from '../../../shared/ui';
+import { Button, Icon, PriorityTag, RowDisc, Typography, useTheme } from '../../../shared/ui';
 import { useFloodAcknowledgement } from '../../../widgets/alarm-actions';
 import { rowStyles } from './rowStyles';
 
@@ -52,7 +52,7 @@ export function FloodRow({ flood, isExpanded, onToggle, onPressChange }: FloodRo
         onPressOut={() => onPressChange(false)}
         style={({ pressed }) => [rowStyles.row, pressed && { backgroundColor: theme.fill }]}
       >
-        <Disc
+        <RowDisc
           icon="stack"
           fillColor={isUnanswered ? colors.fill : undefined}
           contentColor={isUnanswered ? colors.onFill : undefined}

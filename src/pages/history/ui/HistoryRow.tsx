@@ -9,13 +9,13 @@ import {
   type Alarm,
 } from '../../../entities/alarm';
 import { splitAtMatches } from '../../../features/search-history';
-import { SPACING } from '../../../shared/config';
+import { MAX_FONT_SCALE, SPACING } from '../../../shared/config';
 import { formatDuration, formatTime } from '../../../shared/i18n';
 import type { RecordReference } from '../../../shared/navigation';
 import {
-  Disc,
   Icon,
   PriorityTag,
+  RowDisc,
   Typography,
   useTheme,
   type IconName,
@@ -71,13 +71,18 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps) {
         (pressed || isSelected) && { backgroundColor: theme.faintFill },
       ]}
     >
-      <Disc icon={getAlarmIcon(alarm)} />
+      <RowDisc icon={getAlarmIcon(alarm)} />
       <View style={styles.fill}>
         <View style={styles.line}>
-          <Typography variant="bodyMedium" numberOfLines={query ? 6 : 2} style={styles.fill}>
+          <Typography variant="bodyMedium" numberOfLines={query ? 6 : 4} style={styles.fill}>
             <HighlightedText text={getAlarmMessage(i18n, alarm)} query={query} />
           </Typography>
-          <Typography variant="meta" tone="secondary" style={styles.time}>
+          <Typography
+            variant="meta"
+            tone="secondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+            style={styles.time}
+          >
             {formatTime(alarm.createdAt)}
           </Typography>
         </View>

@@ -19,6 +19,7 @@ import {
   Notice,
   Typography,
   useConfirmation,
+  useLiveRegion,
 } from '../../../shared/ui';
 import { useWorkerAction } from '../../../widgets/lone-worker';
 import { WorkerPosition } from './WorkerPosition';
@@ -39,6 +40,8 @@ export function EmergencyView({ emergency, accessNotice }: EmergencyViewProps) {
   const progress = useProgress(emergency);
   const isOffline = useSelector(selectIsWorkerOffline);
   const { cause, status, reachedCount, responders, isCancellationRefused } = emergency;
+  const title = t(`loneWorker.emergency.${progress}.title`);
+  useLiveRegion(title);
   return (
     <>
       <View accessible role="alert" aria-live="assertive" style={styles.summary}>
@@ -47,7 +50,7 @@ export function EmergencyView({ emergency, accessNotice }: EmergencyViewProps) {
           {t(`loneWorker.emergency.cause.${cause}`)}
         </Typography>
         <Typography variant="headline" tone="onAlert" isCentered>
-          {t(`loneWorker.emergency.${progress}.title`)}
+          {title}
         </Typography>
         <Typography variant="small" tone="onAlert" isCentered>
           {t(`loneWorker.emergency.${progress}.description`)}

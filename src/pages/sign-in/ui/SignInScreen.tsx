@@ -7,7 +7,16 @@ import { selectSystems } from '../../../entities/system';
 import { SIZES, SPACING } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
 import { useServices } from '../../../shared/store';
-import { Button, ErrorText, Icon, IconButton, Page, Title, Typography } from '../../../shared/ui';
+import {
+  Button,
+  ErrorText,
+  Icon,
+  IconButton,
+  Page,
+  Title,
+  Typography,
+  useIsShortWindow,
+} from '../../../shared/ui';
 import { useSignInForm, type SignInProblem } from '../model/useSignInForm';
 import { SignInField } from './SignInField';
 
@@ -46,6 +55,7 @@ export function SignInScreen({ address, replacedSystemId, onSignedIn }: SignInSc
   const [isPinVisible, setIsPinVisible] = useState(false);
   const [hasEnrolmentField, setHasEnrolmentField] = useState(false);
   if (problem?.status === 'enrolmentRequired' && !hasEnrolmentField) setHasEnrolmentField(true);
+  const isShortWindow = useIsShortWindow();
   const { control } = form;
 
   return (
@@ -66,7 +76,7 @@ export function SignInScreen({ address, replacedSystemId, onSignedIn }: SignInSc
       <View style={styles.page}>
         <View style={styles.column}>
           <View style={styles.brand}>
-            <Icon name="megaphone" size={64} tone="danger" />
+            {!isShortWindow && <Icon name="megaphone" size={64} tone="danger" />}
             <Title text={t('common.appName')} size={32} />
             <Typography tone="secondary">
               {replacedSystem

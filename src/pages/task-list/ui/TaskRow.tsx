@@ -18,7 +18,7 @@ import {
 import { SPACING } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
 import type { RecordListProps } from '../../../shared/navigation';
-import { Disc, Icon, Typography, useTheme, type IconName } from '../../../shared/ui';
+import { Icon, RowDisc, Typography, useTheme, type IconName } from '../../../shared/ui';
 
 interface TaskRowProps extends Pick<RecordListProps, 'onSelect'> {
   task: TaskView;
@@ -90,17 +90,17 @@ export const TaskRow = memo(function TaskRow({ task, isSelected, onSelect }: Tas
         (pressed || isSelected) && { backgroundColor: theme.faintFill },
       ]}
     >
-      <Disc
+      <RowDisc
         icon={getTaskIcon(task)}
         fillColor={isActive ? theme.foreground : undefined}
         contentColor={isActive ? theme.background : undefined}
       />
       <View style={styles.text}>
-        <Typography variant="bodyMedium" numberOfLines={2}>
+        <Typography variant="bodyMedium" numberOfLines={4}>
           {task.title}
         </Typography>
         {locationText ? (
-          <Typography variant="small" tone="secondary" numberOfLines={2}>
+          <Typography variant="small" tone="secondary" numberOfLines={3}>
             {locationText}
           </Typography>
         ) : null}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -13,7 +13,7 @@ import {
 import { SPACING } from '../../../shared/config';
 import { formatTime } from '../../../shared/i18n';
 import { useClockValue } from '../../../shared/store';
-import { StatusStrip, Typography, useHeldValue } from '../../../shared/ui';
+import { IsDetailPaneContext, StatusStrip, Typography, useHeldValue } from '../../../shared/ui';
 import { isOutage } from '../lib/connectionSummary';
 
 function useOutages() {
@@ -44,6 +44,8 @@ interface OfflineBannerProps {
 export function OfflineBanner({ isHeld = false }: OfflineBannerProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // The list beside a detail pane shows the banner.
+  const isDetailPane = useContext(IsDetailPaneContext);
   const outages = useHeldValue(useOutages(), isHeld);
   const systemCount = useSelector(selectSystems).length;
   const forcedSignOuts = useHeldValue(useSelector(selectForcedSignOuts), isHeld);
@@ -56,7 +58,7 @@ export function OfflineBanner({ isHeld = false }: OfflineBannerProps) {
   const sinceMs = Math.min(...outages.flatMap(({ status }) => status.offlineSinceMs ?? []));
   const systems = outages.map(({ system }) => system.profile.name).join(', ');
 
-  if (outages.length === 0 && forcedSignOuts.length === 0) return null;
+  if (isDetailPane || (outages.length === 0 && forcedSignOuts.length === 0)) return null;
   return (
     <View style={styles.banner}>
       {outages.length > 0 && (

@@ -6,7 +6,13 @@ import { useSelector } from 'react-redux';
 import { getAlarmIcon, type AlarmView } from '../../../entities/alarm';
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
 import { createPriorityTheme, SIZES, SPACING } from '../../../shared/config';
-import { ThemeContext, Title, Typography } from '../../../shared/ui';
+import {
+  LimitedFontScale,
+  ThemeContext,
+  Title,
+  Typography,
+  useIsSingleColumn,
+} from '../../../shared/ui';
 import { PulsingIcon } from './PulsingIcon';
 import { SilenceButton } from './SilenceButton';
 
@@ -32,6 +38,7 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
     selectSystemLabel(state, alarm.systemId),
   );
   const isCompact = height / fontScale < COMPACT_HEIGHT;
+  const isSingleColumn = useIsSingleColumn();
   const typeName = t(`alarms.type.${alarm.type}`);
 
   return (
@@ -43,39 +50,43 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
         aria-label={typeName}
         style={[StyleSheet.absoluteFill, { backgroundColor: theme.background }]}
       >
-        <View style={styles.header}>
-          <Typography variant="metaBold" style={styles.priority}>
-            {`${t('alarms.priority', { priority })} · ${t('alarms.level', { level })}`}
-          </Typography>
-          {queueLength > 1 && (
-            <Typography variant="metaBold">
-              {t('annunciation.queuePosition', { total: queueLength })}
+        <LimitedFontScale>
+          <View style={styles.header}>
+            <Typography variant="metaBold" style={styles.priority}>
+              {`${t('alarms.priority', { priority })} · ${t('alarms.level', { level })}`}
             </Typography>
-          )}
-        </View>
-        <ScrollView contentContainerStyle={[styles.column, styles.summary]}>
-          <PulsingIcon icon={getAlarmIcon(alarm)} size={isCompact ? 64 : 148} />
-          <Title text={typeName.toUpperCase()} size={isCompact ? 22 : 32} isCentered />
-          {message ? (
-            <Typography variant="headline" isCentered numberOfLines={isCompact ? 3 : 4}>
-              {message}
-            </Typography>
-          ) : null}
-          {location ? (
-            <Typography variant={message ? 'bodyMedium' : 'headline'} isCentered>
-              {location}
-            </Typography>
-          ) : null}
-          {systemLabel ? (
-            <Typography variant="small" isCentered>
-              {systemLabel}
-            </Typography>
-          ) : null}
-        </ScrollView>
-        <View style={[styles.column, styles.controls]}>
-          {children}
-          <SilenceButton alarm={alarm} />
-        </View>
+            {queueLength > 1 && (
+              <Typography variant="metaBold">
+                {t('annunciation.queuePosition', { total: queueLength })}
+              </Typography>
+            )}
+          </View>
+          <ScrollView contentContainerStyle={[styles.column, styles.summary]}>
+            {!isSingleColumn && (
+              <PulsingIcon icon={getAlarmIcon(alarm)} size={isCompact ? 64 : 148} />
+            )}
+            <Title text={typeName.toUpperCase()} size={isCompact ? 22 : 32} isCentered />
+            {message ? (
+              <Typography variant="headline" isCentered numberOfLines={isCompact ? 3 : 4}>
+                {message}
+              </Typography>
+            ) : null}
+            {location ? (
+              <Typography variant={message ? 'bodyMedium' : 'headline'} isCentered>
+                {location}
+              </Typography>
+            ) : null}
+            {systemLabel ? (
+              <Typography variant="small" isCentered>
+                {systemLabel}
+              </Typography>
+            ) : null}
+          </ScrollView>
+          <View style={[styles.column, styles.controls]}>
+            {children}
+            <SilenceButton alarm={alarm} />
+          </View>
+        </LimitedFontScale>
       </SafeAreaView>
     </ThemeContext>
   );
