@@ -3,7 +3,7 @@ import type { AlarmView } from '../../../entities/alarm';
 import { startCall } from '../../../features/start-call';
 import { formatTime } from '../../../shared/i18n';
 import { useAppDispatch } from '../../../shared/store';
-import { Disc, IconButton, ListRow, Notice, SectionLabel } from '../../../shared/ui';
+import { IconButton, ListRow, Notice, RowDisc, SectionLabel } from '../../../shared/ui';
 import { PositionRow } from '../../../widgets/lone-worker';
 
 /** The worker behind a lone worker emergency. */
@@ -27,7 +27,7 @@ export function AlarmEmergency({ alarm }: { alarm: AlarmView }) {
       )}
       <SectionLabel label={t('loneWorker.sections.loneWorker')} />
       <ListRow
-        leading={<Disc name={name} />}
+        leading={<RowDisc name={name} />}
         title={name}
         subtitle={
           batteryLevel === undefined

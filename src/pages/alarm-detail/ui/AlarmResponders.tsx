@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import type { AlarmView } from '../../../entities/alarm';
 import { selectSystem, type SystemsState } from '../../../entities/system';
-import { Disc, Gutter, ListRow, SectionLabel, Typography } from '../../../shared/ui';
+import { Gutter, ListRow, RowDisc, SectionLabel, Typography } from '../../../shared/ui';
 import { ResponderCallButton } from './CallButtons';
 
 export function AlarmResponders({ alarm }: { alarm: AlarmView }) {
@@ -25,7 +25,7 @@ export function AlarmResponders({ alarm }: { alarm: AlarmView }) {
       {responders.map(responder => (
         <ListRow
           key={responder.id}
-          leading={<Disc name={responder.name} size={36} />}
+          leading={<RowDisc name={responder.name} size={36} />}
           title={responder.id === userId ? t('alarms.responders.you') : responder.name}
           trailing={<ResponderCallButton alarm={alarm} responder={responder} />}
         />

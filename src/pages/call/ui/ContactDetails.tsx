@@ -13,7 +13,16 @@ import { startCall } from '../../../features/start-call';
 import { setFavourite } from '../../../features/sync-contacts';
 import { SIZES, SPACING } from '../../../shared/config';
 import { useAppDispatch } from '../../../shared/store';
-import { Disc, IconButton, ListRow, Page, Sheet, Typography, useTheme } from '../../../shared/ui';
+import {
+  Disc,
+  IconButton,
+  ListRow,
+  Page,
+  RowDisc,
+  Sheet,
+  Typography,
+  useTheme,
+} from '../../../shared/ui';
 import { describeDuty, getContactRequest } from '../model/contactDescriptions';
 import { useDialTarget } from '../model/useDialTarget';
 
@@ -34,7 +43,9 @@ function NumberRow({ contact, onCall, number, label }: ContactActionsProps & Con
   const target = useDialTarget(number, contact.systemId);
   return (
     <ListRow
-      leading={<Disc icon="phone" fillColor={theme.foreground} contentColor={theme.background} />}
+      leading={
+        <RowDisc icon="phone" fillColor={theme.foreground} contentColor={theme.background} />
+      }
       title={number.replace(';ext=', ', ')}
       subtitle={[label, target && t(`calls.route.${target.route}`)].filter(Boolean).join(' · ')}
       onPress={() => {
@@ -60,7 +71,7 @@ function ContactActions({ contact, onCall }: ContactActionsProps) {
         />
       ))}
       <ListRow
-        leading={<Disc icon="star" />}
+        leading={<RowDisc icon="star" />}
         title={t(isFavourite ? 'calls.phoneBook.removeFavourite' : 'calls.phoneBook.addFavourite')}
         onPress={() => dispatch(setFavourite(contact.id, !isFavourite))}
       />

@@ -10,7 +10,7 @@ import {
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
 import { startCall } from '../../../features/start-call';
 import { useAppDispatch } from '../../../shared/store';
-import { Disc, IconButton, StatusLine, Typography } from '../../../shared/ui';
+import { IconButton, RowDisc, StatusLine, Typography } from '../../../shared/ui';
 import { describeContact, describeDuty, getContactRequest } from '../model/contactDescriptions';
 import { useDialTarget } from '../model/useDialTarget';
 import { RowWithAction } from './RowWithAction';
@@ -46,7 +46,7 @@ export const ContactRow = memo(function ContactRow({
 
   return (
     <RowWithAction
-      leading={<Disc icon={getPartyIcon(contact)} name={name} />}
+      leading={<RowDisc icon={getPartyIcon(contact)} name={name} />}
       title={name}
       isSelected={isSelected}
       onPress={() => onSelect(id)}

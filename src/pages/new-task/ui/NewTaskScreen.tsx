@@ -16,11 +16,11 @@ import type { StackRoutes, TaskLaunch } from '../../../shared/navigation';
 import { useAppDispatch } from '../../../shared/store';
 import {
   Button,
-  Disc,
   Gutter,
   IconButton,
   ListRow,
   Page,
+  RowDisc,
   showBanner,
   TextField,
   Typography,
@@ -106,7 +106,7 @@ export function NewTaskScreen({ initialLaunch, ...record }: StackRoutes['NewTask
     >
       <OfflineBanner />
       <ListRow
-        leading={<Disc icon="wrench" />}
+        leading={<RowDisc icon="wrench" />}
         title={template?.title ?? t('tasks.launch.choose')}
         subtitle={
           template && t('tasks.launch.recipients', { groups: template.groupNames.join(', ') })

@@ -13,10 +13,10 @@ import { ALERT_COLOR, SIZES, SPACING } from '../../../shared/config';
 import { useClockValue, useDevice } from '../../../shared/store';
 import {
   Button,
-  Disc,
   Icon,
   ListRow,
   Notice,
+  RowDisc,
   Typography,
   useConfirmation,
   useLiveRegion,
@@ -65,7 +65,7 @@ export function EmergencyView({ emergency, accessNotice }: EmergencyViewProps) {
       {responders.map(({ id, name }) => (
         <ListRow
           key={id}
-          leading={<Disc name={name} />}
+          leading={<RowDisc name={name} />}
           title={name}
           subtitle={t('loneWorker.emergency.responderStatus')}
         />

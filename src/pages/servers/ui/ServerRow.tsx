@@ -9,7 +9,7 @@ import {
 } from '../../../shared/api';
 import { formatDuration, formatTime } from '../../../shared/i18n';
 import { useRemainingMs } from '../../../shared/store';
-import { Disc, ListRow, StatusLine, Tag, Typography } from '../../../shared/ui';
+import { ListRow, RowDisc, StatusLine, Tag, Typography } from '../../../shared/ui';
 
 const TONES = { connected: 'success', connecting: 'warning', down: 'danger' } as const;
 
@@ -51,7 +51,7 @@ export function ServerRow({ systemId, server, systemStatus }: ServerRowProps) {
 
   return (
     <ListRow
-      leading={<Disc icon="server" />}
+      leading={<RowDisc icon="server" />}
       title={t(`connection.role.${role}`)}
       titleAccessory={
         systemStatus.roleInUse === role && <Tag label={t('connection.servers.inUse')} />

@@ -10,7 +10,7 @@ import {
   type ForcedSignOut,
 } from '../../../entities/system';
 import { useServices } from '../../../shared/store';
-import { Disc, ListRow, Notice, SectionLabel } from '../../../shared/ui';
+import { ListRow, Notice, RowDisc, SectionLabel } from '../../../shared/ui';
 import { useConfirmedSignOut } from '../../../widgets/sign-out';
 import { FailoverNotice } from './FailoverNotice';
 import { ServerRow } from './ServerRow';
@@ -21,7 +21,7 @@ function SignOutRow({ system, subtitle }: { system: AlarmSystem; subtitle?: stri
   const confirmSignOut = useConfirmedSignOut();
   return (
     <ListRow
-      leading={<Disc icon="signOut" fillColor="transparent" />}
+      leading={<RowDisc icon="signOut" fillColor="transparent" />}
       title={t('connection.signOut.action')}
       subtitle={subtitle}
       onPress={() => confirmSignOut(system).catch(device.crashReporter.reportError)}
@@ -71,7 +71,7 @@ export function SignedOutSystemSection({ system, reason }: ForcedSignOut) {
       <SectionLabel label={system.profile.name} />
       <Notice tone="danger" icon="warning" title={title} description={advice} />
       <ListRow
-        leading={<Disc icon="key" />}
+        leading={<RowDisc icon="key" />}
         title={t('connection.servers.signInAgain')}
         hasChevron
         onPress={() => navigation.navigate('AddSystem', { address: system.signInUrl })}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectIsGuest, selectSystems } from '../../../entities/system';
 import { LanguageRow } from '../../../features/choose-language';
-import { Disc, ListRow, Page, SectionLabel } from '../../../shared/ui';
+import { ListRow, Page, RowDisc, SectionLabel } from '../../../shared/ui';
 import { BackgroundLocationRow } from '../../../widgets/lone-worker';
 import { LoudspeakerRow, NightVolumeRow, ReadinessRow, ServersRow } from './AlarmRows';
 import { AboutRow, AccountRows, SoundsRow } from './LinkRows';
@@ -18,7 +18,7 @@ export function SettingsScreen() {
       {systems.map(({ id, user, profile }) => (
         <ListRow
           key={id}
-          leading={<Disc name={user.name} />}
+          leading={<RowDisc name={user.name} />}
           title={user.name}
           subtitle={[user.department, profile.name].filter(Boolean).join(' · ')}
         />

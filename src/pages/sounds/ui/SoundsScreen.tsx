@@ -10,11 +10,11 @@ import { getRuleKey } from '../../../features/customise-sounds';
 import { SPACING } from '../../../shared/config';
 import {
   Button,
-  Disc,
   Gutter,
   IconButton,
   ListRow,
   Page,
+  RowDisc,
   SectionLabel,
   Typography,
 } from '../../../shared/ui';
@@ -35,7 +35,7 @@ function RuleRow({ rule, preview, onPress }: RuleRowProps) {
     <View style={styles.row}>
       <View style={styles.fill}>
         <ListRow
-          leading={<Disc icon={getAlarmIcon(rule)} />}
+          leading={<RowDisc icon={getAlarmIcon(rule)} />}
           title={level ? t('settings.sounds.exactRule', { type, level, priority }) : type}
           subtitle={rule.file && !rule.fileUri ? t('settings.sounds.fileMissing', { name }) : name}
           onPress={onPress}
@@ -66,7 +66,7 @@ export function SoundsScreen() {
       }
     >
       <ListRow
-        leading={<Disc icon="search" />}
+        leading={<RowDisc icon="search" />}
         title={t('settings.sounds.check')}
         subtitle={t('settings.sounds.checkDescription')}
         hasChevron

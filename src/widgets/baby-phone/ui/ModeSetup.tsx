@@ -15,8 +15,8 @@ import {
   Button,
   ChipBar,
   ChoiceRow,
-  Disc,
   PageFooter,
+  RowDisc,
   SectionLabel,
   TextField,
   Typography,
@@ -83,7 +83,7 @@ export function ModeSetup() {
           {(['listen', 'parent'] as const).map(option => (
             <ChoiceRow
               key={option}
-              leading={<Disc icon={MODE_ICONS[option]} />}
+              leading={<RowDisc icon={MODE_ICONS[option]} />}
               title={t(`babyPhone.setup.${option}`)}
               subtitle={t(`babyPhone.setup.${option}Description`)}
               isChecked={option === mode}

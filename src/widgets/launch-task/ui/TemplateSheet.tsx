@@ -2,7 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { selectSystems, type AlarmSystem } from '../../../entities/system';
 import { selectTemplates, type TemplatesState } from '../../../entities/template';
-import { Disc, Gutter, Icon, ListRow, SectionLabel, Sheet, Typography } from '../../../shared/ui';
+import {
+  Gutter,
+  Icon,
+  ListRow,
+  RowDisc,
+  SectionLabel,
+  Sheet,
+  Typography,
+} from '../../../shared/ui';
 
 interface TemplateSheetProps {
   /** Lists the templates of this system only. */
@@ -32,7 +40,7 @@ function TemplateRows({
   return templates.map(template => (
     <ListRow
       key={template.id}
-      leading={<Disc icon="wrench" />}
+      leading={<RowDisc icon="wrench" />}
       title={template.title}
       subtitle={template.groupNames.join(', ')}
       trailing={template.requiresPin && <Icon name="lock" size={20} tone="secondary" />}

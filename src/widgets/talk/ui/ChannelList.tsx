@@ -9,11 +9,11 @@ import type { ApiClient } from '../../../shared/api';
 import { SPACING } from '../../../shared/config';
 import { useAppDispatch, useClockValue, useRemoteData, useServices } from '../../../shared/store';
 import {
-  Disc,
   EmptyState,
   Gutter,
   ListRow,
   LoadingState,
+  RowDisc,
   SectionLabel,
   Typography,
 } from '../../../shared/ui';
@@ -67,7 +67,7 @@ export function ChannelList() {
       {channels.map(({ system, name, participantCount: count }) => (
         <ListRow
           key={`${system.id}:${name}`}
-          leading={<Disc icon="people" />}
+          leading={<RowDisc icon="people" />}
           title={systems.length > 1 ? `${name} · ${system.profile.name}` : name}
           subtitle={count ? t('voice.talk.listenerCount', { count }) : t('voice.talk.channelEmpty')}
           hasChevron
