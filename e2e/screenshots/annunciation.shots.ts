@@ -17,6 +17,7 @@ test('incoming alarms', async ({ installation, openPhone }) => {
   await captureScreen(phone, 'incoming-fire');
 
   await phone.page.evaluate(() => window.klaxa.showLockScreen());
+  await expect(phone.getButton(/^Silence/)).toHaveCount(2);
   await phone.press(/^Silence/);
   await captureScreen(phone, 'lock-screen');
 });
