@@ -5,6 +5,7 @@ import { findFreePorts, ServerCli } from '../../../dev/installation';
 import { ServerProcess } from '../../../dev/installation/ServerProcess';
 import type { ServerRole } from '../../../src/shared/api';
 import type { History } from './History';
+import { mapInBatches } from './mapInBatches';
 import { Phone } from './Phone';
 import { PostgresPair } from './PostgresPair';
 import { createSite, createStaffCsv, listUsernames } from './site';
@@ -68,10 +69,9 @@ export class Cluster {
       primary.start(),
       standby.start(),
     ]);
-    for (let index = 0; index < phones.length; index += CONCURRENT_SIGN_IN_COUNT) {
-      const batch = phones.slice(index, index + CONCURRENT_SIGN_IN_COUNT);
-      await Promise.all(batch.map(phone => phone.signIn(primary.url, standby.url)));
-    }
+    await mapInBatches(phones, CONCURRENT_SIGN_IN_COUNT, phone =>
+      phone.signIn(primary.url, standby.url),
+    );
   }
 
   async stop(): Promise<void> {
