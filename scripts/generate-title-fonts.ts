@@ -4,20 +4,14 @@
  */
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { Font, Glyph, parse } from 'opentype.js';
+import { Font, Glyph } from 'opentype.js';
 import { CJK_TITLE_FONTS } from '../src/shared/config/tokens';
+import { readSourceFont } from './readSourceFont';
 
 const PROJECT_DIRECTORY = join(__dirname, '..');
-const SOURCE_VARIANTS: Record<string, string> = { ja: 'jp', zh: 'sc' };
 const PRINTABLE_ASCII = String.fromCharCode(
   ...Array.from({ length: 95 }, (_, index) => index + 32),
 );
-
-function readSourceFont(language: string): Font {
-  const name = `fusion-pixel-12px-proportional-${SOURCE_VARIANTS[language]}`;
-  const path = require.resolve(`@fontsource/${name}/files/${name}-latin-400-normal.woff`);
-  return parse(new Uint8Array(readFileSync(path)).buffer);
-}
 
 function createSubset(source: Font, fontName: string, text: string): Font {
   const characters = [...new Set(PRINTABLE_ASCII + text)].filter(character =>

@@ -1,7 +1,7 @@
 import { AppRegistry } from 'react-native';
 import { APP_COMPONENT_NAME, registerApp } from '../../src/app';
 import type { Runtime } from '../../src/app/runtime';
-import { loadTranslations, type Language } from '../../src/shared/i18n';
+import { getLanguageTag, loadTranslations, type Language } from '../../src/shared/i18n';
 import { createPreviewDevice, type PreviewDevice } from './createPreviewDevice';
 import { createFontScaleSetter } from './fontScale';
 import { showLockScreen } from './showLockScreen';
@@ -30,7 +30,7 @@ export async function mountApp(rootTag: HTMLElement): Promise<void> {
     setFontScale: createFontScaleSetter(document.body),
     setLanguage: async language => {
       await loadTranslations(runtime.services.i18n, language);
-      await runtime.services.i18n.changeLanguage(language);
+      await runtime.services.i18n.changeLanguage(getLanguageTag(language));
     },
   };
   AppRegistry.runApplication(APP_COMPONENT_NAME, { rootTag, initialProps: {} });

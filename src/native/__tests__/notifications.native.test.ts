@@ -1,5 +1,5 @@
 import { iosSettings, notifeeModule } from '../../../test/native/mockNativeLibraries';
-import notifee, { EventType } from '@notifee/react-native';
+import notifee, { AndroidImportance, EventType } from '@notifee/react-native';
 import { Platform } from 'react-native';
 import { waitUntil } from '../../../test/waitUntil';
 import type { NotificationRequest } from '../../shared/device';
@@ -35,6 +35,29 @@ it.each(['alarm', 'call', 'task', 'warning', 'status'] as const)(
     expect(notifeeModule.displayNotification).toHaveBeenCalledTimes(1);
   },
 );
+
+it('renames its existing channels and keeps their importance', async () => {
+  const createChannel = jest.spyOn(notifee, 'createChannel');
+  jest.spyOn(notifee, 'getChannels').mockResolvedValueOnce([
+    { id: 'alarm_fire_v1', name: 'Alarms (fire)' },
+    { id: 'status_v1', name: 'Status' },
+    { id: 'other', name: 'Other' },
+  ]);
+  const presenter = createPresenter();
+
+  presenter.setChannelNames({
+    alarm: 'Alarme',
+    call: 'Anrufe',
+    task: 'Aufträge',
+    warning: 'Warnungen',
+    status: 'Status',
+  });
+  await presenter.cancel(REQUEST.id);
+
+  expect(createChannel.mock.calls).toEqual([
+    [{ id: 'alarm_fire_v1', name: 'Alarme (fire)', importance: AndroidImportance.HIGH }],
+  ]);
+});
 
 it('does not let a cancel overtake the post before it', async () => {
   const presenter = createPresenter();

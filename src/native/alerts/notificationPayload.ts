@@ -65,6 +65,25 @@ export function getChannelId(channel: NotificationChannel, sound?: SoundName): s
   return [channel, sound, `v${CHANNEL_VERSION}`].filter(Boolean).join('_');
 }
 
+function getChannelName(name: string, sound?: string): string {
+  return sound ? `${name} (${sound})` : name;
+}
+
+/**
+ * Returns the update that renames the existing channel `id`, if `getChannelId` made that id. It
+ * repeats the importance, because Android would otherwise lower it to Notifee's default.
+ */
+export function buildRenamedChannel(
+  id: string,
+  names: Record<NotificationChannel, string>,
+): AndroidChannel | undefined {
+  const [, idPrefix, sound] = /^([a-z]+)(?:_(\w+))?_v\d+$/.exec(id) ?? [];
+  const traits = Object.entries(CHANNEL_TRAITS).find(([channel]) => channel === idPrefix)?.[1];
+  const name = Object.entries(names).find(([channel]) => channel === idPrefix)?.[1];
+  if (!traits || !name) return undefined;
+  return { id, name: getChannelName(name, sound), importance: traits.importance };
+}
+
 export function buildAndroidChannel(
   { channel, sound }: NotificationRequest,
   name: string,
@@ -73,7 +92,7 @@ export function buildAndroidChannel(
   const channelSound = sound ?? defaultSound;
   return {
     id: getChannelId(channel, sound),
-    name: sound ? `${name} (${sound})` : name,
+    name: getChannelName(name, sound),
     importance,
     visibility: AndroidVisibility.PUBLIC,
     vibration: channelSound !== undefined,

@@ -17,6 +17,7 @@ import {
   buildAndroidNotification,
   buildIosCategory,
   buildIosNotification,
+  buildRenamedChannel,
 } from './notificationPayload';
 import { listenToNotificationResponses } from './notificationResponses';
 
@@ -65,8 +66,18 @@ export function createNotificationPresenter(crashReporter: CrashReporter): Notif
     });
   }
 
+  async function renameChannels(names: Record<NotificationChannel, string>) {
+    for (const { id, name } of await notifee.getChannels()) {
+      const channel = buildRenamedChannel(id, names);
+      if (channel && channel.name !== name) await notifee.createChannel(channel);
+    }
+  }
+
   return {
-    setChannelNames: names => void (channelNames = names),
+    setChannelNames(names) {
+      channelNames = names;
+      enqueueOperation(() => renameChannels(names)).catch(crashReporter.reportError);
+    },
     post: request =>
       enqueueOperation(async () => notifee.displayNotification(await prepareNotification(request))),
     schedule: (request, delayMs) => enqueueOperation(() => createTrigger(request, delayMs)),

@@ -42,6 +42,27 @@ export function formatDateTime(language: string, time: string | number): string 
   return `${date} ${formatTime(time)}`;
 }
 
+/** The server sends `date` as `2027-01-31`, and `limit` with a decimal point and a unit. */
+function formatServerParameters(
+  language: string,
+  { date, limit, ...otherParameters }: ApiSchemas['ServerText']['parameters'] = {},
+) {
+  const formatNumber = (digits: string) =>
+    Number(digits).toLocaleString(language, { useGrouping: false, maximumFractionDigits: 10 });
+  return {
+    ...otherParameters,
+    date:
+      date &&
+      new Date(date).toLocaleDateString(language, {
+        day: 'numeric',
+        month: 'long',
+        year: 'numeric',
+        timeZone: 'UTC',
+      }),
+    limit: limit?.toString().replace(/\d+\.\d+/, formatNumber),
+  };
+}
+
 /** Translates text that the server composed. A key from a newer server gives `fallbackText`. */
 export function translateServerText(
   translator: i18n,
@@ -50,7 +71,8 @@ export function translateServerText(
 ): string {
   if (!serverText) return fallbackText;
   const key: string = `server.${serverText.key}`;
-  const options = { replace: serverText.parameters, count: Number(serverText.parameters?.count) };
+  const replace = formatServerParameters(translator.language, serverText.parameters);
+  const options = { replace, count: Number(serverText.parameters?.count) };
   return translator.exists(key, options)
     ? translator.t(key, { ...options, defaultValue: fallbackText })
     : fallbackText;

@@ -33,8 +33,14 @@ export function matchLanguage(languageTag: string): Language {
   return LANGUAGES.find(language => language === primarySubtag) ?? 'en';
 }
 
+/** The tag for dates, numbers, plural rules and speech. `pt` alone means Brazilian Portuguese. */
+export function getLanguageTag(language: Language): string {
+  return language === 'pt' ? 'pt-PT' : language;
+}
+
 export async function loadTranslations(translator: i18n, language: Language): Promise<void> {
-  if (language === 'en' || translator.hasResourceBundle(language, 'translation')) return;
+  const languageTag = getLanguageTag(language);
+  if (language === 'en' || translator.hasResourceBundle(languageTag, 'translation')) return;
   const { default: translations } = await TRANSLATION_LOADERS[language]();
-  translator.addResourceBundle(language, 'translation', translations);
+  translator.addResourceBundle(languageTag, 'translation', translations);
 }

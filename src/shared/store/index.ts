@@ -9,3 +9,4 @@ export * from './usePermission';
 export * from './useRemainingMs';
 export * from './useRemoteData';
 export * from './watchers';
+export * from './watchLanguage';

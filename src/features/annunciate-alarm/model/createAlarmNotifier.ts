@@ -3,7 +3,7 @@ import { selectAlarmSound } from '../../../entities/sound-rule';
 import { selectSystemLabel } from '../../../entities/system';
 import type { NotificationRequest, SoundName } from '../../../shared/device';
 import { combineUnsubscribes } from '../../../shared/lib';
-import { watchAction, type AppThunk } from '../../../shared/store';
+import { watchAction, watchLanguage, type AppThunk } from '../../../shared/store';
 import {
   buildAlarmNotification,
   buildFloodNotification,
@@ -111,6 +111,12 @@ export function createAlarmNotifier(): AppThunk<AnnunciationState, AlarmNotifier
       postRequest(buildRequest(alarm), selectAlarmSound(getState(), alarm).sound);
     }
 
+    function translatePostedRequests() {
+      for (const request of listRequests().reverse()) {
+        if (postedJsonById.has(request.id)) postRequest(request, undefined);
+      }
+    }
+
     /** Takes over the notifications of an earlier process, so that stale ones are cancelled. */
     async function adoptPostedNotifications() {
       for (const id of await notifications.getPostedIds()) {
@@ -125,6 +131,7 @@ export function createAlarmNotifier(): AppThunk<AnnunciationState, AlarmNotifier
       update,
       stop: combineUnsubscribes(
         appLifecycle.subscribe(() => update([])),
+        dispatch(watchLanguage(translatePostedRequests)),
         dispatch(watchAction(alarmSoundFailed, ({ payload }) => postAudibleFallback(payload))),
       ),
     };

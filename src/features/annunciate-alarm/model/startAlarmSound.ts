@@ -4,7 +4,7 @@ import { selectSettings } from '../../../entities/settings';
 import { selectAlarmSound } from '../../../entities/sound-rule';
 import type { Signal } from '../../../shared/audio';
 import { combineUnsubscribes, type Unsubscribe } from '../../../shared/lib';
-import { watchAction, watchState, type ProcessThunk } from '../../../shared/store';
+import { watchAction, watchLanguage, watchState, type ProcessThunk } from '../../../shared/store';
 import { alarmsArrived, alarmSoundFailed, silenceEnded, silenceStarted } from './annunciationSlice';
 import {
   getSignalKey,
@@ -65,8 +65,10 @@ function startRepeatingSound(): ProcessThunk<AnnunciationState> {
     }
 
     restartSignal();
-    return combineUnsubscribes(dispatch(watchState(selectSignalIdentity, restartSignal)), () =>
-      stopSignal?.(),
+    return combineUnsubscribes(
+      dispatch(watchState(selectSignalIdentity, restartSignal)),
+      dispatch(watchLanguage(restartSignal)),
+      () => stopSignal?.(),
     );
   };
 }

@@ -18,7 +18,7 @@ function createDevice(languageTag) {
 it.each([
   ['de-CH', 'de'],
   ['zh-Hans-CN', 'zh'],
-  ['pt_BR', 'pt'],
+  ['pt_BR', 'pt-PT'],
   ['nl-NL', 'en'],
 ])('starts a device with language tag %s in %s', async (languageTag, expectedLanguage) => {
   const runtime = await startRuntime(await createDevice(languageTag), PARTS);

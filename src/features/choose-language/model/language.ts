@@ -4,7 +4,7 @@ import {
   type Settings,
   type SettingsRootState,
 } from '../../../entities/settings';
-import { loadTranslations, matchLanguage } from '../../../shared/i18n';
+import { getLanguageTag, loadTranslations, matchLanguage } from '../../../shared/i18n';
 import type { AppThunk } from '../../../shared/store';
 
 export const selectLanguageSetting = (state: SettingsRootState) => selectSettings(state).language;
@@ -17,7 +17,7 @@ export function applyLanguage(): AppThunk<SettingsRootState> {
       setting === 'system' ? matchLanguage(device.deviceInfo.getLanguageTag()) : setting;
     await loadTranslations(i18n, language);
     const isStillSelected = selectLanguageSetting(getState()) === setting;
-    if (isStillSelected) await i18n.changeLanguage(language);
+    if (isStillSelected) await i18n.changeLanguage(getLanguageTag(language));
   };
 }
 

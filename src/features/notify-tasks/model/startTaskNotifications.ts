@@ -3,7 +3,8 @@ import type { SystemsState } from '../../../entities/system';
 import { selectTasks, type TaskViewsState } from '../../../entities/task';
 import { readStoredValue, writeStoredValue } from '../../../shared/db';
 import type { NotificationResponse } from '../../../shared/device';
-import { watchState, type AppThunk, type ProcessThunk } from '../../../shared/store';
+import { combineUnsubscribes } from '../../../shared/lib';
+import { watchLanguage, watchState, type AppThunk, type ProcessThunk } from '../../../shared/store';
 import {
   createNotification,
   getNoticeTaskId,
@@ -38,6 +39,16 @@ function updateNotifications(): AppThunk<State> {
   };
 }
 
+function translatePostedNotifications(): AppThunk<State> {
+  return async (_dispatch, getState, { device: { notifications }, i18n }) => {
+    const postedIds = await notifications.getPostedIds();
+    for (const notice of selectTaskNotices(getState())) {
+      if (postedIds.includes(notice.id))
+        await notifications.post(createNotification(i18n.t, notice));
+    }
+  };
+}
+
 const selectNoticeSignature = createSelector([selectTaskNotices], notices =>
   notices.map(notice => notice.id).join(),
 );
@@ -46,13 +57,14 @@ const selectNoticeSignature = createSelector([selectTaskNotices], notices =>
 export function startTaskNotifications(): ProcessThunk<State> {
   return (dispatch, _getState, { device }) => {
     let lastUpdate = Promise.resolve();
-    const queueUpdate = () => {
-      lastUpdate = lastUpdate
-        .then(() => dispatch(updateNotifications()))
-        .catch(device.crashReporter.reportError);
+    const queueUpdate = (update: AppThunk<State>) => {
+      lastUpdate = lastUpdate.then(() => dispatch(update)).catch(device.crashReporter.reportError);
     };
-    queueUpdate();
-    return dispatch(watchState(selectNoticeSignature, queueUpdate));
+    queueUpdate(updateNotifications());
+    return combineUnsubscribes(
+      dispatch(watchState(selectNoticeSignature, () => queueUpdate(updateNotifications()))),
+      dispatch(watchLanguage(() => queueUpdate(translatePostedNotifications()))),
+    );
   };
 }
 

@@ -3,7 +3,7 @@ import { formatTime } from '../../../shared/i18n';
 import type { NotificationRequest, NotificationResponse } from '../../../shared/device';
 import { combineUnsubscribes } from '../../../shared/lib';
 import type { RouteTarget } from '../../../shared/navigation';
-import { watchState, type ProcessThunk } from '../../../shared/store';
+import { watchLanguage, watchState, type ProcessThunk } from '../../../shared/store';
 import { getPhaseStarts, getWallClockTimes } from './rules';
 import {
   selectActiveEmergency,
@@ -122,11 +122,16 @@ export function startNotifications(): ProcessThunk<LoneWorkerState> {
       return timer && [timer.nextCheckAtMonotonicMs, timer.phase].join();
     };
 
-    enqueueUpdate(updateStatus);
-    updateAlerts();
+    function updateNotifications() {
+      enqueueUpdate(updateStatus);
+      updateAlerts();
+    }
+
+    updateNotifications();
     return combineUnsubscribes(
       dispatch(watchState(selectStatusKey, () => enqueueUpdate(updateStatus))),
       dispatch(watchState(selectAlertKey, updateAlerts)),
+      dispatch(watchLanguage(updateNotifications)),
       notifications.subscribe(handleResponse),
     );
   };

@@ -1,7 +1,14 @@
 import type { Signal } from '../../../shared/audio';
+import type { NotificationRequest } from '../../../shared/device';
 import { combineUnsubscribes, type Unsubscribe } from '../../../shared/lib';
 import { routeRequested } from '../../../shared/navigation';
-import { runForValue, runWhile, watchState, type ProcessThunk } from '../../../shared/store';
+import {
+  keepNotificationTranslated,
+  runForValue,
+  runWhile,
+  watchState,
+  type ProcessThunk,
+} from '../../../shared/store';
 import { phaseChanged } from './loneWorkerSlice';
 import { LONE_WORKER_ROUTE, startNotifications } from './notifications';
 import { getPhase, getPhaseStarts } from './rules';
@@ -59,19 +66,19 @@ function startDeadline(): WorkerProcess {
 }
 
 function startOfflineWarning(): WorkerProcess {
-  return (_dispatch, _getState, { device: { clock, crashReporter, notifications }, i18n }) => {
-    const postWarning = () =>
-      notifications.post({
-        id: OFFLINE_WARNING_ID,
-        channel: 'warning',
-        title: i18n.t('loneWorker.offline.title'),
-        body: i18n.t('loneWorker.offline.description'),
-        route: LONE_WORKER_ROUTE,
-      });
+  return (dispatch, _getState, { device: { clock, crashReporter, notifications }, i18n }) => {
+    const buildWarning = (): NotificationRequest => ({
+      id: OFFLINE_WARNING_ID,
+      channel: 'warning',
+      title: i18n.t('loneWorker.offline.title'),
+      body: i18n.t('loneWorker.offline.description'),
+      route: LONE_WORKER_ROUTE,
+    });
     return combineUnsubscribes(
       clock.setTimer(OFFLINE_WARNING_DELAY_MS, () =>
-        postWarning().catch(crashReporter.reportError),
+        notifications.post(buildWarning()).catch(crashReporter.reportError),
       ),
+      dispatch(keepNotificationTranslated(buildWarning)),
       () => notifications.cancel(OFFLINE_WARNING_ID).catch(crashReporter.reportError),
     );
   };

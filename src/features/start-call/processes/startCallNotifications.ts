@@ -11,7 +11,12 @@ import {
 } from '../../../entities/call';
 import type { NotificationRequest, NotificationResponse } from '../../../shared/device';
 import { combineUnsubscribes } from '../../../shared/lib';
-import { watchAction, watchState, type ProcessThunk } from '../../../shared/store';
+import {
+  keepNotificationTranslated,
+  watchAction,
+  watchState,
+  type ProcessThunk,
+} from '../../../shared/store';
 import { answerCall } from '../model/controlCall';
 import type { TelephonyState } from './types';
 
@@ -57,6 +62,7 @@ export function startCallNotifications(): ProcessThunk<TelephonyState> {
     const { alarmPlayer, appLifecycle, crashReporter, notifications } = device;
     // Serialised, because a cancellation that overtook its post would leave the notification behind.
     let lastUpdate = Promise.resolve();
+    let buildMissedCallRequest: (() => NotificationRequest) | undefined;
 
     function updateCallNotification(): void {
       lastUpdate = lastUpdate
@@ -93,9 +99,11 @@ export function startCallNotifications(): ProcessThunk<TelephonyState> {
         watchAction(callRecorded, async ({ payload: record }) => {
           const count = selectUnseenMissedCount(getState());
           if (getCallOutcome(record) !== 'missed' || count === 0) return;
-          await notifications.post(describeMissedCall(i18n.t, record, count));
+          buildMissedCallRequest = () => describeMissedCall(i18n.t, record, count);
+          await notifications.post(buildMissedCallRequest());
         }),
       ),
+      dispatch(keepNotificationTranslated(() => buildMissedCallRequest?.())),
       dispatch(
         watchState(
           (state: TelephonyState) => selectUnseenMissedCount(state) > 0,

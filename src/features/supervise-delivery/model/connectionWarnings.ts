@@ -21,12 +21,12 @@ function startOutageWarning(systemId: string, systemName: string): ProcessThunk<
     let withdrawWarning: Unsubscribe | undefined;
     const cancelTimer = device.clock.setTimer(OUTAGE_WARNING_DELAY_MS, () => {
       withdrawWarning = dispatch(
-        raiseWarning({
+        raiseWarning(() => ({
           id: getOutageNotificationId(systemId),
           title: i18n.t('annunciation.outage.title'),
           body: i18n.t('annunciation.outage.body', { system: systemName }),
           route: { name: 'Tabs', params: { screen: 'Alarms' } },
-        }),
+        })),
       );
     });
     return combineUnsubscribes(cancelTimer, () => withdrawWarning?.());
@@ -70,11 +70,11 @@ export function startSignOutWarnings(): ProcessThunk<DeliveryState> {
       const signOut = selectForcedSignOuts(getState()).find(({ system }) => system.id === systemId);
       if (!signOut) return;
       const withdrawWarning = dispatch(
-        raiseWarning({
+        raiseWarning(() => ({
           id: `signedOut:${systemId}`,
           title: i18n.t('annunciation.signedOut.title'),
           body: i18n.t('annunciation.signedOut.body', { system: signOut.system.profile.name }),
-        }),
+        })),
       );
       withdrawalsBySystemId.set(systemId, withdrawWarning);
     }

@@ -1,7 +1,7 @@
 import { selectSettings, type SettingsRootState } from '../../../entities/settings';
 import type { NotificationRequest } from '../../../shared/device';
 import type { Unsubscribe } from '../../../shared/lib';
-import type { AppThunk } from '../../../shared/store';
+import { keepNotificationTranslated, type AppThunk } from '../../../shared/store';
 
 /** Above priority 2 alarms, which repeat and would otherwise hold a warning back indefinitely. */
 const WARNING_PRIORITY = 1.5;
@@ -12,10 +12,13 @@ type Warning = Pick<NotificationRequest, 'id' | 'title' | 'body' | 'route'>;
  * Sounds once and posts a notification, and returns the function that withdraws both. It ignores
  * the night volume, because each of these faults also stops priority 1 alarms.
  */
-export function raiseWarning(warning: Warning): AppThunk<SettingsRootState, Unsubscribe> {
-  return (_dispatch, getState, { audio, device, i18n }) => {
+export function raiseWarning(
+  buildWarning: () => Warning,
+): AppThunk<SettingsRootState, Unsubscribe> {
+  return (dispatch, getState, { audio, device, i18n }) => {
     const { notifications, crashReporter } = device;
     const { loudspeaker } = selectSettings(getState());
+    const warning = buildWarning();
     const stopSignal = audio.startSignal({
       priority: WARNING_PRIORITY,
       sound: 'warning',
@@ -23,8 +26,12 @@ export function raiseWarning(warning: Warning): AppThunk<SettingsRootState, Unsu
     });
     const channel = audio.getSignalMode() === 'vibrationOnly' ? 'status' : 'warning';
     notifications.post({ ...warning, channel }).catch(crashReporter.reportError);
+    const stopTranslating = dispatch(
+      keepNotificationTranslated(() => ({ ...buildWarning(), channel })),
+    );
     return () => {
       stopSignal();
+      stopTranslating();
       notifications.cancel(warning.id).catch(crashReporter.reportError);
     };
   };

@@ -23,11 +23,11 @@ export function startBatteryWarnings(): ProcessThunk<DeliveryState> {
       if (warningLevel === undefined || (lastWarning && lastWarning.level <= warningLevel)) return;
       withdrawWarning();
       const withdraw = dispatch(
-        raiseWarning({
+        raiseWarning(() => ({
           id: 'lowBattery',
           title: i18n.t('annunciation.lowBattery.title'),
           body: i18n.t('annunciation.lowBattery.body', { percent: Math.round(level * 100) }),
-        }),
+        })),
       );
       lastWarning = { level: warningLevel, withdraw };
     }

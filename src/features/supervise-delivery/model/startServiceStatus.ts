@@ -6,7 +6,7 @@ import {
 } from '../../../entities/system';
 import type { BackgroundStatus } from '../../../shared/device';
 import { combineUnsubscribes } from '../../../shared/lib';
-import { watchState, type ProcessThunk } from '../../../shared/store';
+import { watchLanguage, watchState, type ProcessThunk } from '../../../shared/store';
 import type { DeliveryState } from './types';
 
 function selectServiceState(state: DeliveryState) {
@@ -38,11 +38,10 @@ export function startServiceStatus(): ProcessThunk<DeliveryState> {
     }
 
     applyLanguage();
-    i18n.on('languageChanged', applyLanguage);
     return combineUnsubscribes(
       dispatch(watchState(selectServiceState, updateStatus)),
       dispatch(watchState(selectSystems, updateStatus)),
-      () => i18n.off('languageChanged', applyLanguage),
+      dispatch(watchLanguage(applyLanguage)),
     );
   };
 }

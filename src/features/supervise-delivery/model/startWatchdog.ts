@@ -1,5 +1,5 @@
 import { combineUnsubscribes } from '../../../shared/lib';
-import { repeatEvery, type ProcessThunk } from '../../../shared/store';
+import { repeatEvery, watchLanguage, type ProcessThunk } from '../../../shared/store';
 
 export const WATCHDOG_ID = 'watchdog';
 export const WATCHDOG_DELAY_MS = 120_000;
@@ -34,6 +34,7 @@ export function startWatchdog(): ProcessThunk {
 
     return combineUnsubscribes(
       dispatch(repeatEvery(POSTPONE_INTERVAL_MS, postponeWatchdog)),
+      dispatch(watchLanguage(postponeWatchdog)),
       cancelWatchdog,
     );
   };

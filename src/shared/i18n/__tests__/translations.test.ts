@@ -54,11 +54,9 @@ describe.each(LANGUAGES)('%s', language => {
   });
 });
 
-it('uses each key in the app or the server', () => {
-  const appSource = readSources('src');
-  const serverSource = readSources('server/src');
-  // A key that is built at run time, such as `alarms.type.${type}`, matches one segment per variable.
-  const keyPatterns = [...appSource.matchAll(/`([a-z]\w*\.[\w.]*\${[^`]*)`/g)].map(
+/** A key that is built at run time, such as `alarms.type.${type}`, matches one segment per variable. */
+function createKeyMatcher(source) {
+  const keyPatterns = [...source.matchAll(/`([a-z]\w*\.[\w.]*\${[^`]*)`/g)].map(
     ([, template]) =>
       new RegExp(
         `^${template
@@ -67,10 +65,17 @@ it('uses each key in the app or the server', () => {
           .join('\\w+')}$`,
       ),
   );
+  return key =>
+    source.includes(`'${key}'`) ||
+    source.includes(`'${key.replace(/\.\w+$/, '')}', { returnObjects: true }`) ||
+    keyPatterns.some(pattern => pattern.test(key));
+}
+
+it('uses each key in the app or the server', () => {
+  const isUsedInApp = createKeyMatcher(readSources('src'));
+  const isUsedInServer = createKeyMatcher(readSources('server/src'));
   const isUsed = key =>
-    key.startsWith('server.')
-      ? serverSource.includes(`'${key.replace('server.', '')}'`)
-      : appSource.includes(`'${key}'`) || keyPatterns.some(pattern => pattern.test(key));
+    key.startsWith('server.') ? isUsedInServer(key.replace('server.', '')) : isUsedInApp(key);
 
   const keys = [...englishTexts.keys()].map(key => key.replace(PLURAL_SUFFIX, ''));
 
