@@ -47,7 +47,7 @@ export const THEMES: Record<ThemeId, Theme> = {
   dark: createTheme('#000000', '#FFFFFF', DARK_ACCENTS),
   phosphor: createTheme('#000000', '#39FF14', DARK_ACCENTS),
   navy: createTheme('#0E2240', '#FFFFFF', { ...DARK_ACCENTS, danger: '#FF8078' }),
-  paper: createTheme('#F5F0DC', '#14120C', LIGHT_ACCENTS),
+  paper: createTheme('#F5F0DC', '#0A0905', LIGHT_ACCENTS),
 };
 
 export interface PriorityColors {

@@ -38,12 +38,12 @@ function PhoneBookNotices() {
 function EmptyPhoneBook({ isSearching }: { isSearching: boolean }) {
   const { t } = useTranslation();
   if (useSelector(selectContactsAccess) === 'unknown') return <LoadingState />;
-  const key = isSearching ? 'calls.phoneBook.noMatch' : 'calls.phoneBook.empty';
+  const reason = isSearching ? 'noMatch' : 'empty';
   return (
     <EmptyState
       icon={isSearching ? 'search' : 'phoneBook'}
-      title={t(`${key}Title`)}
-      description={t(`${key}Description`)}
+      title={t(`calls.phoneBook.${reason}Title`)}
+      description={t(`calls.phoneBook.${reason}Description`)}
     />
   );
 }
