@@ -8,32 +8,35 @@ const UNIVERSAL_NUMBERS = ['112', '911'];
 /** The same clause adds these when the phone does not know its country. */
 const UNKNOWN_COUNTRY_NUMBERS = ['000', '08', '110', '118', '119', '999'];
 
-/** Police, fire and ambulance. libphonenumber-js has no data on short numbers. */
+/**
+ * The emergency numbers of libphonenumber's short number metadata, which libphonenumber-js omits,
+ * and some further rescue services.
+ */
 const NATIONAL_NUMBERS: Partial<Record<CountryCode, string[]>> = {
   AR: ['100', '101', '107'],
   AT: ['122', '133', '140', '144'],
-  AU: ['000'],
+  AU: ['000', '106'],
   BE: ['100', '101'],
-  BR: ['190', '192', '193'],
+  BR: ['128', '190', '192', '193'],
   CA: [],
   CH: ['117', '118', '144', '145', '1414'],
   CN: ['110', '119', '120', '122'],
   DE: ['110'],
-  ES: ['061', '062', '080', '085', '091', '092'],
+  ES: ['061', '062', '080', '085', '088', '091', '092'],
   FR: ['15', '17', '18', '114', '115', '119'],
   GB: ['999'],
-  HK: ['999'],
+  HK: ['992', '999'],
   IE: ['999'],
   IT: ['113', '115', '118'],
   JP: ['110', '118', '119'],
   LI: ['117', '118', '144'],
   LU: ['113'],
-  MX: [],
+  MX: ['060', '065', '066', '068', '080'],
   NL: [],
   NZ: ['111'],
-  PT: [],
+  PT: ['115'],
   RU: ['01', '02', '03', '04', '101', '102', '103', '104'],
-  SG: ['995', '999'],
+  SG: ['993', '995', '999'],
   TW: ['110', '119'],
   US: [],
 };
