@@ -7,7 +7,9 @@ export function createAudioSession(): AudioSession {
   return {
     async setMode(mode) {
       if (mode === 'earpiece' || mode === 'speaker') {
-        if (!isVoiceSessionActive) InCallManager.start({ media: 'audio' });
+        // start() is idempotent. On Android the library stops itself when the current activity,
+        // such as LockScreenActivity, is destroyed, so isVoiceSessionActive can be stale.
+        InCallManager.start({ media: 'audio' });
         isVoiceSessionActive = true;
         InCallManager.setForceSpeakerphoneOn(mode === 'speaker');
         if (mode === 'earpiece') InCallManager.startProximitySensor();
