@@ -57,15 +57,20 @@ function createFakeSystemSettings() {
 }
 
 function createFakeLockScreen() {
-  const lockScreen: LockScreen & { isOpen: boolean; isUnlockAccepted: boolean } = {
-    isOpen: true,
-    isUnlockAccepted: true,
-    async unlockAndOpenApp() {
-      if (lockScreen.isUnlockAccepted) lockScreen.close();
-      return lockScreen.isUnlockAccepted;
-    },
-    close: () => void (lockScreen.isOpen = false),
-  };
+  const lockScreen: LockScreen & { isOpen: boolean; isLocked: boolean; isUnlockAccepted: boolean } =
+    {
+      isOpen: true,
+      isLocked: false,
+      isUnlockAccepted: true,
+      isKeyguardLocked: () => lockScreen.isLocked,
+      async unlockAndOpenApp() {
+        if (!lockScreen.isUnlockAccepted) return false;
+        lockScreen.isLocked = false;
+        lockScreen.close();
+        return true;
+      },
+      close: () => void (lockScreen.isOpen = false),
+    };
   return lockScreen;
 }
 

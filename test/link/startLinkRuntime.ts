@@ -9,6 +9,7 @@ import { soundRulesSlice } from '../../src/entities/sound-rule';
 import { connectionsSlice, systemsSlice } from '../../src/entities/system';
 import { tasksSlice } from '../../src/entities/task';
 import { uploadsSlice } from '../../src/entities/upload';
+import { voiceSlice } from '../../src/entities/voice-room';
 import { annunciationSlice, startAnnunciation } from '../../src/features/annunciate-alarm';
 import {
   restoreSessions,
@@ -32,6 +33,7 @@ export const linkReducer = combineSlices(
   systemsSlice,
   tasksSlice,
   uploadsSlice,
+  voiceSlice,
 );
 
 /** The app's runtime with only the connection and annunciation features, so that it runs in Node. */

@@ -30,6 +30,7 @@ function createAlarmModule() {
     vibrate: jest.fn(),
     stopPlayback: jest.fn(),
     getDeviceStatus: jest.fn(() => ({ canScheduleExactAlarms: true, hasLocalNetworkAccess: true })),
+    isKeyguardLocked: jest.fn(() => false),
     getElapsedRealtimeMs: jest.fn(() => performance.now()),
     isCrashReportingConfigured: jest.fn(() => false),
     onTick: jest.fn(),

@@ -18,6 +18,7 @@ export function createAlertServices(appLifecycle: AppLifecycle, crashReporter: C
   );
   // iOS shows no app above its lock screen, so the app is open whenever these are called.
   const lockScreen: LockScreen = {
+    isKeyguardLocked: () => alarmModule?.isKeyguardLocked() ?? false,
     unlockAndOpenApp: async () => alarmModule?.unlockAndOpenApp() ?? true,
     close: () => alarmModule?.closeLockScreen(),
   };

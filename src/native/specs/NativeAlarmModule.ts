@@ -26,6 +26,7 @@ export interface Spec extends TurboModule {
   isCrashReportingConfigured(): boolean;
   requestSettingChange(name: string): Promise<void>;
   requestLocalNetworkAccess(): Promise<boolean>;
+  isKeyguardLocked(): boolean;
   unlockAndOpenApp(): Promise<boolean>;
   closeLockScreen(): void;
   /** Emitted each second, also while JS timers are paused. */

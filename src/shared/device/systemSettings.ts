@@ -21,6 +21,8 @@ export interface SystemSettings {
 
 /** The Android activity that shows an alarm above the keyguard. */
 export interface LockScreen {
+  /** `appLifecycle` reports the foreground for this activity too, while the keyguard is locked. */
+  isKeyguardLocked(): boolean;
   /** Asks the user to unlock, and then opens the app. Resolves to `false` if they cancel. */
   unlockAndOpenApp(): Promise<boolean>;
   close(): void;

@@ -19,6 +19,7 @@ import {
   type RoomTarget,
   type VoiceState,
 } from '../../../entities/voice-room';
+import type { DeviceServices } from '../../../shared/device';
 import { combineUnsubscribes } from '../../../shared/lib';
 import { routeRequested } from '../../../shared/navigation';
 import {
@@ -62,10 +63,15 @@ export function joinConference(alarm: ConferenceAlarm): AppThunk<VoiceState, voi
   return openConference(createTarget(alarm));
 }
 
+/** Android's lock-screen activity is in the foreground, but has no conference controls. */
+function isAppVisible({ appLifecycle, lockScreen }: DeviceServices): boolean {
+  return appLifecycle.isInForeground() && !lockScreen.isKeyguardLocked();
+}
+
 function runOfferNotification(offer: RoomTarget): ProcessThunk {
   return (_dispatch, _getState, { device, i18n }) => {
-    const { appLifecycle, crashReporter, notifications } = device;
-    if (!appLifecycle.isInForeground()) {
+    const { crashReporter, notifications } = device;
+    if (!isAppVisible(device)) {
       notifications
         .post({
           id: OFFER_NOTIFICATION_ID,
@@ -110,7 +116,7 @@ export function startConferenceJoining(): ProcessThunk<State> {
       const isExpected =
         !wasOffline &&
         delayMs <= MAX_AUTOMATIC_JOIN_DELAY_MS &&
-        device.appLifecycle.isInForeground() &&
+        isAppVisible(device) &&
         (!session || session.status.failure !== undefined);
       if (isExpected) dispatch(openConference(target));
       else dispatch(conferenceOfferChanged(target));
