@@ -15,6 +15,8 @@ test('history and settings', async ({ installation, openPhone }) => {
   for (const [index, alarm] of Object.values(SAMPLE_ALARMS).entries()) {
     await addPastAlarm(installation, { ...alarm, priority: 3 }, Math.floor(index / 2));
   }
+  // A restart removes the banners of these alarms.
+  await phone.startApp();
   await phone.press('History');
   await phone.getField(SEARCH_LABEL).fill('oo');
   await expect(phone.getText('Yesterday')).toBeVisible();
