@@ -17,9 +17,7 @@ test('the first sign-in shows the readiness screen, where a failed check can be 
   await expect(phone.getText('No active alarms')).toBeVisible();
 });
 
-test('field failure 21: the test alarm arrives through the server and sounds', async ({
-  openPhone,
-}) => {
+test('the test alarm arrives through the server and sounds', async ({ openPhone }) => {
   const phone = await openPhone('m.keller');
   await phone.getTab('Settings').click();
   await phone.getRow('Alarm readiness').click();

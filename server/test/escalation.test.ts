@@ -29,7 +29,7 @@ describe('escalation', () => {
     expect(await system.getAlarm(id)).toMatchObject({ signalRound: 1, recipientCount: 2 });
   });
 
-  it('field failure 23: escalates exactly once across a restart, with two servers', async () => {
+  it('escalates exactly once across a restart, with two servers', async () => {
     const { system } = await createWardSystem();
     const { id } = await system.raiseAlarm();
     await system.advanceAlarm(id, 30);
@@ -43,7 +43,7 @@ describe('escalation', () => {
     await expect.poll(() => listTimeline(system, id)).toEqual(['created', 'escalated:timeout']);
   });
 
-  it('field failure 24: escalates at once if the group is empty', async () => {
+  it('escalates at once if the group is empty', async () => {
     const system = await createTestSystem();
     const supervisor = await system.addConnectedUser({ groupNames: ['supervisors'] });
 

@@ -11,7 +11,7 @@ const TWO_RESPONDER_SITE = {
 };
 
 describe('response modes', () => {
-  it('field failure 25: keeps a fire alarm signalling for those who have not answered', async () => {
+  it('keeps a fire alarm signalling for those who have not answered', async () => {
     const { system, anna, ben } = await createWardSystem();
     const { id } = await system.raiseAlarm({ type: 'fire' });
 
@@ -22,7 +22,7 @@ describe('response modes', () => {
     expect(alarm.escalation).toBeUndefined();
   });
 
-  it('field failure 25: silences a nurse call for the others and names the responder', async () => {
+  it('silences a nurse call for the others and names the responder', async () => {
     const { system, anna, ben } = await createWardSystem();
     const { id } = await system.raiseAlarm();
 

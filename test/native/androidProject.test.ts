@@ -61,12 +61,12 @@ it('declares the permission of each foreground service type', () => {
   );
 });
 
-it('field failure 9: the connection service has no time-limited type', () => {
+it('the connection service has no time-limited type', () => {
   expect(connectionService.foregroundServiceType).toBe('specialUse|location|microphone');
   expect(connectionService.property.name).toBe('android.app.PROPERTY_SPECIAL_USE_FGS_SUBTYPE');
 });
 
-it('field failure 18: the alarm player uses the alarm stream', () => {
+it('the alarm player uses the alarm stream', () => {
   const usages = findInFiles(
     KOTLIN_PATHS,
     /val ALARM_ATTRIBUTES[^]*?AudioAttributes\.(USAGE_\w+)/g,
@@ -75,7 +75,7 @@ it('field failure 18: the alarm player uses the alarm stream', () => {
   expect(usages).toEqual(['USAGE_ALARM']);
 });
 
-it('field failure 20: sounds are addressed by name, and a release build keeps them', () => {
+it('sounds are addressed by name, and a release build keeps them', () => {
   expect(KOTLIN_PATHS.map(readProjectFile).join('\n')).not.toContain('R.raw.');
   expect(findInFiles(['android/app/build.gradle'], /shrinkResources (\w+)/g)).toEqual(['false']);
 });

@@ -7,7 +7,7 @@ const FRIDGE = { name: 'Fridge', topic: 'fridge', highLimit: 8, offDelaySec: 0 }
 const SMOKE = { name: 'Smoke', topic: 'smoke', type: 'fire', priority: 1 } as const;
 
 describe('repeats', () => {
-  it('field failure 26: a repeat only counts, and a higher priority signals again', async () => {
+  it('a repeat only counts, and a higher priority signals again', async () => {
     const { broker, technician, waitForAlarm } = await createMqttSystem([
       { ...PUMP, valuePath: 'state', priorityPath: 'priority' },
     ]);

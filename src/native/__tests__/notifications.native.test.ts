@@ -112,7 +112,7 @@ if (Platform.OS === 'android') {
     expect(listener).toHaveBeenCalledTimes(1);
   });
 
-  it('field failure 20: gives a channel its sound by name, under a versioned id', async () => {
+  it('gives a channel its sound by name, under a versioned id', async () => {
     await createPresenter().post({ ...REQUEST, sound: 'fire' });
 
     expect(notifeeModule.createChannel).toHaveBeenCalledWith(

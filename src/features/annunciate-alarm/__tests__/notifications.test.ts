@@ -85,7 +85,7 @@ it('sends a receipt for a signalled alarm', async () => {
   expect(phone.system.primary.receivedFrames).toContainEqual({ type: 'receipt', alarmIds: [id] });
 });
 
-it('field failure 10: after 100 low-priority alarms, a fire alarm shows and sounds', async () => {
+it('after 100 low-priority alarms, a fire alarm shows and sounds', async () => {
   for (let index = 0; index < 100; index++) phone.system.raiseAlarm({ type: 'nurse', priority: 4 });
 
   await phone.raiseAlarm({ type: 'fire', priority: 1 });

@@ -134,7 +134,7 @@ it('plays one tone for each further alarm during a conference', async () => {
   expect(phone.device.alarmPlayer.playedTones).toEqual(['attention', 'attention']);
 });
 
-it('field failure 6: after a cold start, an unanswered alarm sounds and a cleared one does not', async () => {
+it('after a cold start, an unanswered alarm sounds and a cleared one does not', async () => {
   await phone.restart(() => {
     phone.system.clearAlarm(phone.system.raiseAlarm(FIRE).id);
     phone.system.raiseAlarm({ priority: 2 });
@@ -145,7 +145,7 @@ it('field failure 6: after a cold start, an unanswered alarm sounds and a cleare
   expect(phone.listSounds()).toEqual(['medium']);
 });
 
-it('field failure 6: a stored unanswered alarm sounds after a cold start with no server', async () => {
+it('a stored unanswered alarm sounds after a cold start with no server', async () => {
   await phone.raiseAlarm(FIRE);
   await phone.system.stop();
 
@@ -154,7 +154,7 @@ it('field failure 6: a stored unanswered alarm sounds after a cold start with no
   expect(phone.listSounds()).toEqual(['fire']);
 });
 
-it('field failure 7: an alarm from both servers and the push gateway sounds and notifies once', async () => {
+it('an alarm from both servers and the push gateway sounds and notifies once', async () => {
   const post = jest.spyOn(phone.device.notifications, 'post');
   const alarm = await phone.raiseAlarm(FIRE);
 
@@ -165,7 +165,7 @@ it('field failure 7: an alarm from both servers and the push gateway sounds and 
   expect(post).toHaveBeenCalledTimes(1);
 });
 
-it('field failure 18: priority 1 plays loud on the alarm stream whatever the settings', async () => {
+it('priority 1 plays loud on the alarm stream whatever the settings', async () => {
   await phone.runtime.dispatch(updateSettings({ nightVolume: 'vibrate', loudspeaker: false }));
 
   await phone.raiseAlarm(FIRE);
@@ -175,7 +175,7 @@ it('field failure 18: priority 1 plays loud on the alarm stream whatever the set
   ]);
 });
 
-it('field failure 19: the sound continues after its notification is dismissed', async () => {
+it('the sound continues after its notification is dismissed', async () => {
   await phone.raiseAlarm(FIRE);
 
   phone.device.notifications.posted.clear();
@@ -185,7 +185,7 @@ it('field failure 19: the sound continues after its notification is dismissed', 
   expect(phone.listSounds().length).toBeGreaterThan(2);
 });
 
-it('field failure 22: an acknowledgement at 59 s ends the sound, also with no server', async () => {
+it('an acknowledgement at 59 s ends the sound, also with no server', async () => {
   const { id } = await phone.raiseAlarm();
   await phone.advance(59_000);
   await phone.system.stop();

@@ -1,7 +1,7 @@
 import { createFakeDevice } from '../../../../dev/fakes/createFakeDevice';
 import { fixDeviceCheck, listChecks, readDeviceChecks } from '../model/readinessChecks';
 
-it('field failure 18: reports a low alarm volume and Do Not Disturb', async () => {
+it('reports a low alarm volume and Do Not Disturb', async () => {
   const device = createFakeDevice();
   Object.assign(device.systemSettings.states, { alarmVolume: false, doNotDisturb: false });
 

@@ -48,7 +48,7 @@ it('stops the background service off duty', async () => {
   expect(phone.device.backgroundHost.isRunning).toBe(false);
 });
 
-it('field failure 11: a sustained outage sounds once', async () => {
+it('a sustained outage sounds once', async () => {
   await startOutage();
 
   await phone.advance(3 * OUTAGE_WARNING_DELAY_MS);
@@ -57,7 +57,7 @@ it('field failure 11: a sustained outage sounds once', async () => {
   expect(listTitles()).toEqual(["Offline: alarms can't arrive"]);
 });
 
-it('field failure 11: a hand-over of 3 s does not sound', async () => {
+it('a hand-over of 3 s does not sound', async () => {
   await startOutage();
   await phone.advance(3000);
   await endOutage();
@@ -126,7 +126,7 @@ it('does not warn of a low battery that is charging', async () => {
   expect(phone.listSounds()).toEqual([]);
 });
 
-it('field failure 21: a revoked session is reported audibly', async () => {
+it('a revoked session is reported audibly', async () => {
   phone.system.primary.refuseSockets(4401);
   phone.system.standby.refuseSockets(4401);
 
