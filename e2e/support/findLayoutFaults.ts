@@ -32,12 +32,19 @@ export function findLayoutFaults(): string[] {
     return false;
   }
 
+  /** The browser lets a long word overflow where a phone would break it. */
+  function overflowsParent(element: Element): boolean {
+    const parent = element.parentElement.getBoundingClientRect();
+    return element.getBoundingClientRect().right > parent.right + TOLERANCE;
+  }
+
   function checkText(node: Node) {
     const range = document.createRange();
     range.selectNodeContents(node);
     if ([...range.getClientRects()].some(line => isClipped(node.parentElement, line))) {
       faults.add(`clipped: ${node.textContent}`);
     }
+    if (overflowsParent(node.parentElement)) faults.add(`overflows: ${node.textContent}`);
     const words = node.textContent.matchAll(/[\p{Script=Latin}\p{Script=Cyrillic}]{2,}/gu);
     for (const { 0: word, index } of words) {
       range.setStart(node, index);
