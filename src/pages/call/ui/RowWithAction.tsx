@@ -21,6 +21,7 @@ export function RowWithAction(props: RowWithActionProps) {
     <View style={[styles.row, isSelected && highlight]}>
       <Pressable
         role={onPress && 'button'}
+        aria-selected={isSelected}
         onPress={onPress}
         style={({ pressed }) => [styles.target, pressed && onPress && highlight]}
       >

@@ -15,6 +15,7 @@ import {
   ChipBar,
   EmptyState,
   Gutter,
+  LimitedFontScale,
   LoadingState,
   Notice,
   Page,
@@ -90,21 +91,23 @@ export function HistoryScreen(listProps: RecordListProps) {
       )}
       <RangeFilter range={range} todayMs={todayMs} onChange={setRange} />
       <ChipBar options={typeOptions} selectedValue={type} onSelect={setType} />
-      {history.status === 'offline' && (
-        <Notice
-          icon="offline"
-          title={t('history.offline')}
-          description={t('history.offlineDescription')}
-        />
-      )}
-      {history.status === 'failed' && history.isFromCache && (
-        <Notice
-          icon="warning"
-          title={t('history.loadFailed')}
-          description={t('history.loadFailedDescription')}
-          onPress={history.loadNextPage}
-        />
-      )}
+      <LimitedFontScale>
+        {history.status === 'offline' && (
+          <Notice
+            icon="offline"
+            title={t('history.offline')}
+            description={t('history.offlineDescription')}
+          />
+        )}
+        {history.status === 'failed' && history.isFromCache && (
+          <Notice
+            icon="warning"
+            title={t('history.loadFailed')}
+            description={t('history.loadFailedDescription')}
+            onPress={history.loadNextPage}
+          />
+        )}
+      </LimitedFontScale>
       {history.alarms.length === 0 ? (
         renderEmptyState()
       ) : (

@@ -15,7 +15,7 @@ import {
 import { SIZES, SPACING } from '../../../shared/config';
 import { formatDateTime, formatDuration } from '../../../shared/i18n';
 import { useAppDispatch } from '../../../shared/store';
-import { Button, Disc, ErrorText, StatusLine, Typography } from '../../../shared/ui';
+import { Button, ErrorText, RowDisc, StatusLine, Typography } from '../../../shared/ui';
 
 function ShelvingRow({ shelving, children }: { shelving: Shelving; children: ReactNode }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ function ShelvingRow({ shelving, children }: { shelving: Shelving; children: Rea
   const systemLabel = useSelector((state: SystemsState) => selectSystemLabel(state, systemId));
   return (
     <View style={styles.row}>
-      <Disc icon={endedAt ? 'alarmBell' : 'archive'} />
+      <RowDisc icon={endedAt ? 'alarmBell' : 'archive'} />
       <View style={styles.text}>
         <Typography variant={endedAt ? 'bodyMedium' : 'bodyBold'}>{pointName}</Typography>
         <Typography variant="small" tone="secondary">

@@ -5,9 +5,12 @@ import { SlideToConfirm } from '../ui/SlideToConfirm';
 describe('SlideToConfirm', () => {
   it.each(['accessibilityTap', 'accessibilityAction'])('confirms on the event %s', event => {
     const onConfirm = jest.fn();
-    render(<SlideToConfirm label="Slide" accessibilityLabel="Acknowledge" onConfirm={onConfirm} />, {
-      wrapper: GestureHandlerRootView,
-    });
+    render(
+      <SlideToConfirm label="Slide" accessibilityLabel="Acknowledge" onConfirm={onConfirm} />,
+      {
+        wrapper: GestureHandlerRootView,
+      },
+    );
 
     fireEvent(screen.getByRole('button', { name: 'Acknowledge' }), event);
 

@@ -10,7 +10,16 @@ import {
   selectTimer,
 } from '../../../features/protect-lone-worker';
 import { createPriorityTheme, SIZES, SPACING } from '../../../shared/config';
-import { Button, Icon, ThemeContext, Title, Typography, useBackButton } from '../../../shared/ui';
+import {
+  Button,
+  Icon,
+  LimitedFontScale,
+  ThemeContext,
+  Title,
+  Typography,
+  useBackButton,
+  useIsShortWindow,
+} from '../../../shared/ui';
 import { useWorkerAction } from '../lib/useWorkerAction';
 import { Countdown } from './Countdown';
 import { SosButton } from './SosButton';
@@ -22,6 +31,7 @@ export function GraceAlarm() {
   const { t } = useTranslation();
   const timer = useSelector(selectTimer);
   const runAction = useWorkerAction();
+  const isShortWindow = useIsShortWindow();
   const title = t('loneWorker.grace.title');
 
   useBackButton(true, () => undefined);
@@ -36,15 +46,15 @@ export function GraceAlarm() {
       <StatusBar barStyle="light-content" />
       <SafeAreaView role="alertdialog" aria-modal aria-label={title} style={styles.screen}>
         <ScrollView contentContainerStyle={[styles.column, styles.summary]}>
-          <Icon name="stopwatch" size={96} />
+          {!isShortWindow && <Icon name="stopwatch" size={96} />}
           <Title text={title} size={24} isCentered />
-          <Typography variant="bodyMedium" isCentered>
-            {t('loneWorker.grace.description')}
-          </Typography>
           <Countdown
             deadlineMonotonicMs={getPhaseStarts(timer).expired}
             durationMs={timer.graceMs}
           />
+          <Typography variant="bodyMedium" isCentered>
+            {t('loneWorker.grace.description')}
+          </Typography>
         </ScrollView>
         <View style={styles.column}>
           <Button
@@ -52,7 +62,9 @@ export function GraceAlarm() {
             label={t('loneWorker.checkIn')}
             onPress={() => runAction(checkIn())}
           />
-          <SosButton />
+          <LimitedFontScale>
+            <SosButton />
+          </LimitedFontScale>
         </View>
       </SafeAreaView>
     </ThemeContext>

@@ -17,7 +17,14 @@ import {
 import { SPACING } from '../../../shared/config';
 import { formatTimer } from '../../../shared/lib';
 import { useAppDispatch, useClockValue, useDevice } from '../../../shared/store';
-import { Button, PageFooter, SectionLabel, StatusLine, Typography } from '../../../shared/ui';
+import {
+  Button,
+  LimitedFontScale,
+  PageFooter,
+  SectionLabel,
+  StatusLine,
+  Typography,
+} from '../../../shared/ui';
 
 function RemainingTime() {
   const { t } = useTranslation();
@@ -53,7 +60,9 @@ export function JoinedChannel({ session }: { session: VoiceSessionState }) {
           <Typography role="heading" variant="headline" numberOfLines={2}>
             {target.title}
           </Typography>
-          <FloorStatus status={status} />
+          <LimitedFontScale>
+            <FloorStatus status={status} />
+          </LimitedFontScale>
         </View>
         {!status.failure && <SpeakerButton session={session} />}
       </View>
