@@ -32,6 +32,14 @@ async function applyVariant(page: Page, variant: string) {
   });
 }
 
+/** At the tablet width a detail screen moves into the side pane, which closes its sheet. */
+async function hasSheetOverDetail(page: Page): Promise<boolean> {
+  const routeName = await page.evaluate(
+    () => window.klaxa.runtime.store.getState().navigation.currentRouteName,
+  );
+  return routeName?.endsWith('Detail') && (await page.getByRole('dialog').count()) > 0;
+}
+
 /**
  * Saves the current screen as screenshots/<variant>/<name>.png, in each size and colour scheme,
  * and its layout faults, if any, as <name>.txt. `VARIANTS=small-light-de,small-dark-200` selects others.
@@ -40,6 +48,7 @@ export async function captureScreen({ page }: Phone, name: string) {
   const viewport = page.viewportSize();
   await page.mouse.move(0, 0);
   for (const variant of process.env.VARIANTS?.split(',') ?? DEFAULT_VARIANTS) {
+    if (variant.startsWith('tablet') && (await hasSheetOverDetail(page))) continue;
     const pathPrefix = `screenshots/${variant}/${name}`;
     await applyVariant(page, variant);
     await page.waitForTimeout(ANIMATION_DURATION_MS);

@@ -12,7 +12,13 @@ export function useListSelection(detailRouteName: 'AlarmDetail' | 'TaskDetail', 
   const currentRouteName = useSelector(selectCurrentRouteName);
   const [selection, setSelection] = useState<RecordReference>();
   const hasPushedDetailRef = useRef(false);
-  useFocusEffect(useCallback(() => void (hasPushedDetailRef.current = false), []));
+  // A detail that the user has closed must not return on the next rotation.
+  useFocusEffect(
+    useCallback(() => {
+      if (hasPushedDetailRef.current) setSelection(undefined);
+      hasPushedDetailRef.current = false;
+    }, []),
+  );
 
   const pushDetail = useCallback(
     (record: RecordReference) => {
@@ -25,6 +31,7 @@ export function useListSelection(detailRouteName: 'AlarmDetail' | 'TaskDetail', 
   const moveDetail = useEffectEvent(() => {
     if (!isTablet && selection && navigation.isFocused()) pushDetail(selection);
     if (isTablet && hasPushedDetailRef.current && currentRouteName === detailRouteName) {
+      hasPushedDetailRef.current = false;
       navigation.dispatch(StackActions.pop());
     }
   });

@@ -4,6 +4,7 @@ import { SPACING } from '../config';
 import { Button } from './Button';
 import { Disc } from './Disc';
 import type { IconName } from './Icon';
+import { useIsShortWindow } from './layout';
 import { useTheme } from './theme';
 import { Typography } from './Typography';
 
@@ -16,9 +17,10 @@ interface EmptyStateProps {
 
 /** Fills a screen that has nothing to list: empty, filtered out, failed or not permitted. */
 export function EmptyState({ icon, title, description, action }: EmptyStateProps) {
+  const isShortWindow = useIsShortWindow();
   return (
     <ScrollView contentContainerStyle={styles.container} keyboardShouldPersistTaps="handled">
-      <Disc icon={icon} size={112} />
+      <Disc icon={icon} size={isShortWindow ? 72 : 112} />
       <Typography role="heading" variant="bodyBold" isCentered style={styles.title}>
         {title}
       </Typography>

@@ -62,7 +62,14 @@ export function Page({
         { backgroundColor: theme.background, paddingBottom: isInTab ? 0 : insets.bottom },
       ]}
     >
-      <View style={[columnStyle, styles.header, hasBackButton && styles.headerWithBackButton]}>
+      <View
+        style={[
+          columnStyle,
+          styles.header,
+          hasBackButton && styles.headerWithBackButton,
+          Boolean(headerActions) && styles.headerWithActions,
+        ]}
+      >
         {hasBackButton && (
           <IconButton icon="back" label={t('common.back')} onPress={() => navigation.goBack()} />
         )}
@@ -92,10 +99,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: SIZES.button,
-    paddingLeft: SPACING.gutter,
-    paddingRight: SPACING.sm,
+    paddingHorizontal: SPACING.gutter,
   },
   headerWithBackButton: { paddingLeft: SPACING.sm },
+  headerWithActions: { paddingRight: SPACING.sm },
   scrollContent: { flexGrow: 1, paddingBottom: SPACING.lg },
   footer: {
     gap: SPACING.sm,

@@ -12,7 +12,7 @@ import {
 } from '../../../entities/call';
 import { SIZES, SPACING } from '../../../shared/config';
 import { useClockValue } from '../../../shared/store';
-import { Disc, Icon, Typography, useTheme } from '../../../shared/ui';
+import { Disc, Icon, Typography, useLiveRegion, useTheme } from '../../../shared/ui';
 
 const DISC_SIZE = 120;
 /** In a shorter window the disc would push the timer out of view. */
@@ -47,6 +47,7 @@ export function CallSummary({ call, isCompact }: { call: Call; isCompact: boolea
   const timer = useClockValue(nowMs => formatCallTimer(call, nowMs));
   const name = getPartyName(t, call);
   const status = describeCallStatus(t, call);
+  useLiveRegion(status);
 
   if (isCompact) {
     return (

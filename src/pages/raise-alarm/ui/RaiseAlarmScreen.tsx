@@ -12,10 +12,10 @@ import { useAppDispatch } from '../../../shared/store';
 import {
   Button,
   ChoiceRow,
-  Disc,
   ErrorText,
   Gutter,
   Page,
+  RowDisc,
   SectionLabel,
   TextField,
   useConfirmation,
@@ -90,7 +90,7 @@ export function RaiseAlarmScreen() {
           <ChoiceRow
             key={template.key}
             leading={
-              <Disc
+              <RowDisc
                 icon={getAlarmIcon(template)}
                 fillColor={colors?.fill}
                 contentColor={colors?.onFill}

@@ -22,6 +22,7 @@ import {
   StatusLine,
   ToggleRow,
   Typography,
+  useIsShortWindow,
   useTheme,
 } from '../../../shared/ui';
 import { Countdown, useWorkerAction } from '../../../widgets/lone-worker';
@@ -64,12 +65,13 @@ function TimerBlock({ timer }: { timer: CheckInTimer }) {
 }
 
 function Introduction() {
+  const isShortWindow = useIsShortWindow();
   const { t } = useTranslation();
   const runAction = useWorkerAction();
   return (
     <View style={styles.block}>
       <View style={styles.introduction}>
-        <Disc icon="guard" size={64} />
+        {!isShortWindow && <Disc icon="guard" size={64} />}
         <Typography role="heading" variant="bodyBold" isCentered>
           {t('loneWorker.intro.title')}
         </Typography>

@@ -8,7 +8,7 @@ import {
   usePhoto,
   type UploadsState,
 } from '../../../entities/upload';
-import { ALERT_COLOR, SIZES, SPACING } from '../../../shared/config';
+import { ALERT_COLOR, MAX_FONT_SCALE, SIZES, SPACING } from '../../../shared/config';
 import { Icon, Typography, useTheme } from '../../../shared/ui';
 
 interface PhotoTileProps {
@@ -69,6 +69,7 @@ export function PhotoTile({ systemId, id, label, onPress }: PhotoTileProps) {
             isCentered
             numberOfLines={1}
             adjustsFontSizeToFit
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
           >
             {uploadLabel}
           </Typography>
