@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isLocationAllowed, selectActiveEmergency } from '../../../features/protect-lone-worker';
-import { SIZES } from '../../../shared/config';
 import { LoadingState, Notice, PageFooter } from '../../../shared/ui';
 import { SosButton } from '../../../widgets/lone-worker';
 import { useLocationAccess } from '../model/useLocationAccess';
@@ -31,25 +30,17 @@ export function LoneWorkerSection() {
   return (
     <>
       {/* The key resets the scroll position, so that a new emergency's status is in view. */}
-      <ScrollView
-        key={emergency ? 'emergency' : 'monitoring'}
-        contentContainerStyle={styles.column}
-      >
+      <ScrollView key={emergency ? 'emergency' : 'monitoring'}>
         {emergency ? (
           <EmergencyView emergency={emergency} accessNotice={accessNotice} />
         ) : (
           monitoringView
         )}
       </ScrollView>
-      <View style={styles.column}>
-        <PageFooter>
-          {emergency ? <EmergencyActions emergency={emergency} /> : <SosButton />}
-        </PageFooter>
-      </View>
+
+      <PageFooter>
+        {emergency ? <EmergencyActions emergency={emergency} /> : <SosButton />}
+      </PageFooter>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: SIZES.contentWidth, alignSelf: 'center' },
-});

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LanguageButton } from '../../../features/choose-language';
 import { useSelector } from 'react-redux';
 import { selectSystems } from '../../../entities/system';
-import { SIZES, SPACING } from '../../../shared/config';
+import { SPACING } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
 import { useServices } from '../../../shared/store';
 import {
@@ -127,7 +127,7 @@ export function SignInScreen({ address, replacedSystemId, onSignedIn }: SignInSc
 
 const styles = StyleSheet.create({
   page: { paddingHorizontal: SPACING.gutter },
-  column: { width: '100%', maxWidth: SIZES.contentWidth, alignSelf: 'center', gap: SPACING.gutter },
+  column: { gap: SPACING.gutter },
   brand: { gap: SPACING.sm, marginBottom: SPACING.md },
   problem: { gap: 2 },
   advice: { marginLeft: 28 },
