@@ -1,56 +1,76 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { BottomTabBarProps, BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { ALERT_COLOR, SIZES, SPACING } from '../../shared/config';
 import { useDevice } from '../../shared/store';
 import { Typography, useIsKeyboardVisible, useTheme } from '../../shared/ui';
+import type { RootState } from '../runtime';
+import { selectTabBadgeCount } from './selectTabBadgeCount';
 
-export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
+interface TabProps {
+  routeName: string;
+  options?: BottomTabNavigationOptions;
+  isFocused: boolean;
+  onPress(): void;
+}
+
+/** Selects its own badge, because a change of `tabBarBadge` would render the whole navigator. */
+function Tab({ routeName, options = {}, isFocused, onPress }: TabProps) {
   const theme = useTheme();
   const { haptics } = useDevice();
+  const badgeCount = useSelector((state: RootState) => selectTabBadgeCount(state, routeName));
+  const { title, tabBarIcon } = options;
+  const color = isFocused ? theme.foreground : theme.secondary;
+  return (
+    <Pressable
+      role="tab"
+      aria-label={title}
+      aria-valuetext={badgeCount ? String(badgeCount) : undefined}
+      aria-selected={isFocused}
+      onPress={() => {
+        haptics.play('selection');
+        onPress();
+      }}
+      style={({ pressed }) => [styles.tab, pressed && { backgroundColor: theme.faintFill }]}
+    >
+      <View>
+        {tabBarIcon?.({ focused: isFocused, color, size: 28 })}
+        {badgeCount ? (
+          <View style={styles.badge}>
+            <Typography variant="metaBold" tone="onAlert" allowFontScaling={false}>
+              {badgeCount}
+            </Typography>
+          </View>
+        ) : null}
+      </View>
+      <Typography
+        variant={isFocused ? 'metaBold' : 'meta'}
+        color={color}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        maxFontSizeMultiplier={1.2}
+        style={styles.label}
+      >
+        {title}
+      </Typography>
+    </Pressable>
+  );
+}
+
+export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarProps) {
   if (useIsKeyboardVisible()) return null;
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const { title, tabBarIcon, tabBarBadge } = descriptors[route.key]?.options ?? {};
-        const focused = index === state.index;
-        const color = focused ? theme.foreground : theme.secondary;
-        return (
-          <Pressable
-            key={route.key}
-            role="tab"
-            aria-label={title}
-            aria-valuetext={tabBarBadge ? String(tabBarBadge) : undefined}
-            aria-selected={focused}
-            onPress={() => {
-              haptics.play('selection');
-              navigation.navigate(route.name);
-            }}
-            style={({ pressed }) => [styles.tab, pressed && { backgroundColor: theme.faintFill }]}
-          >
-            <View>
-              {tabBarIcon?.({ focused, color, size: 28 })}
-              {tabBarBadge ? (
-                <View style={styles.badge}>
-                  <Typography variant="metaBold" tone="onAlert" allowFontScaling={false}>
-                    {tabBarBadge}
-                  </Typography>
-                </View>
-              ) : null}
-            </View>
-            <Typography
-              variant={focused ? 'metaBold' : 'meta'}
-              color={color}
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
-              style={styles.label}
-            >
-              {title}
-            </Typography>
-          </Pressable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          routeName={name}
+          options={descriptors[key]?.options}
+          isFocused={index === state.index}
+          onPress={() => navigation.navigate(name)}
+        />
+      ))}
     </View>
   );
 }

@@ -1,11 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { isAwaitingResponse, selectActiveAlarms } from '../../entities/alarm';
-import { selectUnseenMissedCount } from '../../entities/call';
-import { selectContactsAccess } from '../../entities/contact';
 import { selectIsGuest } from '../../entities/system';
-import { selectOfferedTaskCount } from '../../entities/task';
 import { AlarmDetailScreen } from '../../pages/alarm-detail';
 import { AlarmInboxScreen } from '../../pages/alarm-inbox';
 import { BabyPhoneScreen } from '../../pages/baby-phone';
@@ -16,24 +12,16 @@ import { TaskDetailScreen } from '../../pages/task-detail';
 import { TaskListScreen } from '../../pages/task-list';
 import type { TabRoutes } from '../../shared/navigation';
 import { Icon, type IconName } from '../../shared/ui';
-import type { RootState } from '../runtime';
 import { ListDetailLayout } from './ListDetailLayout';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const selectUnansweredAlarmCount = (state: RootState) =>
-  selectActiveAlarms(state).filter(isAwaitingResponse).length;
-
-// Recent, which clears the count, is hidden while access to the contacts is denied.
-const selectMissedCallCount = (state: RootState) =>
-  selectContactsAccess(state) === 'denied' ? 0 : selectUnseenMissedCount(state);
-
-function createTabOptions(title: string, icon: IconName, tabBarBadge?: number) {
+function createTabOptions(title: string, icon: IconName) {
   const tabBarIcon = ({ color, size }: { color: string; size: number }) => (
     <Icon name={icon} color={color} size={size} />
   );
-  return { title, tabBarIcon, tabBarBadge };
+  return { title, tabBarIcon };
 }
 
 function AlarmsTab() {
@@ -61,9 +49,6 @@ function TasksTab() {
 export function TabNavigator() {
   const { t } = useTranslation();
   const isGuest = useSelector(selectIsGuest);
-  const missedCallCount = useSelector(selectMissedCallCount);
-  const unansweredAlarmCount = useSelector(selectUnansweredAlarmCount);
-  const offeredTaskCount = useSelector(selectOfferedTaskCount);
   return (
     <Tabs.Navigator
       key={String(isGuest)}
@@ -81,19 +66,19 @@ export function TabNavigator() {
       <Tabs.Screen
         name="Alarms"
         component={AlarmsTab}
-        options={createTabOptions(t('common.tabs.alarms'), 'alarmBell', unansweredAlarmCount)}
+        options={createTabOptions(t('common.tabs.alarms'), 'alarmBell')}
       />
       {!isGuest && (
         <>
           <Tabs.Screen
             name="Tasks"
             component={TasksTab}
-            options={createTabOptions(t('common.tabs.tasks'), 'wrench', offeredTaskCount)}
+            options={createTabOptions(t('common.tabs.tasks'), 'wrench')}
           />
           <Tabs.Screen
             name="Call"
             component={CallScreen}
-            options={createTabOptions(t('common.tabs.call'), 'dialPad', missedCallCount)}
+            options={createTabOptions(t('common.tabs.call'), 'dialPad')}
           />
           <Tabs.Screen
             name="Safety"

@@ -85,6 +85,7 @@ export function createAlarmNotifier(): AppThunk<AnnunciationState, AlarmNotifier
       if (!isInForeground)
         arrivedAlarms.forEach(alarm => backgroundArrivals.add(getSignalKey(alarm)));
 
+      if (isInForeground && postedJsonById.size === 0) return;
       const requests = listRequests();
       for (const id of postedJsonById.keys()) {
         if (!requests.some(request => request.id === id)) cancelNotification(id);

@@ -47,16 +47,21 @@ export const selectSignalledAlarms = createSelector(
     // The alarms of one server transaction share createdAt. The store keeps their arrival order.
     const storedIds = Object.values(alarmsBySystemId).flatMap(Object.keys);
     const indexesById = new Map(storedIds.map((id, index) => [id, index]));
-    const getArrivalIndex = (alarm: Alarm) => indexesById.get(alarm.id) ?? 0;
     return alarms
       .filter(alarm => alarm.state === 'new' || alarm.state === 'escalated')
       .filter(alarm => alarm.isPersonal || onDutySystemIds.includes(alarm.systemId))
+      .map(alarm => ({
+        alarm,
+        timeMs: Date.parse(alarm.createdAt),
+        index: indexesById.get(alarm.id) ?? 0,
+      }))
       .sort(
         (first, second) =>
-          first.priority - second.priority ||
-          Date.parse(first.createdAt) - Date.parse(second.createdAt) ||
-          getArrivalIndex(first) - getArrivalIndex(second),
-      );
+          first.alarm.priority - second.alarm.priority ||
+          first.timeMs - second.timeMs ||
+          first.index - second.index,
+      )
+      .map(({ alarm }) => alarm);
   },
 );
 

@@ -1,12 +1,17 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getAlarmKey, type AlarmFlood, type AlarmView } from '../../../entities/alarm';
 
 export type InboxItem =
   | { type: 'alarm'; key: string; alarm: AlarmView; isInFlood: boolean }
   | { type: 'flood'; key: string; flood: AlarmFlood<AlarmView>; isExpanded: boolean };
 
-function createAlarmItem(alarm: AlarmView, isInFlood: boolean): InboxItem {
-  return { type: 'alarm', key: getAlarmKey(alarm), alarm, isInFlood };
-}
+// The list skips a cell whose item has the same identity.
+const getAlarmItem = weakMapMemoize((alarm: AlarmView, isInFlood: boolean): InboxItem => ({
+  type: 'alarm',
+  key: getAlarmKey(alarm),
+  alarm,
+  isInFlood,
+}));
 
 /**
  * Replaces the members of each flood with one row, at the position of the most urgent. A flood's
@@ -20,7 +25,7 @@ export function listInboxItems(
   const listedFloods = new Set<AlarmFlood<AlarmView>>();
   return alarms.flatMap((alarm): InboxItem[] => {
     const flood = floodByAlarm.get(alarm);
-    if (!flood) return [createAlarmItem(alarm, false)];
+    if (!flood) return [getAlarmItem(alarm, false)];
     if (listedFloods.has(flood)) return [];
     listedFloods.add(flood);
 
@@ -28,7 +33,7 @@ export function listInboxItems(
     const isExpanded = expandedKeys.includes(flood.key);
     return [
       { type: 'flood', key: flood.key, flood: { ...flood, alarms: members }, isExpanded },
-      ...(isExpanded ? members.map(member => createAlarmItem(member, true)) : []),
+      ...(isExpanded ? members.map(member => getAlarmItem(member, true)) : []),
     ];
   });
 }

@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import type { TFunction } from 'i18next';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   ALARM_CATEGORIES,
@@ -16,26 +17,37 @@ function matchesFilter({ type, category }: AlarmView, filter: TypeFilter): boole
   return filter === 'all' || filter === type || filter === category;
 }
 
-export function useTypeFilter(alarms: AlarmView[]) {
-  const { t } = useTranslation();
-  const [selectedFilter, selectFilter] = useState<TypeFilter>('all');
-
+function listChoices(t: TFunction): ChipOption<TypeFilter>[] {
   const categoryChoices = ALARM_CATEGORIES.map(value => ({
     value,
     label: t(`alarms.category.${value}`),
   }));
-  const choices: ChipOption<TypeFilter>[] = [
+  return [
     { value: 'all', label: t('alarms.inbox.all') },
     ...ALARM_TYPES.flatMap(value => [
       { value, label: t(`alarms.type.${value}`) },
       ...(value === 'bms' ? categoryChoices : []),
     ]),
   ];
+}
+
+function countAlarmsByFilter(alarms: AlarmView[]): Map<TypeFilter, number> {
+  const counts = new Map<TypeFilter, number>([['all', alarms.length]]);
+  for (const { type, category } of alarms) {
+    counts.set(type, (counts.get(type) ?? 0) + 1);
+    if (category) counts.set(category, (counts.get(category) ?? 0) + 1);
+  }
+  return counts;
+}
+
+export function useTypeFilter(alarms: AlarmView[]) {
+  const { t } = useTranslation();
+  const [selectedFilter, selectFilter] = useState<TypeFilter>('all');
+  const choices = useMemo(() => listChoices(t), [t]);
+  const alarmCounts = useMemo(() => countAlarmsByFilter(alarms), [alarms]);
+
   const options = choices
-    .map(choice => ({
-      ...choice,
-      count: alarms.filter(alarm => matchesFilter(alarm, choice.value)).length,
-    }))
+    .map(choice => ({ ...choice, count: alarmCounts.get(choice.value) ?? 0 }))
     .filter(({ value, count }) => count > 0 || value === selectedFilter);
   const isShown = (alarm: AlarmView) => matchesFilter(alarm, selectedFilter);
 

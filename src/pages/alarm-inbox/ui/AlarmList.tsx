@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AlarmFlood, AlarmView } from '../../../entities/alarm';
 import { SPACING } from '../../../shared/config';
@@ -10,6 +10,13 @@ import { FloodRow } from './FloodRow';
 
 // By default the list keeps its visible rows in position, which would hide a new top row.
 const CONTENT_POSITION = { disabled: true };
+
+const getItemKey = (item: InboxItem) => item.key;
+const getItemType = (item: InboxItem) => item.type;
+
+function toggleKey(keys: string[], key: string): string[] {
+  return keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key];
+}
 
 interface AlarmListProps extends RecordListProps {
   alarms: AlarmView[];
@@ -25,40 +32,39 @@ export function AlarmList({
   onPressChange,
 }: AlarmListProps) {
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
-  const toggleFlood = (key: string) =>
-    setExpandedKeys(keys =>
-      keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key],
-    );
 
-  function renderItem({ item }: { item: InboxItem }) {
-    if (item.type === 'flood') {
-      const { key, flood, isExpanded } = item;
+  const renderItem = useCallback(
+    ({ item }: { item: InboxItem }) => {
+      if (item.type === 'flood') {
+        const { key, flood, isExpanded } = item;
+        return (
+          <FloodRow
+            flood={flood}
+            isExpanded={isExpanded}
+            onToggle={() => setExpandedKeys(keys => toggleKey(keys, key))}
+            onPressChange={onPressChange}
+          />
+        );
+      }
       return (
-        <FloodRow
-          flood={flood}
-          isExpanded={isExpanded}
-          onToggle={() => toggleFlood(key)}
-          onPressChange={onPressChange}
-        />
+        <View style={item.isInFlood && styles.floodMember}>
+          <AlarmRow
+            alarm={item.alarm}
+            isSelected={item.alarm.id === selectedId}
+            onSelect={onSelect}
+            onPressChange={onPressChange}
+          />
+        </View>
       );
-    }
-    return (
-      <View style={item.isInFlood && styles.floodMember}>
-        <AlarmRow
-          alarm={item.alarm}
-          isSelected={item.alarm.id === selectedId}
-          onSelect={onSelect}
-          onPressChange={onPressChange}
-        />
-      </View>
-    );
-  }
+    },
+    [selectedId, onSelect, onPressChange],
+  );
 
   return (
     <FlashList
       data={listInboxItems(alarms, floodByAlarm, expandedKeys)}
-      keyExtractor={item => item.key}
-      getItemType={item => item.type}
+      keyExtractor={getItemKey}
+      getItemType={getItemType}
       maintainVisibleContentPosition={CONTENT_POSITION}
       contentContainerStyle={styles.list}
       renderItem={renderItem}

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import {
   selectConnectionStatus,
+  selectConnectionStatuses,
   selectForcedSignOuts,
   selectNetwork,
   selectSystems,
@@ -16,6 +17,12 @@ const CONNECTING_GRACE_PERIOD_MS = 3000;
 export function isOutage(status: SystemStatus, nowMs: number): boolean {
   if (status.state !== 'connecting') return status.state === 'offline';
   return nowMs - (status.offlineSinceMs ?? nowMs) >= CONNECTING_GRACE_PERIOD_MS;
+}
+
+/** Omits the systems that are online, whose status changes with each heartbeat. */
+export function selectDisconnectedStatuses(state: ConnectionsState): Record<string, SystemStatus> {
+  const entries = Object.entries(selectConnectionStatuses(state));
+  return Object.fromEntries(entries.filter(([, status]) => status.state !== 'online'));
 }
 
 export function selectConnectionSummary(

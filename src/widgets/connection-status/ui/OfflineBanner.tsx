@@ -2,23 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import { selectPendingActions } from '../../../entities/pending-action';
-import {
-  describeProblem,
-  selectConnectionStatuses,
-  selectForcedSignOuts,
-  selectSystems,
-} from '../../../entities/system';
+import { describeProblem, selectForcedSignOuts, selectSystems } from '../../../entities/system';
 import { SPACING } from '../../../shared/config';
 import { formatTime } from '../../../shared/i18n';
 import { useClockValue } from '../../../shared/store';
 import { IsDetailPaneContext, StatusStrip, Typography, useHeldValue } from '../../../shared/ui';
-import { isOutage } from '../lib/connectionSummary';
+import { isOutage, selectDisconnectedStatuses } from '../lib/connectionSummary';
 
 function useOutages() {
   const systems = useSelector(selectSystems);
-  const statuses = useSelector(selectConnectionStatuses);
+  const statuses = useSelector(selectDisconnectedStatuses, shallowEqual);
   // A string, so that a clock tick renders only when the set of systems changes.
   const systemIds = useClockValue(nowMs =>
     Object.entries(statuses)

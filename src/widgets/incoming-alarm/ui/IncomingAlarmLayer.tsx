@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 import {
   getAlarmMessage,
   selectFloodByAlarm,
@@ -96,7 +96,7 @@ export function IncomingAlarmLayer({
   children,
   ...handlers
 }: Omit<IncomingAlarmProps, 'alarm' | 'queueLength'> & { children: ReactNode }) {
-  const alarms = useSelector(selectIncomingAlarms);
+  const alarms = useSelector(selectIncomingAlarms, shallowEqual);
   const [alarm] = alarms;
   useAlarmBanners(alarm === undefined);
 
