@@ -10,18 +10,7 @@ import {
   readDevelopmentSite,
   ServerCli,
 } from '../../dev/installation';
-
-async function servePreview(outDir: string) {
-  const { build, preview } = await import('vite');
-  const config = {
-    configFile: join(__dirname, '../../dev/preview/vite.config.mts'),
-    logLevel: 'error' as const,
-    build: { outDir, emptyOutDir: true },
-    preview: { host: '127.0.0.1', port: 0 },
-  };
-  await build(config);
-  return preview(config);
-}
+import { servePreview } from './servePreview';
 
 async function fillTemplateDatabase(cli: ServerCli) {
   await buildServer();
