@@ -34,23 +34,29 @@ export function findLayoutFaults(): string[] {
 
   /** The browser lets a long word overflow where a phone would break it. */
   function overflowsParent(element: Element): boolean {
+    if (getComputedStyle(element).display === 'inline') return false;
     const parent = element.parentElement.getBoundingClientRect();
     return element.getBoundingClientRect().right > parent.right + TOLERANCE;
   }
 
-  function checkText(node: Node) {
+  function getLineBoxes(node: Node, { 0: text, index }: RegExpMatchArray): DOMRect[] {
     const range = document.createRange();
-    range.selectNodeContents(node);
-    if ([...range.getClientRects()].some(line => isClipped(node.parentElement, line))) {
+    range.setStart(node, index);
+    range.setEnd(node, index + text.length);
+    return [...range.getClientRects()];
+  }
+
+  function checkText(node: Node) {
+    // A space may hang past the end of a line, so only the other characters are measured.
+    const boxes = [...node.textContent.matchAll(/\S+/g)].flatMap(run => getLineBoxes(node, run));
+    if (boxes.some(box => isClipped(node.parentElement, box))) {
       faults.add(`clipped: ${node.textContent}`);
     }
     if (overflowsParent(node.parentElement)) faults.add(`overflows: ${node.textContent}`);
     const words = node.textContent.matchAll(/[\p{Script=Latin}\p{Script=Cyrillic}]{2,}/gu);
-    for (const { 0: word, index } of words) {
-      range.setStart(node, index);
-      range.setEnd(node, index + word.length);
-      const lineTops = new Set([...range.getClientRects()].map(line => line.top));
-      if (lineTops.size > 1) faults.add(`broken word: ${word}`);
+    for (const word of words) {
+      const lineTops = new Set(getLineBoxes(node, word).map(box => box.top));
+      if (lineTops.size > 1) faults.add(`broken word: ${word[0]}`);
     }
   }
 

@@ -87,7 +87,12 @@ export function ChipBar<Value extends string | number>({
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: SPACING.gutter, gap: SPACING.sm },
-  target: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
+  target: {
+    minHeight: SIZES.touchTarget,
+    minWidth: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingVertical: SPACING.xs,
+  },
   chip: {
     minHeight: CHIP_HEIGHT,
     paddingHorizontal: SPACING.md,

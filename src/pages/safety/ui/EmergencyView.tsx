@@ -19,6 +19,7 @@ import {
   RowDisc,
   Typography,
   useConfirmation,
+  useIsShortWindow,
   useLiveRegion,
 } from '../../../shared/ui';
 import { useWorkerAction } from '../../../widgets/lone-worker';
@@ -40,12 +41,13 @@ export function EmergencyView({ emergency, accessNotice }: EmergencyViewProps) {
   const progress = useProgress(emergency);
   const isOffline = useSelector(selectIsWorkerOffline);
   const { cause, status, reachedCount, responders, isCancellationRefused } = emergency;
+  const isShortWindow = useIsShortWindow();
   const title = t(`loneWorker.emergency.${progress}.title`);
   useLiveRegion(title);
   return (
     <>
       <View accessible role="alert" aria-live="assertive" style={styles.summary}>
-        <Icon name="siren" size={56} tone="onAlert" />
+        {!isShortWindow && <Icon name="siren" size={56} tone="onAlert" />}
         <Typography variant="metaBold" tone="onAlert" isCentered style={styles.cause}>
           {t(`loneWorker.emergency.cause.${cause}`)}
         </Typography>
