@@ -9,7 +9,7 @@ import {
 import { getRedialRequest, startCall } from '../../../features/start-call';
 import { formatTime } from '../../../shared/i18n';
 import { useAppDispatch } from '../../../shared/store';
-import { Disc, IconButton, Typography, useTheme } from '../../../shared/ui';
+import { IconButton, RowDisc, Typography, useTheme } from '../../../shared/ui';
 import { RowWithAction } from './RowWithAction';
 
 export function RecentRow({ record }: { record: CallRecord }) {
@@ -30,7 +30,7 @@ export function RecentRow({ record }: { record: CallRecord }) {
   return (
     <RowWithAction
       leading={
-        <Disc
+        <RowDisc
           icon={isMissed ? 'missedCall' : `${direction}Call`}
           contentColor={isMissed ? theme.danger : undefined}
         />
@@ -52,7 +52,7 @@ export function RecentRow({ record }: { record: CallRecord }) {
         {description.filter(Boolean).join(' · ')}
       </Typography>
       {alarm?.label ? (
-        <Typography variant="meta" tone="secondary" numberOfLines={1}>
+        <Typography variant="meta" tone="secondary" numberOfLines={2}>
           {alarm.label}
         </Typography>
       ) : null}
