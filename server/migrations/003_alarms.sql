@@ -61,9 +61,16 @@ CREATE TABLE alarm_timeline (
 );
 CREATE INDEX alarm_timeline_alarm ON alarm_timeline (alarm_id);
 
-CREATE TABLE alarm_receipts (
+-- One row per alarm and commit: a row per recipient costs more than all the rest of a delivery.
+CREATE TABLE alarm_receipt_batches (
+  id bigint GENERATED ALWAYS AS IDENTITY,
   alarm_id uuid NOT NULL REFERENCES alarms ON DELETE CASCADE,
-  user_id uuid NOT NULL,
+  user_ids uuid[] NOT NULL,
   delivered_at timestamptz NOT NULL DEFAULT now(),
-  PRIMARY KEY (alarm_id, user_id)
+  PRIMARY KEY (alarm_id, id)
 );
+
+-- Both servers can store the same receipt concurrently. The earlier one counts.
+CREATE VIEW alarm_receipts AS
+  SELECT alarm_id, user_id, min(delivered_at) AS delivered_at
+  FROM alarm_receipt_batches, unnest(user_ids) AS user_id GROUP BY alarm_id, user_id;

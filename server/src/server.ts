@@ -10,6 +10,7 @@ import {
   reloadCertificate,
   startListening,
 } from './http/httpServer.js';
+import { warmUpApp } from './http/warmUp.js';
 import { startDeadlineJobs } from './lib/deadlineJobs.js';
 import { LicenceMonitor } from './licence/licenceMonitor.js';
 import { readPublicKey } from './licence/licenceToken.js';
@@ -69,6 +70,11 @@ export async function startServer(
     };
     const modules = moduleFactories.map(createModule => createModule(context));
 
+    // Before any transaction starts: loading the validator blocks the event loop.
+    const routers = modules.flatMap(module => module.router ?? []);
+    const app = createApp(context, routers, options);
+    await warmUpApp(app);
+
     await bus.start();
     await Promise.all([site.refresh(), licence.refresh()]);
     for (const module of modules) {
@@ -78,8 +84,7 @@ export async function startServer(
     const jobs = modules.flatMap(module => module.deadlineJobs ?? []);
     stopSteps.push(startDeadlineJobs(jobs, logger));
 
-    const routers = modules.flatMap(module => module.router ?? []);
-    const httpServer = createHttpServer(config, tlsOptions, createApp(context, routers, options));
+    const httpServer = createHttpServer(config, tlsOptions, app);
     const closeGateway = attachGateway(httpServer, context, modules);
     const url = await startListening(httpServer, config);
     stopSteps.push(async () => {

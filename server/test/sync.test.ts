@@ -24,6 +24,33 @@ describe('sync', () => {
     expect(discardIds).toEqual([]);
   });
 
+  it('gives each of several concurrent handshakes its own records', async () => {
+    const system = await createTestSystem();
+    const groupNames = ['ward', 'security', 'technicians'];
+    const members = await Promise.all(
+      groupNames.map(async groupName => {
+        const user = await system.addSignedInUser({ groupNames: [groupName] });
+        const audience = { groupNames: [groupName] };
+        const alarm = await system.raiseAlarm(audience);
+        const taskInput = { title: groupName, description: 'Check', ...audience };
+        await system.request(system.apiKey).post('/tasks').send(taskInput).expect(201);
+        return { user, alarm, groupName, client: await system.openSocket() };
+      }),
+    );
+    const alarmVersions = Object.fromEntries(members.map(({ alarm }) => [alarm.id, 0]));
+
+    for (const { client, user } of members) client.sendHello(user.token, { alarmVersions });
+
+    for (const { client, user, alarm, groupName } of members) {
+      expect((await client.waitForFrame('profile')).user.id).toBe(user.id);
+      expect(await client.waitForFrame('sync')).toMatchObject({
+        alarms: [{ id: alarm.id }],
+        tasks: [{ title: groupName }],
+        discardIds: Object.keys(alarmVersions).filter(id => id !== alarm.id),
+      });
+    }
+  });
+
   it('discards listed alarms that do not exist for the user', async () => {
     const system = await createTestSystem();
     const user = await system.addSignedInUser({ groupNames: ['security'] });

@@ -4,9 +4,8 @@ import { defineFrame } from '../realtime/frameHandlers.js';
 import type { ServerContext, ServerModule } from '../serverModule.js';
 import { createAlarmActionHandler } from './alarmActions.js';
 import { startAlarmDelivery } from './alarmDelivery.js';
-import { findAlarmsToSync } from './alarmRepository.js';
 import { createAlarmRouter } from './alarmRoutes.js';
-import { createAlarmView } from './alarmView.js';
+import { createAlarmSync } from './alarmSync.js';
 import { createBulkAcknowledgementHandler } from './bulkAcknowledgement.js';
 import { insertReceipts, type Receipt } from './receipts.js';
 
@@ -25,15 +24,7 @@ export function createAlarmModule(context: ServerContext): ServerModule {
         storeReceipts(alarmIds.map(alarmId => ({ alarmId, userId }))),
       ),
     ],
-    async getSyncRecords({ session, alarmVersions }) {
-      const { userId } = session;
-      const rows = await findAlarmsToSync(db, session, alarmVersions);
-      const existingIds = new Set(rows.map(row => row.id));
-      return {
-        alarms: rows.flatMap(({ snapshot }) => (snapshot ? createAlarmView(snapshot, userId) : [])),
-        discardIds: Object.keys(alarmVersions).filter(id => !existingIds.has(id)),
-      };
-    },
+    getSyncRecords: createAlarmSync(db),
     stop: startAlarmDelivery(context),
   };
 }

@@ -217,25 +217,3 @@ export async function findAlarmSnapshot(
   );
   return row?.snapshot;
 }
-
-/** The user's active and listed alarms, most urgent first. Unchanged ones have no snapshot. */
-export function findAlarmsToSync(
-  db: Queryable,
-  session: { id: string; userId: string },
-  listedVersions: Record<string, number>,
-): Promise<{ id: string; snapshot: AlarmSnapshot | null }[]> {
-  return queryRows(
-    db,
-    `SELECT id, CASE WHEN $3::jsonb -> id::text IS DISTINCT FROM to_jsonb(version)
-                     THEN ${ALARM_SNAPSHOT_JSON} END AS snapshot
-     FROM (
-       SELECT * FROM alarms WHERE cleared_at IS NULL AND recipient_ids @> ARRAY[$1::uuid]
-       UNION ALL
-       SELECT * FROM alarms
-       WHERE id = ANY ($2) AND cleared_at IS NOT NULL AND $1 = ANY (recipient_ids)
-     ) AS alarms
-     WHERE coalesce(details -> 'sessionIds' ? $4, true)
-     ORDER BY priority, created_at DESC`,
-    [session.userId, Object.keys(listedVersions), JSON.stringify(listedVersions), session.id],
-  );
-}

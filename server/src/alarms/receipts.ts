@@ -14,13 +14,17 @@ export async function insertReceipts(db: Queryable, receipts: Receipt[]): Promis
     user_ids: group.map(receipt => receipt.userId),
   }));
   await db.query(
-    `INSERT INTO alarm_receipts (alarm_id, user_id)
-     SELECT alarms.id, recipient.id
+    `INSERT INTO alarm_receipt_batches (alarm_id, user_ids)
+     SELECT alarms.id, new_ids
      FROM json_to_recordset($1) AS receipt (id uuid, user_ids uuid[])
      JOIN alarms ON alarms.id = receipt.id AND alarms.id = ANY ($2),
-     LATERAL (SELECT unnest(user_ids) INTERSECT SELECT unnest(recipient_ids)) AS recipient (id)
-     ORDER BY 1, 2
-     ON CONFLICT DO NOTHING`,
+     LATERAL (
+       SELECT array_agg(user_id) AS new_ids FROM (
+         SELECT unnest(receipt.user_ids) INTERSECT SELECT unnest(recipient_ids)
+         EXCEPT SELECT unnest(user_ids) FROM alarm_receipt_batches WHERE alarm_id = alarms.id
+       ) AS recipient (user_id)
+     ) AS recipients
+     WHERE new_ids IS NOT NULL`,
     [JSON.stringify(rows), [...receiptsByAlarm.keys()]],
   );
 }

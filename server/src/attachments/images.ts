@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { Problem } from '../http/problem.js';
+import { createLimiter } from '../lib/limiter.js';
 
 const MAX_PIXEL_COUNT = 50_000_000;
 const IMAGE_EDGE_PX = 1600;
@@ -46,12 +47,9 @@ export function createImageEncoder(): (file: Buffer) => Promise<EncodedImage> {
     operation: ['Jpeg', 'Png', 'Webp', 'Nsgif'].map(format => `VipsForeignLoad${format}Buffer`),
   });
 
-  let previousJob: Promise<unknown> = Promise.resolve();
-  return file => {
-    const job = previousJob.then(() => encodeImage(file));
-    previousJob = Promise.allSettled([job]);
-    return job.catch((error: unknown) => {
+  const runLimited = createLimiter(1);
+  return file =>
+    runLimited(() => encodeImage(file)).catch((error: unknown) => {
       throw error instanceof Problem ? error : createInvalidImageProblem();
     });
-  };
 }

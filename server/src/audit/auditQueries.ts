@@ -37,7 +37,9 @@ export const AUDIT_QUERIES = {
     FROM alarms
     LEFT JOIN LATERAL unnest(recipient_ids) AS recipient (id) ON true
     LEFT JOIN users ON users.id = recipient.id
-    LEFT JOIN alarm_receipts AS receipt ON (receipt.alarm_id, receipt.user_id) = (alarms.id, users.id)
+    LEFT JOIN LATERAL (
+      SELECT min(delivered_at) AS delivered_at FROM alarm_receipt_batches
+      WHERE alarm_id = alarms.id AND users.id = ANY (user_ids)) AS receipt ON true
     LEFT JOIN LATERAL (
       SELECT type, occurred_at, recorded_at FROM alarm_timeline
       WHERE alarm_id = alarms.id AND user_id = users.id AND type IN ('acknowledged', 'rejected')

@@ -1,8 +1,9 @@
 import type { RequestHandler } from 'express';
 import type { Queryable } from '../db/database.js';
 import { Problem } from '../http/problem.js';
+import { createBatcher } from '../lib/batcher.js';
 import { findApiKey, type ApiKey } from './apiKeys.js';
-import { findSession, type Session } from './sessions.js';
+import { findSessions, type Session } from './sessions.js';
 
 /** At most one is set. */
 interface Credentials {
@@ -22,12 +23,15 @@ declare module 'express-serve-static-core' {
  * report a database error as 401 and thereby sign the user out.
  */
 export function createAuthenticator(db: Queryable): RequestHandler {
+  // Waiting requests with the same secret share a lookup. Nothing is cached, so revoking is immediate.
+  const findCredentials = createBatcher(async (_requests: null[], secret): Promise<Credentials> => {
+    const apiKey = await findApiKey(db, secret);
+    return apiKey ? { apiKey } : { session: (await findSessions(db, [secret])).get(secret) };
+  });
+
   return async (request, _response, next) => {
     const secret = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    if (secret) {
-      request.apiKey = await findApiKey(db, secret);
-      if (!request.apiKey) request.session = await findSession(db, secret);
-    }
+    if (secret) Object.assign(request, await findCredentials(null, secret));
     next();
   };
 }

@@ -31,20 +31,25 @@ export async function createSession(
   return { token, expiresAt };
 }
 
-/** Finds the live session of a token, and renews it. */
-export async function findSession(db: Queryable, token: string): Promise<Session | undefined> {
-  const [row] = await queryRows<Session & { isRenewalDue: boolean }>(db, {
-    name: 'find_session',
+/** Finds the live sessions of the tokens, and renews them. Returns them by token. */
+export async function findSessions(db: Queryable, tokens: string[]): Promise<Map<string, Session>> {
+  const tokensByHash = new Map(tokens.map(token => [hashSecret(token).toString('hex'), token]));
+  const rows = await queryRows<Session & { tokenHash: string; isRenewalDue: boolean }>(db, {
+    name: 'find_sessions',
     text: `SELECT id, user_id AS "userId", device_id AS "deviceId",
              (SELECT guest_expires_at IS NOT NULL FROM users WHERE id = user_id) AS "isGuest",
-             last_used_at < now() - ${RENEWAL_INTERVAL} AS "isRenewalDue"
-           FROM live_sessions WHERE token_hash = $1`,
-    values: [hashSecret(token)],
+             last_used_at < now() - ${RENEWAL_INTERVAL} AS "isRenewalDue", hash AS "tokenHash"
+           FROM unnest($1::text[]) AS hash JOIN live_sessions ON token_hash = decode(hash, 'hex')`,
+    values: [[...tokensByHash.keys()]],
   });
-  if (!row) return undefined;
-  const { isRenewalDue, ...session } = row;
-  if (isRenewalDue) await renewSessions(db, [session.id]);
-  return session;
+  const dueIds = rows.filter(row => row.isRenewalDue).map(row => row.id);
+  if (dueIds.length > 0) await renewSessions(db, dueIds);
+  return new Map(
+    rows.flatMap(({ tokenHash, isRenewalDue, ...session }) => {
+      const token = tokensByHash.get(tokenHash);
+      return token === undefined ? [] : [[token, session]];
+    }),
+  );
 }
 
 export async function renewSessions(db: Queryable, sessionIds: string[]): Promise<void> {

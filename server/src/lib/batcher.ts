@@ -44,3 +44,11 @@ export function createBatcher<Item, Result>(
       void processQueue(key, newQueue);
     });
 }
+
+/** Combines concurrent lookups into one call of `findAll`, which starts after all of them. */
+export function createBatchLookup<Key, Value>(
+  findAll: (keys: Key[]) => Promise<Map<Key, Value>>,
+): (key: Key) => Promise<Value | undefined> {
+  const submitKey = createBatcher(findAll);
+  return async key => (await submitKey(key)).get(key);
+}

@@ -13,8 +13,17 @@ export function getErrorMessage(error: unknown): string {
   return error instanceof Error ? error.message : String(error);
 }
 
+/** The JSON escapes of U+0000 and of surrogates. */
+const UNSAFE_ESCAPE_PATTERN = /\\u(0000|d[89a-f])/i;
+
 /** `JSON.stringify` for a json parameter. The replacer is slow, so it runs only when needed. */
 export function serialiseJson(value: unknown): string {
   const json = JSON.stringify(value);
-  return /\\u(0000|d[89a-f])/.test(json) ? JSON.stringify(value, sanitiseJsonValue) : json;
+  return UNSAFE_ESCAPE_PATTERN.test(json) ? JSON.stringify(value, sanitiseJsonValue) : json;
+}
+
+/** Parses UTF-8 and sanitises its strings. The reviver is slow, so it runs only when needed. */
+export function parseJson(data: Buffer): unknown {
+  const json = data.toString();
+  return JSON.parse(json, UNSAFE_ESCAPE_PATTERN.test(json) ? sanitiseJsonValue : undefined);
 }

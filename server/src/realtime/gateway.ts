@@ -3,6 +3,7 @@ import type { Server } from 'node:http';
 import { WebSocketServer } from 'ws';
 import type { ServerContext, ServerModule } from '../serverModule.js';
 import { CloseCode } from './connections.js';
+import { createHandshakeContext } from './handshake.js';
 import { SocketHandler, type GatewayContext } from './socketHandler.js';
 
 const MAX_FRAME_BYTES = 1024 * 1024;
@@ -16,7 +17,7 @@ export function attachGateway(
 ): () => Promise<void> {
   const handlers = modules.flatMap(module => module.frameHandlers ?? []);
   const gateway: GatewayContext = {
-    ...context,
+    ...createHandshakeContext(context),
     modules,
     handlersByType: new Map(
       handlers.flatMap(handler => handler.types.map(type => [type, handler])),

@@ -1,10 +1,11 @@
 import { createSchemaParser, PROTOCOL_VERSION } from '../api/apiDocument.js';
 import type { Schemas } from '../api/types.js';
 import { createProfileFrame } from '../auth/profiles.js';
-import { findSession, type Session } from '../auth/sessions.js';
+import { findSessions, type Session } from '../auth/sessions.js';
 import { USER_PROFILE_JSON } from '../auth/users.js';
-import { queryRows } from '../db/database.js';
+import { queryRows, type Queryable } from '../db/database.js';
 import { DATABASE_EPOCH_SQL } from '../db/databaseEpoch.js';
+import { createBatchLookup } from '../lib/batcher.js';
 import { splitIntoChunks } from '../lib/collections.js';
 import type { ServerContext, ServerModule, SyncRecords } from '../serverModule.js';
 import { CloseCode, type Connection } from './connections.js';
@@ -23,8 +24,31 @@ export class HelloRefusal extends Error {
   }
 }
 
+/** Returns the states of the live sessions, by session id. */
+async function findSessionStates(db: Queryable, sessionIds: string[]) {
+  const rows = await queryRows<{ id: string; user: Schemas['UserProfile']; databaseEpoch: string }>(
+    db,
+    `SELECT live_sessions.id, ${USER_PROFILE_JSON} AS user, ${DATABASE_EPOCH_SQL} AS "databaseEpoch"
+     FROM live_sessions JOIN users ON users.id = user_id WHERE live_sessions.id = ANY ($1)`,
+    [sessionIds],
+  );
+  return new Map(rows.map(row => [row.id, row]));
+}
+
+/** Every phone reconnects at once after an outage, so concurrent handshakes share their queries. */
+export function createHandshakeContext(context: ServerContext) {
+  const { db } = context;
+  return {
+    ...context,
+    findSession: createBatchLookup((tokens: string[]) => findSessions(db, tokens)),
+    findSessionState: createBatchLookup((ids: string[]) => findSessionStates(db, ids)),
+  };
+}
+
+export type HandshakeContext = ReturnType<typeof createHandshakeContext>;
+
 export async function authenticateHello(
-  { db, licence }: ServerContext,
+  { findSession, licence }: HandshakeContext,
   frame: Record<string, unknown>,
 ): Promise<{ hello: Hello; session: Session }> {
   // Before validation, because another protocol version can have another hello schema.
@@ -35,7 +59,7 @@ export async function authenticateHello(
     );
   }
   const hello = parseHello(frame);
-  const session = await findSession(db, hello.token);
+  const session = await findSession(hello.token);
   if (!session) throw new HelloRefusal(CloseCode.sessionRefused, 'Session invalid');
   // A refusal signs the user out, so it never relies on the cached state.
   if (!licence.isValid && !(await licence.refresh())) {
@@ -46,7 +70,7 @@ export async function authenticateHello(
 
 /** Subscribes the socket, then sends the profile and every record that the app lacks. */
 export async function synchroniseConnection(
-  context: ServerContext,
+  context: HandshakeContext,
   modules: ServerModule[],
   connection: Connection,
   hello: Hello,
@@ -56,16 +80,7 @@ export async function synchroniseConnection(
   context.connections.add(connection);
 
   // Checks the session again: a revocation before the subscription did not reach this socket.
-  const [state] = await queryRows<{ user: Schemas['UserProfile']; databaseEpoch: string }>(
-    context.db,
-    {
-      name: 'read_handshake_state',
-      text: `SELECT ${USER_PROFILE_JSON} AS user,
-               ${DATABASE_EPOCH_SQL} AS "databaseEpoch"
-             FROM live_sessions JOIN users ON users.id = user_id WHERE live_sessions.id = $1`,
-      values: [session.id],
-    },
-  );
+  const state = await context.findSessionState(session.id);
   if (!state) throw new HelloRefusal(CloseCode.sessionRefused, 'Session invalid');
   connection.send(createProfileFrame(context, state.user));
 

@@ -2,18 +2,23 @@ import type { RawData, WebSocket } from 'ws';
 import { z } from 'zod';
 import { assertFrameAllowed } from '../guests/guestAccess.js';
 import { Problem } from '../http/problem.js';
-import { getErrorMessage, sanitiseJsonValue } from '../lib/text.js';
-import type { ServerContext, ServerModule } from '../serverModule.js';
+import { getErrorMessage, parseJson } from '../lib/text.js';
+import type { ServerModule } from '../serverModule.js';
 import { getRefusalCode } from './actions.js';
 import { CloseCode, Connection, encodeFrame, sendEncodedFrame } from './connections.js';
 import type { FrameHandler } from './frameHandlers.js';
-import { authenticateHello, HelloRefusal, synchroniseConnection } from './handshake.js';
+import {
+  authenticateHello,
+  HelloRefusal,
+  synchroniseConnection,
+  type HandshakeContext,
+} from './handshake.js';
 
 const HELLO_TIMEOUT_MS = 10_000;
 /** Above this many unprocessed frames, the socket is not read. */
 const MAX_QUEUED_FRAMES = 32;
 
-export interface GatewayContext extends ServerContext {
+export interface GatewayContext extends HandshakeContext {
   modules: ServerModule[];
   handlersByType: Map<string, FrameHandler>;
 }
@@ -25,7 +30,7 @@ type Envelope = z.infer<typeof envelopeSchema>;
 function parseEnvelope(data: RawData): Envelope | undefined {
   if (!Buffer.isBuffer(data)) return undefined;
   try {
-    return envelopeSchema.parse(JSON.parse(data.toString(), sanitiseJsonValue));
+    return envelopeSchema.parse(parseJson(data));
   } catch {
     return undefined;
   }

@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import type { Queryable } from '../db/database.js';
+import { createBatchLookup } from '../lib/batcher.js';
+import { groupBy } from '../lib/collections.js';
 import { defineTopic } from '../realtime/topics.js';
 import type { ServerContext, SyncRecords, SyncRequest } from '../serverModule.js';
 import { createTaskView } from './taskRecord.js';
@@ -25,17 +28,29 @@ export function startTaskDelivery({ bus, connections, deliveryDb }: ServerContex
   });
 }
 
-export async function getTaskSyncRecords(
-  { db }: ServerContext,
-  { session, taskVersions }: SyncRequest,
-): Promise<SyncRecords> {
-  const listedIds = Object.keys(taskVersions);
-  const rows = await findTasksToSync(db, session.userId, listedIds);
-  const existingIds = new Set(rows.map(row => row.task.id));
-  return {
-    tasks: rows
-      .filter(({ task }) => task.version !== taskVersions[task.id])
-      .map(({ task, reader }) => createTaskView(task, reader)),
-    discardIds: listedIds.filter(id => !existingIds.has(id)),
+/** Synchronises sockets in batches, with one query for each batch. */
+export function createTaskSync(db: Queryable): (request: SyncRequest) => Promise<SyncRecords> {
+  const findRows = createBatchLookup(async (requests: SyncRequest[]) => {
+    const rows = await findTasksToSync(
+      db,
+      requests.map(({ session, taskVersions }) => ({
+        userId: session.userId,
+        listedIds: Object.keys(taskVersions),
+      })),
+    );
+    const rowsByIndex = groupBy(rows, row => row.requestIndex);
+    return new Map(requests.map((request, index) => [request, rowsByIndex.get(index)]));
+  });
+
+  return async request => {
+    const { taskVersions } = request;
+    const rows = (await findRows(request)) ?? [];
+    const existingIds = new Set(rows.map(row => row.task.id));
+    return {
+      tasks: rows
+        .filter(({ task }) => task.version !== taskVersions[task.id])
+        .map(({ task, reader }) => createTaskView(task, reader)),
+      discardIds: Object.keys(taskVersions).filter(id => !existingIds.has(id)),
+    };
   };
 }

@@ -1,7 +1,7 @@
 import { runTransaction, type Transaction } from '../db/database.js';
 import type { ServerContext, ServerModule } from '../serverModule.js';
 import { createTaskActionHandlers } from './taskActions.js';
-import { getTaskSyncRecords, startTaskDelivery } from './taskDelivery.js';
+import { createTaskSync, startTaskDelivery } from './taskDelivery.js';
 import { lockDueTaskId, lockOrphanedTaskId } from './taskRepository.js';
 import { createTaskRouter } from './taskRoutes.js';
 import { changeTask } from './taskService.js';
@@ -44,6 +44,6 @@ export function createTaskModule(context: ServerContext): ServerModule {
         run: () => runTransaction(context.db, releaseNextOrphanedTask),
       },
     ],
-    getSyncRecords: request => getTaskSyncRecords(context, request),
+    getSyncRecords: createTaskSync(context.db),
   };
 }

@@ -126,15 +126,28 @@ export function listRecipients(db: Queryable, taskId: string): Promise<Recipient
   );
 }
 
-/** The user's tasks that are listed, unfinished or recently closed. */
-export function findTasksToSync(db: Queryable, userId: string, listedIds: string[]) {
-  const userTasks = 'tasks JOIN task_readers ON task_id = tasks.id AND user_id = $1';
-  return queryRows<{ task: TaskRecord; reader: TaskReader }>(
+/** The users' tasks that are listed, unfinished or recently closed. */
+export function findTasksToSync(
+  db: Queryable,
+  requests: { userId: string; listedIds: string[] }[],
+) {
+  const userTasks = 'tasks JOIN task_readers ON task_id = tasks.id AND user_id = "userId"';
+  return queryRows<{ requestIndex: number; task: TaskRecord; reader: TaskReader }>(
     db,
-    `SELECT ${TASK_JSON} AS task, ${READER_JSON} AS reader FROM ${userTasks}
-     WHERE closed_at IS NULL OR tasks.id = ANY ($2::uuid[] || array(
-       SELECT tasks.id FROM ${userTasks} WHERE closed_at > now() - make_interval(days => $3)
-       ORDER BY closed_at DESC LIMIT $4))`,
-    [userId, listedIds, RECENT_TASK_DAYS, RECENT_TASK_LIMIT],
+    `SELECT "requestIndex", ${TASK_JSON} AS task, ${READER_JSON} AS reader
+     FROM json_to_recordset($1) AS request ("requestIndex" int, "userId" uuid, "listedIds" uuid[]),
+     -- OFFSET 0 keeps one indexed lookup per request, instead of a join with every task.
+     LATERAL (
+       SELECT tasks.*, user_id, is_recipient FROM ${userTasks}
+       WHERE closed_at IS NULL OR tasks.id = ANY ("listedIds" || array(
+         SELECT tasks.id FROM ${userTasks} WHERE closed_at > now() - make_interval(days => $2)
+         ORDER BY closed_at DESC LIMIT $3))
+       OFFSET 0
+     ) AS tasks`,
+    [
+      JSON.stringify(requests.map((request, requestIndex) => ({ ...request, requestIndex }))),
+      RECENT_TASK_DAYS,
+      RECENT_TASK_LIMIT,
+    ],
   );
 }

@@ -22,10 +22,11 @@ async function createAnsweredAlarm() {
   const { system, anna } = await createWardSystem();
   const { id } = await system.raiseAlarm();
   await system.db.query(`UPDATE alarms SET created_at = '2020-03-01 08:00Z'`);
-  await system.db.query(`INSERT INTO alarm_receipts VALUES ($1, $2, '2020-03-01 08:00:01.5Z')`, [
-    id,
-    anna.id,
-  ]);
+  await system.db.query(
+    `INSERT INTO alarm_receipt_batches (alarm_id, user_ids, delivered_at)
+     VALUES ($1, ARRAY[$2::uuid], '2020-03-01 08:00:01.5Z')`,
+    [id, anna.id],
+  );
   await anna.client.respond('ack', id, { occurredAt: '2020-03-01T08:00:12Z' });
   return system;
 }
