@@ -1,6 +1,12 @@
 import { LOCATION_SCENARIOS } from '../../dev/fakes/fakeLocation';
 import { captureScreen, expect, test } from '../support';
-import { getMapFrame, pressSos, sendSos, setLocation, startMonitoring } from '../support/loneWorker';
+import {
+  getMapFrame,
+  pressSos,
+  sendSos,
+  setLocation,
+  startMonitoring,
+} from '../support/loneWorker';
 
 test('monitoring', async ({ openPhone }) => {
   const phone = await openPhone('j.weber');

@@ -93,5 +93,6 @@ export function selectUploadProgress(state: UploadsState, uploadId: string): num
 
 /** Counts the photos that signing `owner` out would delete. */
 export function selectUnsentUploadCount(state: UploadsState, owner: OwnedItem): number {
-  return state.uploads.filter(upload => isSameOwner(upload, owner) && upload.state !== 'done').length;
+  return state.uploads.filter(upload => isSameOwner(upload, owner) && upload.state !== 'done')
+    .length;
 }
