@@ -10,10 +10,10 @@ import {
 
 export { findFreePorts };
 
-/** Runs `useInstallation` with two real servers on a copy of the template database. */
+/** Runs `runTest` with two real servers on a copy of the template database. */
 export async function runTestInstallation(
   { siteSections = {}, serverEnvironment = {} },
-  useInstallation: (installation: Installation) => Promise<void>,
+  runTest: (installation: Installation) => Promise<void>,
 ) {
   const databaseName = `klaxa_e2e_${randomBytes(6).toString('hex')}`;
   await createDatabase(databaseName, process.env.E2E_TEMPLATE_DATABASE);
@@ -31,7 +31,7 @@ export async function runTestInstallation(
   try {
     await installation.applySite(siteSections);
     await installation.start();
-    await useInstallation(installation);
+    await runTest(installation);
   } finally {
     await installation.stop();
     await dropDatabase(databaseName);
