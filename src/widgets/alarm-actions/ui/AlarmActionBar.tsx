@@ -58,12 +58,15 @@ export function AlarmActionBar({ alarm, contactButton }: AlarmActionBarProps) {
   const resolveButton = actions.includes('resolve') && (
     <Button label={t('alarms.action.resolve')} onPress={() => setSheetType('resolve')} />
   );
+  const helpButton = actions.includes('requestHelp') && (
+    <Button variant="outline" label={t('alarms.action.requestHelp')} onPress={requestHelp} />
+  );
 
   // After Acknowledge the layout changes under the finger, so each button that can take its
   // position asks before it acts.
   return (
     <>
-      <CollapsibleActions mainButton={acknowledgeButton || resolveButton}>
+      <CollapsibleActions mainButton={acknowledgeButton || resolveButton || helpButton}>
         {acknowledgeButton}
         <ButtonRow>
           {contactButton}
@@ -78,11 +81,7 @@ export function AlarmActionBar({ alarm, contactButton }: AlarmActionBarProps) {
         </ButtonRow>
         {actions.includes('withdraw') && (
           <ButtonRow>
-            <Button
-              variant="outline"
-              label={t('alarms.action.requestHelp')}
-              onPress={requestHelp}
-            />
+            {helpButton}
             <Button
               variant="danger"
               label={t('alarms.action.withdraw')}
