@@ -56,7 +56,7 @@ test('the loss of the listener raises a repeating alarm on the parent device', a
   await expect(parent.getText(message).last()).toBeVisible({ timeout: 40_000 });
   await expect.poll(() => getSoundCount(parent), { timeout: 40_000 }).toBeGreaterThan(1);
   await parent.press('Acknowledge');
-  await expect(parent.getText('The listening phone is not connected')).toBeVisible();
+  await expect(parent.getText(/^The listening phone is not connected$/)).toBeVisible();
   await expect(parent.getText('Connected to the listening phone')).toBeHidden();
 });
 
