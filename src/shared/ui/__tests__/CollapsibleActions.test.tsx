@@ -1,17 +1,17 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { Button, DeviceEventEmitter, Dimensions } from 'react-native';
+import { DeviceEventEmitter, Dimensions, Pressable } from 'react-native';
 import { CollapsibleActions } from '..';
 import { createI18n } from '../../i18n';
 
 async function renderActions(height: number, fontScale: number) {
   Dimensions.set({ window: { width: 390, height, scale: 1, fontScale } });
-  const mainButton = <Button title="Acknowledge" />;
+  const mainButton = <Pressable role="button" aria-label="Acknowledge" />;
   render(
     <I18nextProvider i18n={await createI18n()}>
       <CollapsibleActions mainButton={mainButton}>
         {mainButton}
-        <Button title="Reject" />
+        <Pressable role="button" aria-label="Reject" />
       </CollapsibleActions>
     </I18nextProvider>,
   );
