@@ -71,7 +71,7 @@ describe('Modbus connector', () => {
 
     device.setCoil(SMOKE.address, true);
 
-    await waitForAlarm(() => listAlarms().length === 501);
+    await expect.poll(() => listAlarms().length, { timeout: 100_000 }).toBe(501);
     expect(listAlarms().findIndex(alarm => alarm.type === 'fire')).toBeLessThan(500);
   }, 120_000);
 
