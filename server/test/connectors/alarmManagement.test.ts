@@ -57,7 +57,7 @@ describe('chattering', () => {
 
     for (let index = 0; index < 1000; index++)
       await broker.publish('pump', String(1 - (index % 2)));
-    await waitForAlarm(alarm => alarm.repeatCount === 499);
+    await expect.poll(() => listAlarms()[0]?.repeatCount, { timeout: 100_000 }).toBe(499);
     await waitForPoint('transition_due_at IS NOT NULL');
     await expireDeadline('transition_due_at');
 
