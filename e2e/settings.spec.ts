@@ -122,7 +122,7 @@ test("signing out removes the user's alarms, photos and calls", async ({
   await phone.press('Back');
 
   await openSetting(phone, 'Sign out');
-  await phone.press('Sign out');
+  await phone.page.getByRole('alertdialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect.poll(() => listUserData(phone)).toEqual([]);
 });
