@@ -10,6 +10,10 @@ test('plant details and shelving', async ({ installation, plant, openPhone }) =>
   const phone = await openPhone('m.keller');
   await phone.press('Shelved points');
   await captureScreen(phone, 'shelved-empty');
+  await phone.setOffline(true);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'shelved-offline');
+  await phone.setOffline(false);
   await phone.press('Back');
   await plant.runCommand('Fridge warm');
   await expect(phone.getRow('Vaccine fridge')).toBeVisible();

@@ -11,6 +11,7 @@ test('servers', async ({ clinic, installation, openPhone }) => {
   await expect(phone.getText(/Answers in/)).toBeVisible();
   await captureScreen(phone, 'server-editor');
   await phone.press('Back');
+  await captureScreen(phone, 'server-discard');
   await phone.press('Discard');
 
   await addSystem(phone, clinic);
@@ -38,4 +39,19 @@ test('servers', async ({ clinic, installation, openPhone }) => {
   await captureScreen(phone, 'servers-offline');
   await phone.getRow('Signed in as').click();
   await captureScreen(phone, 'servers-sign-out');
+});
+
+test('two systems', async ({ clinic, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await openServers(phone);
+  await addSystem(phone, clinic);
+  await phone.press('Back');
+  await phone.press('History');
+  await captureScreen(phone, 'history-two-systems');
+  await phone.press('Back');
+  await phone.getTab('Settings').click();
+  await captureScreen(phone, 'settings-two-systems');
+  await phone.getTab('Alarms').click();
+  await phone.press('On duty');
+  await captureScreen(phone, 'duty-two-systems');
 });

@@ -3,9 +3,12 @@ import { addPastAlarm, importAudioFile, openSetting, SEARCH_LABEL } from '../sup
 
 test.use({ siteSections: { soundRules: [{ type: 'lift', sound: 'high' }] } });
 
-test('history and settings', async ({ installation, openPhone }) => {
+test('history', async ({ installation, openPhone }) => {
   const phone = await openPhone('m.keller');
-  await captureScreen(phone, 'inbox-header');
+  await phone.press('History');
+  await expect(phone.getText('No past alarms')).toBeVisible();
+  await captureScreen(phone, 'history-empty');
+  await phone.press('Back');
   const { id, message } = await installation.raiseAlarm(ROUTINE_CALL);
   await phone.getRow(message).click();
   await phone.press('Acknowledge');
@@ -21,13 +24,27 @@ test('history and settings', async ({ installation, openPhone }) => {
   await phone.getField(SEARCH_LABEL).fill('oo');
   await expect(phone.getText('Yesterday')).toBeVisible();
   await captureScreen(phone, 'history');
+  await phone.getRow('You · after').click();
+  await captureScreen(phone, 'history-detail');
+  await phone.press('Back');
   await phone.getTab('Dates…').click();
   await captureScreen(phone, 'history-dates');
   await phone.press('Show alarms');
-  await phone.press('Back');
+  await phone.getField(SEARCH_LABEL).fill('Helipad');
+  await expect(phone.getButton('Clear filters')).toBeVisible();
+  await captureScreen(phone, 'history-no-match');
+  await phone.press('Clear filters');
+  await phone.setOffline(true);
+  await captureScreen(phone, 'history-offline');
+});
 
+test('sounds', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
   await openSetting(phone, 'Alarm sounds');
   await phone.press('Add rule');
+  await importAudioFile(phone, 'package.json');
+  await phone.getText(/^This is not a WAV/).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'sound-import-error');
   await importAudioFile(phone, 'assets/sounds/reminder.wav');
   await phone.getTab('One level and priority').click();
   await captureScreen(phone, 'sound-rule');
@@ -35,14 +52,30 @@ test('history and settings', async ({ installation, openPhone }) => {
   await captureScreen(phone, 'sounds');
   await phone.getRow('Which sound plays?').click();
   await captureScreen(phone, 'sound-check');
+});
+
+test('display and account', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await openSetting(phone, 'About');
+  await captureScreen(phone, 'about');
   await phone.press('Back');
+  await openSetting(phone, 'Change PIN');
+  await captureScreen(phone, 'change-pin');
+  await phone.press('Change PIN');
+  await captureScreen(phone, 'change-pin-errors');
   await phone.press('Back');
 
-  for (const title of ['About', 'Change PIN']) {
-    await openSetting(phone, title);
-    await captureScreen(phone, title.toLowerCase().replace(' ', '-'));
-    await phone.press('Back');
-  }
+  await openSetting(phone, 'Language');
+  await captureScreen(phone, 'language');
+  await phone.page.getByRole('radio', { name: 'English', exact: true }).click();
   await openSetting(phone, 'Theme');
   await captureScreen(phone, 'theme');
+  await phone.page.mouse.click(20, 20);
+
+  await phone.getRow('Sign out').scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'settings-scrolled');
+  await phone.getRow('Switch user').click();
+  await captureScreen(phone, 'switch-user-confirmation');
+  await phone.press('Continue');
+  await captureScreen(phone, 'switch-user');
 });
