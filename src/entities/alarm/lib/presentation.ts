@@ -57,6 +57,23 @@ export function getAlarmMessage(
   return translateServerText(translator, alarm.messageText, alarm.message);
 }
 
+/** "Boiler room, level -1"; `undefined` if `fix` names no room. */
+export function describeRoom(t: TFunction, fix: ApiSchemas['PositionFix']): string | undefined {
+  const { room, floor } = fix;
+  return room && floor !== undefined
+    ? t('loneWorker.position.roomAndFloor', { room, floor })
+    : room;
+}
+
+/** The server composes a lone worker's `location` in English, so it is rebuilt from the fix. */
+export function getAlarmLocation(
+  t: TFunction,
+  alarm: Pick<AlarmRecord, 'location' | 'details'>,
+): string {
+  const fix = alarm.details?.emergency?.fix;
+  return (fix && describeRoom(t, fix)) || alarm.location;
+}
+
 /** "You", "Jonas Weber" or "You and 2 others"; `undefined` if nobody is responding. */
 export function describeResponders(t: TFunction, alarm: AlarmRecord): string | undefined {
   const count = alarm.responderCount - 1;

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import {
   getAlarmKey,
+  getAlarmLocation,
   isAwaitingResponse,
   type Alarm,
   type AlarmFlood,
@@ -50,11 +51,12 @@ export function buildAlarmNotification(
 ): NotificationRequest {
   const { systemId, id, priority } = alarm;
   const needsAnswer = isAwaitingResponse(alarm);
+  const location = getAlarmLocation(t, alarm);
   return {
     id: getNotificationId(alarm),
     channel: 'alarm',
     title: `${t(`alarms.type.${alarm.type}`)} · ${t('alarms.priority', { priority })}`,
-    body: [alarm.location, systemLabel].filter(Boolean).join(' · ') || t('annunciation.noLocation'),
+    body: [location, systemLabel].filter(Boolean).join(' · ') || t('annunciation.noLocation'),
     route: { name: 'AlarmDetail', params: { systemId, id } },
     data: { systemId, alarmId: id, signalRound: String(alarm.signalRound) },
     actions: needsAnswer ? buildActions(alarm, t) : [],

@@ -1,6 +1,6 @@
 import { format } from 'date-fns/format';
 import type { i18n } from 'i18next';
-import { getAlarmMessage, type Alarm } from '../../../entities/alarm';
+import { getAlarmLocation, getAlarmMessage, type Alarm } from '../../../entities/alarm';
 import { formatDate, formatLogTime } from '../../../shared/i18n';
 import { describeEntry, type TimelineRow } from '../../../widgets/timeline';
 
@@ -27,12 +27,12 @@ function listTimelineLines({ t, language }: i18n, entries: readonly TimelineRow[
 export function createAlarmReport(translator: i18n, title: string, content: ReportContent): string {
   const { t } = translator;
   const { alarm, entries, isIncomplete } = content;
-  const { type, level, priority, source, location, createdAt } = alarm;
+  const { type, level, priority, source, createdAt } = alarm;
   const paragraphs = [
     [title],
     [
       indentText(getAlarmMessage(translator, alarm)),
-      indentText(location),
+      indentText(getAlarmLocation(t, alarm)),
       t('history.report.classification', { type: t(`alarms.type.${type}`), level, priority }),
       t('history.report.source', { source }),
     ],

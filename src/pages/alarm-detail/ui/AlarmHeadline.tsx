@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getAlarmIcon, getAlarmMessage, type AlarmView } from '../../../entities/alarm';
+import {
+  getAlarmIcon,
+  getAlarmLocation,
+  getAlarmMessage,
+  type AlarmView,
+} from '../../../entities/alarm';
 import { getPriorityColors, SPACING } from '../../../shared/config';
 import { Icon, LimitedFontScale, PriorityTag, Typography, useTheme } from '../../../shared/ui';
 
@@ -30,7 +35,7 @@ export function AlarmHeadline({ alarm }: { alarm: AlarmView }) {
       </Typography>
       {alarm.location ? (
         <Typography tone="secondary" selectable>
-          {alarm.location}
+          {getAlarmLocation(t, alarm)}
         </Typography>
       ) : null}
     </View>

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   getAlarmIcon,
+  getAlarmLocation,
   getAlarmMessage,
   isAwaitingResponse,
   type AlarmView,
@@ -59,7 +60,7 @@ export const AlarmRow = memo(function AlarmRow({
   );
   const colors = getPriorityColors(theme, alarm.priority);
   const isUnanswered = isAwaitingResponse(alarm);
-  const locationText = [systemLabel, alarm.location].filter(Boolean).join(' · ');
+  const locationText = [systemLabel, getAlarmLocation(t, alarm)].filter(Boolean).join(' · ');
 
   return (
     <Pressable

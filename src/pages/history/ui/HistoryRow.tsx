@@ -5,6 +5,7 @@ import { Pressable, StyleSheet, Text, View } from 'react-native';
 import {
   describeResponders,
   getAlarmIcon,
+  getAlarmLocation,
   getAlarmMessage,
   type Alarm,
 } from '../../../entities/alarm';
@@ -88,7 +89,7 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps) {
         </View>
         {alarm.location ? (
           <Typography variant="small" tone="secondary">
-            <HighlightedText text={alarm.location} query={query} />
+            <HighlightedText text={getAlarmLocation(t, alarm)} query={query} />
           </Typography>
         ) : null}
         <View style={[styles.line, styles.outcome]}>

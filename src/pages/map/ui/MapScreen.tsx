@@ -1,7 +1,12 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { getAlarmPosition, selectAlarm, type AlarmViewsState } from '../../../entities/alarm';
+import {
+  getAlarmLocation,
+  getAlarmPosition,
+  selectAlarm,
+  type AlarmViewsState,
+} from '../../../entities/alarm';
 import { selectLastFix } from '../../../features/protect-lone-worker';
 import type { StackRoutes } from '../../../shared/navigation';
 import { EmptyState, Gutter, Page, Typography } from '../../../shared/ui';
@@ -16,7 +21,7 @@ export function MapScreen({ route }: NativeStackScreenProps<StackRoutes, 'Map'>)
   );
   const alarm = liveAlarm ?? openedAlarm;
   const position = alarm ? getAlarmPosition(alarm) : ownFix;
-  const location = alarm ? alarm.location : ownFix?.room;
+  const location = alarm ? getAlarmLocation(t, alarm) : ownFix?.room;
 
   return (
     <Page title={t('map.title')} isFullWidth>

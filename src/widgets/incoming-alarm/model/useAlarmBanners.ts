@@ -1,6 +1,11 @@
 import { useEffect } from 'react';
 import { Notifier } from 'react-native-notifier';
-import { getAlarmIcon, getAlarmMessage, type AlarmView } from '../../../entities/alarm';
+import {
+  getAlarmIcon,
+  getAlarmLocation,
+  getAlarmMessage,
+  type AlarmView,
+} from '../../../entities/alarm';
 import {
   alarmsArrived,
   isFullScreenAlarm,
@@ -27,7 +32,7 @@ export function useAlarmBanners(isEnabled: boolean): void {
         fillColor: fill,
         contentColor: onFill,
         title: getAlarmMessage(i18n, alarm),
-        description: [priorityTag, alarm.location].filter(Boolean).join(' · '),
+        description: [priorityTag, getAlarmLocation(i18n.t, alarm)].filter(Boolean).join(' · '),
         onPress: () => dispatch(openAlarmDetail(alarm)),
       });
     }

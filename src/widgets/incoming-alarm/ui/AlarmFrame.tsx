@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { getAlarmIcon, type AlarmView } from '../../../entities/alarm';
+import { getAlarmIcon, getAlarmLocation, type AlarmView } from '../../../entities/alarm';
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
 import { createPriorityTheme, SIZES, SPACING } from '../../../shared/config';
 import {
@@ -32,7 +32,8 @@ const COMPACT_HEIGHT = 740;
 export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrameProps) {
   const { t } = useTranslation();
   const { height, fontScale } = useWindowDimensions();
-  const { priority, level, location } = alarm;
+  const { priority, level } = alarm;
+  const location = getAlarmLocation(t, alarm);
   const theme = useMemo(() => createPriorityTheme(priority), [priority]);
   const systemLabel = useSelector((state: SystemsState) =>
     selectSystemLabel(state, alarm.systemId),

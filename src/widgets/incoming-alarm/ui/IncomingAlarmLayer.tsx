@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import {
+  getAlarmLocation,
   getAlarmMessage,
   selectFloodByAlarm,
   type AlarmFlood,
@@ -36,8 +37,9 @@ function IncomingAlarm({ alarm, queueLength, onRespond, onAcknowledgeFlood }: In
   const dispatch = useAppDispatch();
   const isDisabled = !useIsArmed();
   const message = getAlarmMessage(i18n, alarm);
+  const location = getAlarmLocation(t, alarm);
   const flood = useSelector(selectFloodByAlarm).get(alarm);
-  const announcement = [t(`alarms.type.${alarm.type}`), message, alarm.location].join('. ');
+  const announcement = [t(`alarms.type.${alarm.type}`), message, location].join('. ');
 
   useBackButton(true, () => dispatch(dismissIncomingAlarms()));
   // The keyboard would cover the buttons. The field underneath stays mounted and keeps its text.

@@ -1,5 +1,5 @@
-import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
+import { describeRoom } from '../../../entities/alarm';
 import { useServerClockValue } from '../../../entities/system';
 import type { PositionFix } from '../../../features/protect-lone-worker';
 import { formatDuration } from '../../../shared/i18n';
@@ -10,12 +10,6 @@ interface PositionRowProps {
   fix: PositionFix | undefined;
   /** Shown while there is no fix. */
   emptyText: string;
-}
-
-function describeRoom(t: TFunction, { room, floor }: PositionFix): string | undefined {
-  return room && floor !== undefined
-    ? t('loneWorker.position.roomAndFloor', { room, floor })
-    : room;
 }
 
 /** The room, source, accuracy and age of a fix. */
