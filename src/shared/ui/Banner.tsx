@@ -18,6 +18,8 @@ interface BannerProps {
 }
 
 const BANNER_DURATION_MS = 5000;
+// Not 0: a JS-driven animation then ends synchronously, and NotifierRoot never hides another banner.
+const REDUCED_ANIMATION_DURATION_MS = 1;
 
 function Banner({ title, description, ...discProps }: BannerProps) {
   const theme = useTheme();
@@ -50,7 +52,7 @@ export function BannerLayer() {
     <View aria-hidden={!isShown} collapsable={false} style={styles.layer}>
       <LimitedFontScale>
         <NotifierRoot
-          animationDuration={isMotionReduced ? 0 : undefined}
+          animationDuration={isMotionReduced ? REDUCED_ANIMATION_DURATION_MS : undefined}
           onShown={() => setIsShown(true)}
           onHidden={() => setIsShown(false)}
         />
