@@ -4,7 +4,7 @@ import { Notifier, NotifierRoot } from 'react-native-notifier';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config';
-import { Disc } from './Disc';
+import { RowDisc } from './Disc';
 import type { IconName } from './Icon';
 import { useTheme } from './theme';
 import { LimitedFontScale, Typography } from './Typography';
@@ -28,7 +28,7 @@ function Banner({ title, description, ...discProps }: BannerProps) {
   return (
     <View style={[styles.container, { paddingTop: insets.top + SPACING.sm }]}>
       <View role="alert" style={[styles.banner, colors]}>
-        <Disc {...discProps} />
+        <RowDisc {...discProps} />
         <View style={styles.text}>
           <Typography variant="bodyBold" numberOfLines={2}>
             {title}

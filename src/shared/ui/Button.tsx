@@ -17,6 +17,8 @@ interface ButtonProps {
   icon?: IconName;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** For the one action of an urgent screen, which is pressed in a hurry. */
+  isTall?: boolean;
 }
 
 const IsInRowContext = createContext(false);
@@ -55,6 +57,7 @@ export function Button({
   icon,
   isDisabled,
   isBusy,
+  isTall,
 }: ButtonProps) {
   const { haptics } = useDevice();
   const isInRow = useContext(IsInRowContext);
@@ -71,7 +74,7 @@ export function Button({
       faceColor={colors.face}
       borderColor={colors.border}
       shadowColor={colors.shadow}
-      faceStyle={styles.face}
+      faceStyle={[styles.face, isTall && styles.tallFace]}
       style={isInRow ? styles.rowItem : styles.button}
     >
       {isBusy && <ActivityIndicator color={colors.label} />}
@@ -107,6 +110,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  tallFace: { minHeight: 76 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   rowItem: { flexGrow: 1, minWidth: '47%', maxWidth: '100%' },

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { Pressable, ScrollView, StyleSheet } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { MAX_FONT_SCALE, SIZES, SPACING } from '../config';
 import { useDevice } from '../store';
@@ -18,7 +18,58 @@ interface ChipBarProps<Value> {
   onSelect(value: NoInfer<Value>): void;
 }
 
+interface ChipProps extends Omit<ChipOption<unknown>, 'value'>, Pick<ViewProps, 'onLayout'> {
+  isSelected: boolean;
+  onPress(): void;
+}
+
 const CHIP_HEIGHT = 36;
+
+function Chip({ label, count, isSelected, onPress, onLayout }: ChipProps) {
+  const theme = useTheme();
+  const { haptics } = useDevice();
+  return (
+    <Pressable
+      role="tab"
+      onLayout={onLayout}
+      aria-selected={isSelected}
+      onPress={() => {
+        haptics.play('selection');
+        onPress();
+      }}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}
+    >
+      <Typography
+        variant={isSelected ? 'smallBold' : 'small'}
+        tone={isSelected ? 'background' : 'foreground'}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+        style={[styles.chip, { backgroundColor: isSelected ? theme.foreground : theme.fill }]}
+      >
+        {count ? `${label} ${count}` : label}
+      </Typography>
+    </Pressable>
+  );
+}
+
+/** A single choice in a form. It wraps, so that every option is visible. */
+export function ChipGroup<Value extends string | number>({
+  options,
+  selectedValue,
+  onSelect,
+}: ChipBarProps<Value>) {
+  return (
+    <View role="tablist" style={[styles.content, styles.group]}>
+      {options.map(({ value, ...text }) => (
+        <Chip
+          key={value}
+          {...text}
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+        />
+      ))}
+    </View>
+  );
+}
 
 /** A horizontally scrolling single choice: filters and the sections of a tab. */
 export function ChipBar<Value extends string | number>({
@@ -26,8 +77,6 @@ export function ChipBar<Value extends string | number>({
   selectedValue,
   onSelect,
 }: ChipBarProps<Value>) {
-  const theme = useTheme();
-  const { haptics } = useDevice();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [barWidth, setBarWidth] = useState(0);
@@ -53,43 +102,29 @@ export function ChipBar<Value extends string | number>({
       style={styles.bar}
       contentContainerStyle={styles.content}
     >
-      {options.map(({ value, label, count }) => {
-        const isSelected = value === selectedValue;
-        return (
-          <Pressable
-            key={value}
-            role="tab"
-            onLayout={({ nativeEvent: { layout } }) =>
-              setChipCentres(centres => ({ ...centres, [value]: layout.x + layout.width / 2 }))
-            }
-            aria-selected={isSelected}
-            onPress={() => {
-              haptics.play('selection');
-              onSelect(value);
-            }}
-            style={({ pressed }) => [styles.target, pressed && styles.pressed]}
-          >
-            <Typography
-              variant={isSelected ? 'smallBold' : 'small'}
-              tone={isSelected ? 'background' : 'foreground'}
-              maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-              style={[styles.chip, { backgroundColor: isSelected ? theme.foreground : theme.fill }]}
-            >
-              {count ? `${label} ${count}` : label}
-            </Typography>
-          </Pressable>
-        );
-      })}
+      {options.map(({ value, ...text }) => (
+        <Chip
+          key={value}
+          {...text}
+          isSelected={value === selectedValue}
+          onPress={() => onSelect(value)}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setChipCentres(centres => ({ ...centres, [value]: layout.x + layout.width / 2 }))
+          }
+        />
+      ))}
     </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
-  content: { paddingHorizontal: SPACING.gutter, gap: SPACING.sm },
+  content: { paddingHorizontal: SPACING.gutter, columnGap: SPACING.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap' },
   target: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,
+    flexShrink: 1,
     justifyContent: 'center',
     paddingVertical: SPACING.xs,
   },

@@ -1,6 +1,7 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCRIM_COLOR, SIZES, SPACING } from '../config';
 import { Button, ButtonRow } from './Button';
 import { useTheme } from './theme';
@@ -32,6 +33,7 @@ function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmatio
   const { title, message, confirmLabel, cancelLabel, isDestructive, onAnswer } = confirmation;
   const { t } = useTranslation();
   const theme = useTheme();
+  const insets = useSafeAreaInsets();
   useBackButton(true, () => onAnswer(false));
 
   const dialogColors = {
@@ -40,34 +42,41 @@ function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmatio
     boxShadow: `${SIZES.shadowOffset}px ${SIZES.shadowOffset}px 0 ${theme.foreground}`,
   };
   return (
-    <ScrollView aria-modal style={styles.scrim} contentContainerStyle={styles.scrimContent}>
+    <View
+      aria-modal
+      style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+    >
       <View role="alertdialog" aria-label={title} style={[styles.dialog, dialogColors]}>
-        <Typography role="heading" variant="bodyBold" isCentered>
-          {title}
-        </Typography>
-        {message ? (
-          <Typography variant="small" tone="secondary" isCentered selectable>
-            {message}
+        <ScrollView
+          persistentScrollbar
+          style={styles.text}
+          contentContainerStyle={styles.textContent}
+        >
+          <Typography role="heading" variant="bodyBold" isCentered>
+            {title}
           </Typography>
-        ) : null}
-        <View style={styles.actions}>
-          <ButtonRow>
-            {cancelLabel !== null && (
-              <Button
-                variant="outline"
-                label={cancelLabel ?? t('common.cancel')}
-                onPress={() => onAnswer(false)}
-              />
-            )}
+          {message ? (
+            <Typography variant="small" tone="secondary" isCentered selectable>
+              {message}
+            </Typography>
+          ) : null}
+        </ScrollView>
+        <ButtonRow>
+          {cancelLabel !== null && (
             <Button
-              variant={isDestructive ? 'danger' : 'primary'}
-              label={confirmLabel}
-              onPress={() => onAnswer(true)}
+              variant="outline"
+              label={cancelLabel ?? t('common.cancel')}
+              onPress={() => onAnswer(false)}
             />
-          </ButtonRow>
-        </View>
+          )}
+          <Button
+            variant={isDestructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => onAnswer(true)}
+          />
+        </ButtonRow>
       </View>
-    </ScrollView>
+    </View>
   );
 }
 
@@ -102,20 +111,24 @@ export function ConfirmationProvider({ children }: { children: ReactNode }) {
 
 const styles = StyleSheet.create({
   content: { flex: 1 },
-  scrim: { position: 'absolute', inset: 0, backgroundColor: SCRIM_COLOR },
-  scrimContent: {
-    flexGrow: 1,
+  scrim: {
+    position: 'absolute',
+    inset: 0,
     alignItems: 'center',
     justifyContent: 'center',
-    padding: SPACING.gutter,
+    paddingHorizontal: SPACING.gutter,
+    backgroundColor: SCRIM_COLOR,
   },
   dialog: {
+    flexShrink: 1,
     width: '100%',
     maxWidth: 400,
-    gap: SPACING.sm,
+    gap: SPACING.gutter,
+    marginVertical: SPACING.gutter,
     padding: SPACING.gutter,
     borderWidth: SIZES.borderWidth,
     borderRadius: SIZES.radius,
   },
-  actions: { marginTop: SPACING.md },
+  text: { flexGrow: 0 },
+  textContent: { gap: SPACING.sm },
 });

@@ -18,5 +18,5 @@ export function ErrorText({ message }: { message: string }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, minWidth: 0 },
 });

@@ -12,7 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config';
 import { useTheme } from './theme';
 import { Title } from './Title';
-import { Typography } from './Typography';
+import { LimitedFontScale, Typography } from './Typography';
 import { useBackButton } from './useBackButton';
 
 export const IsInSheetContext = createContext(false);
@@ -93,9 +93,11 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
           <View style={styles.header}>
             <Title text={title} size={16} isCentered />
             {description ? (
-              <Typography variant="small" tone="secondary" isCentered>
-                {description}
-              </Typography>
+              <LimitedFontScale>
+                <Typography variant="small" tone="secondary" isCentered>
+                  {description}
+                </Typography>
+              </LimitedFontScale>
             ) : null}
           </View>
           <IsInSheetContext value>{children}</IsInSheetContext>

@@ -1,6 +1,12 @@
 import { useContext, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { FONTS, MAX_FONT_SCALE, SIZES, SPACING, TEXT_VARIANTS } from '../config';
 import { useDevice } from '../store';
 import { ErrorText } from './ErrorText';
@@ -21,6 +27,9 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   ref?: Ref<TextInput>;
 }
 
+const INPUT_PADDING = 14;
+const INPUT_LINE_HEIGHT = SIZES.touchTarget - 2 * INPUT_PADDING;
+
 export function TextField({
   label,
   isLabelHidden,
@@ -34,6 +43,10 @@ export function TextField({
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? theme.secondary : theme.faintFill;
+  const maxFontScale = isLabelHidden ? MAX_FONT_SCALE.control : MAX_FONT_SCALE.content;
+  const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
+  // The prompt and the buttons are centred on the input's first line.
+  const firstLineStyle = { minHeight: 2 * INPUT_PADDING + INPUT_LINE_HEIGHT * fontScale };
 
   return (
     <View style={styles.container}>
@@ -48,9 +61,9 @@ export function TextField({
           { backgroundColor: theme.faintFill, borderColor: error ? theme.danger : idleBorderColor },
         ]}
       >
-        <View aria-hidden style={styles.leading}>
+        <View aria-hidden style={[styles.accessory, styles.leading, firstLineStyle]}>
           {leading ?? (
-            <Typography variant="bodyBold" maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+            <Typography variant="bodyBold" maxFontSizeMultiplier={maxFontScale}>
               {'>'}
             </Typography>
           )}
@@ -60,7 +73,7 @@ export function TextField({
           placeholderTextColor={theme.secondary}
           cursorColor={theme.foreground}
           keyboardAppearance={theme.isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={isLabelHidden ? MAX_FONT_SCALE.control : MAX_FONT_SCALE.content}
+          maxFontSizeMultiplier={maxFontScale}
           {...inputProps}
           onFocus={event => {
             setIsFocused(true);
@@ -72,7 +85,7 @@ export function TextField({
           }}
           style={[styles.input, { color: theme.foreground }]}
         />
-        {trailing}
+        {trailing ? <View style={[styles.accessory, firstLineStyle]}>{trailing}</View> : null}
       </View>
       {error ? <ErrorText message={error} /> : null}
     </View>
@@ -119,15 +132,16 @@ const styles = StyleSheet.create({
     borderRadius: SIZES.radius,
     borderWidth: SIZES.borderWidth,
   },
-  leading: { minHeight: SIZES.touchTarget, justifyContent: 'center', paddingLeft: SPACING.md },
+  accessory: { flexDirection: 'row', alignItems: 'center' },
+  leading: { paddingLeft: SPACING.md },
   input: {
     flex: 1,
     minWidth: 0,
     minHeight: SIZES.touchTarget,
     maxHeight: 140,
     paddingHorizontal: SPACING.md,
-    paddingTop: 14,
-    paddingBottom: 14,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     fontFamily: FONTS.regular,
     fontSize: TEXT_VARIANTS.body.fontSize,
   },

@@ -1,15 +1,16 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { LanguageButton } from '../../../features/choose-language';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSystems } from '../../../entities/system';
+import { LanguageButton } from '../../../features/choose-language';
 import { SPACING } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
 import { useServices } from '../../../shared/store';
 import {
   Button,
   ErrorText,
+  Gutter,
   Icon,
   IconButton,
   Page,
@@ -56,78 +57,78 @@ export function SignInScreen({ address, replacedSystemId, onSignedIn }: SignInSc
   const [hasEnrolmentField, setHasEnrolmentField] = useState(false);
   if (problem?.status === 'enrolmentRequired' && !hasEnrolmentField) setHasEnrolmentField(true);
   const isShortWindow = useIsShortWindow();
+  const scrollViewRef = useRef<ScrollView>(null);
   const { control } = form;
 
   return (
     <Page
       isScrollable
+      scrollViewRef={scrollViewRef}
       headerActions={<LanguageButton />}
       footer={
-        <View style={styles.column}>
-          {problem && <ProblemMessage problem={problem} />}
-          <Button
-            label={t('signIn.submit')}
-            isBusy={form.formState.isSubmitting}
-            onPress={() => submitForm()}
-          />
-        </View>
+        <Button
+          label={t('signIn.submit')}
+          isBusy={form.formState.isSubmitting}
+          onPress={() => submitForm()}
+        />
       }
     >
-      <View style={styles.page}>
-        <View style={styles.column}>
-          <View style={styles.brand}>
-            {!isShortWindow && <Icon name="megaphone" size={64} tone="danger" />}
-            <Title text={t('common.appName')} size={32} />
-            <Typography tone="secondary">
-              {replacedSystem
-                ? t('settings.switchUser.introduction', { name: replacedSystem.user.name })
-                : t('signIn.introduction')}
-            </Typography>
-          </View>
-          {!replacedSystem && (
-            <SignInField
-              control={control}
-              name="address"
-              placeholder={t('signIn.addressExample')}
-              inputMode="url"
-              enterKeyHint="next"
-              submitBehavior="submit"
-              onSubmitEditing={() => form.setFocus('username')}
-            />
-          )}
+      <Gutter gap={SPACING.gutter}>
+        <View style={styles.brand}>
+          {!isShortWindow && <Icon name="megaphone" size={64} tone="danger" />}
+          <Title text={t('common.appName')} size={32} />
+          <Typography tone="secondary">
+            {replacedSystem
+              ? t('settings.switchUser.introduction', { name: replacedSystem.user.name })
+              : t('signIn.introduction')}
+          </Typography>
+        </View>
+        {!replacedSystem && (
           <SignInField
             control={control}
-            name="username"
-            autoComplete="username"
+            name="address"
+            placeholder={t('signIn.addressExample')}
+            inputMode="url"
             enterKeyHint="next"
             submitBehavior="submit"
-            onSubmitEditing={() => form.setFocus('pin')}
+            onSubmitEditing={() => form.setFocus('username')}
           />
-          <SignInField
-            control={control}
-            name="pin"
-            inputMode="numeric"
-            secureTextEntry={!isPinVisible}
-            enterKeyHint="go"
-            onSubmitEditing={() => submitForm()}
-            trailing={
-              <IconButton
-                icon={isPinVisible ? 'eyeOff' : 'eye'}
-                label={t(isPinVisible ? 'signIn.hidePin' : 'signIn.showPin')}
-                onPress={() => setIsPinVisible(!isPinVisible)}
-              />
-            }
-          />
-          {hasEnrolmentField && <SignInField control={control} name="enrolmentCode" autoFocus />}
-        </View>
-      </View>
+        )}
+        <SignInField
+          control={control}
+          name="username"
+          autoComplete="username"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('pin')}
+        />
+        <SignInField
+          control={control}
+          name="pin"
+          inputMode="numeric"
+          secureTextEntry={!isPinVisible}
+          enterKeyHint="go"
+          onSubmitEditing={() => submitForm()}
+          trailing={
+            <IconButton
+              icon={isPinVisible ? 'eyeOff' : 'eye'}
+              label={t(isPinVisible ? 'signIn.hidePin' : 'signIn.showPin')}
+              onPress={() => setIsPinVisible(!isPinVisible)}
+            />
+          }
+        />
+        {hasEnrolmentField && <SignInField control={control} name="enrolmentCode" autoFocus />}
+        {problem && (
+          <View onLayout={() => scrollViewRef.current?.scrollToEnd()}>
+            <ProblemMessage problem={problem} />
+          </View>
+        )}
+      </Gutter>
     </Page>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { paddingHorizontal: SPACING.gutter },
-  column: { gap: SPACING.gutter },
   brand: { gap: SPACING.sm, marginBottom: SPACING.md },
   problem: { gap: 2 },
   advice: { marginLeft: 28 },

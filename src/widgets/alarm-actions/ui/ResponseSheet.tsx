@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { AlarmView } from '../../../entities/alarm';
 import { MAX_RESPONSE_COMMENT_LENGTH } from '../../../features/respond-to-alarm';
 import { SPACING } from '../../../shared/config';
-import { Button, ButtonRow, ChipBar, Gutter, Sheet, TextField } from '../../../shared/ui';
+import { Button, ButtonRow, ChipGroup, Gutter, Sheet, TextField } from '../../../shared/ui';
 import { ACTION_LABEL_KEYS } from '../model/availableActions';
 import { useAlarmResponse } from '../model/useAlarmResponse';
 
@@ -57,7 +57,7 @@ export function ResponseSheet({
     >
       <View style={{ gap: SPACING.md }}>
         {isRejection && (
-          <ChipBar
+          <ChipGroup
             options={commonReasons.map(reason => ({ value: reason, label: reason }))}
             selectedValue={comment}
             onSelect={onCommentChange}

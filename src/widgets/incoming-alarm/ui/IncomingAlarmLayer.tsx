@@ -17,7 +17,7 @@ import {
   selectIncomingAlarms,
 } from '../../../features/annunciate-alarm';
 import { useAppDispatch } from '../../../shared/store';
-import { Button, ButtonRow, useBackButton } from '../../../shared/ui';
+import { Button, ButtonRow, useBackButton, useIsShortWindow } from '../../../shared/ui';
 import { useAlarmBanners } from '../model/useAlarmBanners';
 import { useIsArmed } from '../model/useIsArmed';
 import { AlarmFrame } from './AlarmFrame';
@@ -36,6 +36,7 @@ function IncomingAlarm({ alarm, queueLength, onRespond, onAcknowledgeFlood }: In
   const { t, i18n } = useTranslation();
   const dispatch = useAppDispatch();
   const isDisabled = !useIsArmed();
+  const isTall = !useIsShortWindow();
   const message = getAlarmMessage(i18n, alarm);
   const location = getAlarmLocation(t, alarm);
   const flood = useSelector(selectFloodByAlarm).get(alarm);
@@ -54,6 +55,7 @@ function IncomingAlarm({ alarm, queueLength, onRespond, onAcknowledgeFlood }: In
         <Button
           icon="check"
           label={t('building.flood.acknowledgeAll')}
+          isTall={isTall}
           isDisabled={isDisabled}
           onPress={() => onAcknowledgeFlood(flood)}
         />
@@ -72,6 +74,7 @@ function IncomingAlarm({ alarm, queueLength, onRespond, onAcknowledgeFlood }: In
       <Button
         icon="check"
         label={t('alarms.action.acknowledge')}
+        isTall={isTall}
         isDisabled={isDisabled}
         onPress={() => onRespond(alarm, 'ack')}
       />
