@@ -1,4 +1,4 @@
-import { captureScreen, expect, test } from '../support';
+import { captureDialog, captureScreen, expect, test } from '../support';
 import { requireFirstGroup } from '../support/requireFirstGroup';
 
 test('enrolment', async ({ installation, openPhone }) => {
@@ -11,11 +11,16 @@ test('enrolment', async ({ installation, openPhone }) => {
   await captureScreen(phone, 'sign-in-enrolment');
 });
 
-test('the last person on duty', async ({ installation, openPhone }) => {
+test('the last person on duty and a set-up link', async ({ installation, openPhone }) => {
   await requireFirstGroup(installation, 'm.keller');
   const phone = await openPhone('m.keller');
   await phone.press('On duty');
-  await phone.page.getByRole('switch').click();
-  await expect(phone.getButton('Go off duty')).toBeVisible();
-  await captureScreen(phone, 'duty-last-person');
+  await captureDialog(phone, 'duty-last-person', phone.page.getByRole('switch'));
+  await phone.page.mouse.click(20, 20);
+
+  await phone.page.evaluate(() =>
+    window.klaxa.device.incomingLinks.openUrl('klaxa://setup?address=alarm.lakeside.example'),
+  );
+  await expect(phone.getField('Server address')).toBeVisible();
+  await captureScreen(phone, 'sign-in-setup-link');
 });

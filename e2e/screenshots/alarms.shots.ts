@@ -1,5 +1,12 @@
 import { seedHospital } from '../../dev/seed/seedHospital';
-import { captureScreen, expect, ROUTINE_CALL, SAMPLE_ALARMS, test } from '../support';
+import {
+  captureDialog,
+  captureScreen,
+  expect,
+  ROUTINE_CALL,
+  SAMPLE_ALARMS,
+  test,
+} from '../support';
 
 test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone();
@@ -14,7 +21,6 @@ test('sign-in', async ({ openPhone }) => {
   await phone.press('On duty');
   await captureScreen(phone, 'duty-sheet');
   await phone.page.getByRole('switch').click();
-  await captureScreen(phone, 'duty-confirmation');
   await phone.press('Go off duty');
   await captureScreen(phone, 'inbox-off-duty');
 });
@@ -30,10 +36,17 @@ test('inbox and alarm detail', async ({ installation, openPhone }) => {
     requiresPin: true,
   });
   await expect(phone.getTab('Alarms')).toContainText('1');
+  await expect(phone.page.getByRole('alert')).not.toBeInViewport();
   await captureScreen(phone, 'inbox');
 
   await phone.getRow(SAMPLE_ALARMS.emergency.message).click();
   await captureScreen(phone, 'alarm-acknowledged');
+  await captureDialog(phone, 'alarm-withdraw', phone.getButton('Withdraw'));
+  await phone.press('Resolve');
+  await expect(phone.page.getByRole('dialog')).toBeVisible();
+  await phone.press('Resolve');
+  await captureScreen(phone, 'alarm-resolve-sheet');
+  await phone.press('Cancel');
   await phone.press('Back');
   await phone.getTab(/^Nurse call/).click();
   await captureScreen(phone, 'inbox-filtered');
@@ -53,4 +66,18 @@ test('inbox and alarm detail', async ({ installation, openPhone }) => {
   await captureScreen(phone, 'alarm-pending-sync');
   await phone.press('Back');
   await captureScreen(phone, 'inbox-offline');
+});
+
+test('a very long alarm', async ({ installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  const message =
+    'Medical gas pressure below the lower limit in the intensive care ring main, switch every ventilated patient to cylinder supply';
+  const location = 'Main building · East wing · Floor 4 · Intensive care unit · Valve box 12';
+  await installation.raiseAlarm({ ...SAMPLE_ALARMS.nurse, message, location });
+  await expect(phone.getButton('Acknowledge')).toBeEnabled();
+  await captureScreen(phone, 'incoming-long');
+  await phone.press('Details');
+  await captureScreen(phone, 'alarm-long');
+  await phone.press('Back');
+  await captureScreen(phone, 'inbox-long');
 });

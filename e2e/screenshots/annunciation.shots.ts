@@ -22,6 +22,20 @@ test('incoming alarms', async ({ installation, openPhone }) => {
   await captureScreen(phone, 'lock-screen');
 });
 
+test('an incoming flood', async ({ installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  for (let index = 1; index <= 12; index++) {
+    const alarm = { ...SAMPLE_ALARMS.bms, priority: 2, groupNames: ['Ward 3'] };
+    await installation.raiseAlarm({ ...alarm, message: `Boiler ${index} pressure low` });
+  }
+  await expect(phone.page.getByRole('alertdialog')).toContainText('12 alarms');
+  await captureScreen(phone, 'incoming-flood');
+
+  await phone.page.evaluate(() => window.klaxa.showLockScreen());
+  await expect(phone.getButton(/^Silence/)).toHaveCount(2);
+  await captureScreen(phone, 'lock-screen-flood');
+});
+
 test('settings and readiness', async ({ openPhone }) => {
   const phone = await openPhone('m.keller');
   await phone.page.evaluate(() => {

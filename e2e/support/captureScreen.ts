@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { rm, writeFile } from 'node:fs/promises';
 import { LANGUAGES, type Language } from '../../src/shared/i18n/languages';
 import { findLayoutFaults } from './findLayoutFaults';
@@ -10,6 +10,8 @@ const VIEWPORTS = {
   tablet: { width: 1024, height: 768 },
 };
 const DEFAULT_VARIANTS = Object.keys(VIEWPORTS).flatMap(size => [`${size}-dark`, `${size}-light`]);
+const VARIANTS = process.env.VARIANTS?.split(',') ?? DEFAULT_VARIANTS;
+const DEFAULT_TEXT_OPTIONS = { language: 'en', fontScale: 1 } as const;
 
 // Springs and list measurement run on animation frames, and report no completion to the page.
 const ANIMATION_DURATION_MS = 500;
@@ -21,13 +23,17 @@ async function setTextOptions(page: Page, options: { language: Language; fontSca
   }, options);
 }
 
+function getLanguage(variant: string): Language {
+  return LANGUAGES.find(language => variant.split('-').includes(language)) ?? 'en';
+}
+
 /** `variant` is `<size>-<dark|light>[-<language>][-<font scale in percent>]`. */
 async function applyVariant(page: Page, variant: string) {
   const [size, colorScheme, ...options] = variant.split('-');
   await page.setViewportSize(VIEWPORTS[size]);
   await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'dark' : 'light' });
   await setTextOptions(page, {
-    language: LANGUAGES.find(language => options.includes(language)) ?? 'en',
+    language: getLanguage(variant),
     fontScale: (options.map(Number).find(Number.isFinite) ?? 100) / 100,
   });
 }
@@ -40,23 +46,44 @@ async function hasSheetOverDetail(page: Page): Promise<boolean> {
   return routeName?.endsWith('Detail') && (await page.getByRole('dialog').count()) > 0;
 }
 
+async function saveScreenshot(page: Page, variant: string, name: string) {
+  const pathPrefix = `screenshots/${variant}/${name}`;
+  await page.mouse.move(0, 0);
+  await applyVariant(page, variant);
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.screenshot({ path: `${pathPrefix}.png` });
+  const faults = await page.evaluate(findLayoutFaults);
+  if (faults.length > 0) await writeFile(`${pathPrefix}.txt`, `${faults.join('\n')}\n`);
+  else await rm(`${pathPrefix}.txt`, { force: true });
+}
+
 /**
  * Saves the current screen as screenshots/<variant>/<name>.png, in each size and colour scheme,
  * and its layout faults, if any, as <name>.txt. `VARIANTS=small-light-de,small-dark-200` selects others.
  */
 export async function captureScreen({ page }: Phone, name: string) {
   const viewport = page.viewportSize();
-  await page.mouse.move(0, 0);
-  for (const variant of process.env.VARIANTS?.split(',') ?? DEFAULT_VARIANTS) {
+  for (const variant of VARIANTS) {
     if (variant.startsWith('tablet') && (await hasSheetOverDetail(page))) continue;
-    const pathPrefix = `screenshots/${variant}/${name}`;
-    await applyVariant(page, variant);
-    await page.waitForTimeout(ANIMATION_DURATION_MS);
-    await page.screenshot({ path: `${pathPrefix}.png` });
-    const faults = await page.evaluate(findLayoutFaults);
-    if (faults.length > 0) await writeFile(`${pathPrefix}.txt`, `${faults.join('\n')}\n`);
-    else await rm(`${pathPrefix}.txt`, { force: true });
+    await saveScreenshot(page, variant, name);
   }
-  await setTextOptions(page, { language: 'en', fontScale: 1 });
+  await setTextOptions(page, DEFAULT_TEXT_OPTIONS);
   await page.setViewportSize(viewport);
+}
+
+/** A dialog keeps the language that it opened in, so `trigger` reopens it for each variant. */
+export async function captureDialog({ page }: Phone, name: string, trigger: Locator) {
+  const viewport = page.viewportSize();
+  const cancelButton = page.getByRole('alertdialog').getByRole('button').first();
+  for (const variant of VARIANTS) {
+    // `trigger` matches English text, so it is resolved before the language changes.
+    const triggerElement = await trigger.elementHandle();
+    await setTextOptions(page, { ...DEFAULT_TEXT_OPTIONS, language: getLanguage(variant) });
+    await triggerElement.click();
+    await cancelButton.waitFor();
+    await saveScreenshot(page, variant, name);
+    await setTextOptions(page, DEFAULT_TEXT_OPTIONS);
+    await page.setViewportSize(viewport);
+    await cancelButton.click();
+  }
 }
