@@ -12,6 +12,11 @@ function getClockErrorMs(): number {
   return Math.abs(estimateMs - Date.parse(bed.system.getTimestamp()));
 }
 
+function getActionTimeErrorMs(): number {
+  const occurredAtMs = Date.parse(bed.state.pendingActions[0]?.frame.occurredAt ?? '');
+  return Math.abs(occurredAtMs - Date.parse(bed.system.getTimestamp()));
+}
+
 describe.each([TEN_MINUTES_MS, -TEN_MINUTES_MS])('with a phone clock error of %i ms', errorMs => {
   it("derives ages and deadlines from the server's time", async () => {
     bed.clock.shiftWallClock(errorMs);
@@ -28,11 +33,32 @@ describe.each([TEN_MINUTES_MS, -TEN_MINUTES_MS])('with a phone clock error of %i
     await bed.restartApp();
     await bed.acknowledgeAlarm(alarm.id);
 
-    const occurredAtMs = Date.parse(bed.state.pendingActions[0]?.frame.occurredAt ?? '');
-    expect(Math.abs(occurredAtMs - Date.parse(bed.system.getTimestamp()))).toBeLessThan(1000);
+    expect(getActionTimeErrorMs()).toBeLessThan(1000);
   });
 
-  it('corrects a jump at the next heartbeat, and keeps its sockets and the order', async () => {
+  it("stamps an action with the server's time after a jump while offline", async () => {
+    const alarm = bed.system.raiseAlarm();
+    await bed.signIn();
+    Object.values(bed.proxies).forEach(proxy => proxy.setFault('reset'));
+    await bed.settle();
+    bed.clock.shiftWallClock(errorMs);
+    await bed.acknowledgeAlarm(alarm.id);
+
+    expect(getActionTimeErrorMs()).toBeLessThan(1000);
+  });
+
+  it('stores the corrected offset while offline, for the next start', async () => {
+    await bed.signIn();
+    Object.values(bed.proxies).forEach(proxy => proxy.setFault('reset'));
+    await bed.settle();
+    bed.clock.shiftWallClock(errorMs);
+    await bed.advanceTime(10_000);
+    await bed.restartApp();
+
+    expect(getClockErrorMs()).toBeLessThan(1000);
+  });
+
+  it('keeps its sockets and the order of alarms after a jump', async () => {
     await bed.signIn();
     const olderAlarm = bed.system.raiseAlarm();
     await bed.settle();

@@ -4,3 +4,4 @@ export * from './emitter';
 export * from './imageSize';
 export * from './repeatOnClock';
 export * from './text';
+export * from './Timer';

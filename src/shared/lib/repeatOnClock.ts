@@ -1,8 +1,5 @@
 import type { Unsubscribe } from './emitter';
-
-interface TimerSource {
-  setTimer(delayMs: number, callback: () => void): Unsubscribe;
-}
+import type { TimerSource } from './Timer';
 
 /** Like `setInterval`, on `device.clock`. */
 export function repeatOnClock(

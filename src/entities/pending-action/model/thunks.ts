@@ -21,12 +21,13 @@ export function enqueueAction(
   systemId: string,
   input: ActionInput,
 ): AppThunk<SessionsState, Promise<ActionFrame>> {
-  return async (dispatch, getState, { device }) => {
+  return async (dispatch, getState, { device, realtime }) => {
     const findSystem = () => getState().systems.items.find(({ id }) => id === systemId);
     const system = findSystem();
     if (!system) throw new Error(`No user is signed in to systemId ${systemId}`);
 
-    const occurredAt = new Date(device.clock.getNowMs() + system.clockOffsetMs).toISOString();
+    const serverNowMs = realtime.getServerNowMs(systemId, system.clockOffsetMs);
+    const occurredAt = new Date(serverNowMs).toISOString();
     const frame: ActionFrame = { ...input, actionId: createUuid(), occurredAt };
     const action = { systemId, userId: system.user.id, frame };
     try {

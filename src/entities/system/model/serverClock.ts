@@ -13,6 +13,6 @@ export function useServerClockValue<Value extends string | number | boolean | un
 }
 
 export function getServerNowMs(systemId: string): AppThunk<SystemsState, number> {
-  return (_dispatch, getState, { device }) =>
-    device.clock.getNowMs() + selectClockOffsetMs(getState(), systemId);
+  return (_dispatch, getState, { realtime }) =>
+    realtime.getServerNowMs(systemId, selectClockOffsetMs(getState(), systemId));
 }

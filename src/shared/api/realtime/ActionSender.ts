@@ -1,7 +1,7 @@
 import type { Clock } from '../../device';
+import { Timer } from '../../lib';
 import type { ActionFrame, ServerRole } from '../types';
 import type { ServerSocket } from './ServerSocket';
-import { Timer } from './Timer';
 
 const RESULT_TIMEOUT_MS = 2000;
 const MAX_RESEND_INTERVAL_MS = 10_000;

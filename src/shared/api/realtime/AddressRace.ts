@@ -1,6 +1,6 @@
 import type { Clock } from '../../device';
+import { Timer } from '../../lib';
 import type { ServerSocket, SocketFailure } from './ServerSocket';
-import { Timer } from './Timer';
 
 const STAGGER_DELAY_MS = 250;
 

@@ -5,6 +5,8 @@ import { SystemConnection } from './SystemConnection';
 import type { ConnectOptions, Endpoint, RealtimeDevice, ServerTarget, SystemStatus } from './types';
 
 const MAX_IDLE_WAIT_MS = 10_000;
+/** A smaller difference between two clock offsets is measurement noise. */
+const CLOCK_OFFSET_TOLERANCE_MS = 1000;
 
 function isSameNetwork(first: NetworkState, second: NetworkState): boolean {
   return (
@@ -48,6 +50,13 @@ export class Realtime {
 
   getEndpoints(systemId: string): Endpoint[] {
     return this.systems.get(systemId)?.getEndpoints() ?? [];
+  }
+
+  /** The time of the system's server. The stored offset is stale after the phone's clock jumped. */
+  getServerNowMs(systemId: string, storedOffsetMs: number): number {
+    const offsetMs = this.systems.get(systemId)?.getClockOffsetMs() ?? storedOffsetMs;
+    const isStale = Math.abs(offsetMs - storedOffsetMs) >= CLOCK_OFFSET_TOLERANCE_MS;
+    return this.device.clock.getNowMs() + (isStale ? offsetMs : storedOffsetMs);
   }
 
   /** Checks every open socket, and retries every failed server without waiting for the backoff. */

@@ -1,3 +1,4 @@
+import { Timer } from '../../lib';
 import { isSessionRefusal } from '../protocol';
 import type { ApiSchemas, ConnectionProblem, ServerFrame, ServerRole } from '../types';
 import { AddressRace, type AddressFailure } from './AddressRace';
@@ -5,7 +6,6 @@ import { getOpenTimeoutMs, getRetryDelayMs } from './backoff';
 import { diagnoseFailures } from './diagnoseFailures';
 import { selectMainProblem } from './problems';
 import { ServerSocket, type SocketFailure } from './ServerSocket';
-import { Timer } from './Timer';
 import type { ConnectionDelegate, RealtimeDevice, ServerStatus, ServerTarget } from './types';
 
 const INITIAL_SYNC_TIMEOUT_MS = 15_000;

@@ -1,4 +1,5 @@
 import type { NetworkType } from '../../device';
+import { Timer } from '../../lib';
 import { PROTOCOL_VERSION } from '../protocol';
 import type { ActionFrame, AppFrame, ServerFrame, ServerRole } from '../types';
 import { ActionSender } from './ActionSender';
@@ -7,7 +8,6 @@ import { selectMainProblem } from './problems';
 import { ServerConnection } from './ServerConnection';
 import type { ServerSocket } from './ServerSocket';
 import { getSystemState, listStatusEvents } from './statusChanges';
-import { Timer } from './Timer';
 import type { ConnectOptions, Endpoint, RealtimeDevice, ServerTarget, SystemStatus } from './types';
 
 const FOREGROUND_PROBE_TIMEOUT_MS = 5000;
@@ -18,6 +18,7 @@ export class SystemConnection {
 
   private connections: ServerConnection[] = [];
   private handOver?: { from: NetworkType; startedAtMs: number };
+  private serverClockOriginMs?: number;
   private isClosed = false;
   private readonly actionSender: ActionSender;
   private readonly returnTimer: Timer;
@@ -90,6 +91,13 @@ export class SystemConnection {
         ? connectedUrls
         : this.connections.flatMap(connection => connection.getUrls().slice(0, 1));
     return baseUrls.map(baseUrl => ({ baseUrl, token: this.options.token }));
+  }
+
+  /** The server's time minus the phone's, once it was measured. It stays correct while offline. */
+  getClockOffsetMs(): number | undefined {
+    if (this.serverClockOriginMs === undefined) return undefined;
+    const { clock } = this.device;
+    return Math.round(this.serverClockOriginMs + clock.getMonotonicMs() - clock.getNowMs());
   }
 
   close(): void {
@@ -195,7 +203,9 @@ export class SystemConnection {
     if (selection.roleInUse !== previous.roleInUse) this.actionSender.resetPreference();
 
     const [socket] = [...this.getSynchronisedSockets().values(), ...this.getAllSockets()];
-    if (socket?.clockOffsetMs !== undefined) delegate.onClockOffset(socket.clockOffsetMs);
+    this.serverClockOriginMs = socket?.serverClockOriginMs ?? this.serverClockOriginMs;
+    const clockOffsetMs = this.getClockOffsetMs();
+    if (clockOffsetMs !== undefined) delegate.onClockOffset(clockOffsetMs);
     delegate.onStatus(status);
     listStatusEvents(previous, status).forEach(delegate.onEvent);
   }

@@ -1,11 +1,14 @@
-import type { Clock } from '../../device';
-import type { Unsubscribe } from '../../lib';
+import type { Unsubscribe } from './emitter';
+
+export interface TimerSource {
+  setTimer(delayMs: number, callback: () => void): Unsubscribe;
+}
 
 /** A restartable one-shot timer. */
 export class Timer {
   private cancelCallback?: Unsubscribe;
 
-  constructor(private readonly clock: Clock) {}
+  constructor(private readonly clock: TimerSource) {}
 
   start(delayMs: number, callback: () => void): void {
     this.cancel();
