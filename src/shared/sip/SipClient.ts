@@ -13,14 +13,9 @@ import type {
 import { createEmitter, type Unsubscribe } from '../lib';
 import type { MediaOptions, SipLine } from './session';
 import { SipCall } from './SipCall';
+import { REGISTRATION_EXPIRY_SEC, SipRegistration } from './SipRegistration';
 import { SipSocket } from './SipSocket';
 
-/** JsSIP refreshes the registration after 60 to 90 s, which also detects a half-open socket. */
-const REGISTRATION_EXPIRY_SEC = 120;
-const REGISTRATION_RETRY_DELAY_MS = 10_000;
-/** PBXs ban an address after repeated wrong credentials, and a whole ward can share one address. */
-const REFUSED_RETRY_DELAY_MS = 600_000;
-const REFUSAL_STATUS_CODES = [401, 403, 404, 407];
 const MAX_CALLER_NAME_LENGTH = 100;
 
 export type SipDevice = SipLine['device'] & Pick<DeviceServices, 'network' | 'openSocket'>;
@@ -47,8 +42,8 @@ export class SipClient implements TelephonyClient {
   private readonly line: SipLine;
   private userAgent?: UA;
   private socket?: SipSocket;
+  private registration?: SipRegistration;
   private status?: LineStatus;
-  private cancelRetry?: Unsubscribe;
   private stopWatchingNetwork?: Unsubscribe;
   private isStopped = false;
 
@@ -82,7 +77,7 @@ export class SipClient implements TelephonyClient {
 
   stop(): void {
     this.isStopped = true;
-    this.cancelRetry?.();
+    this.registration?.stop();
     this.stopWatchingNetwork?.();
     this.userAgent?.stop();
   }
@@ -106,9 +101,9 @@ export class SipClient implements TelephonyClient {
       session_timers: false,
       user_agent: 'Klaxa',
     });
-    userAgent.on('registered', () => this.setStatus('registered'));
-    userAgent.on('disconnected', () => this.setStatus('unreachable'));
-    userAgent.on('registrationFailed', ({ response }) => this.handleFailure(response?.status_code));
+    this.registration = new SipRegistration(this.device.clock, userAgent, socket, status =>
+      this.setStatus(status),
+    );
     userAgent.on('newRTCSession', ({ session }: RTCSessionEvent) => {
       if (session.direction === 'incoming') this.receiveCall(session);
     });
@@ -127,17 +122,6 @@ export class SipClient implements TelephonyClient {
     });
   }
 
-  private handleFailure(statusCode: number | undefined): void {
-    if (this.isStopped) return;
-    const isRefused = statusCode !== undefined && REFUSAL_STATUS_CODES.includes(statusCode);
-    this.setStatus(isRefused ? 'refused' : 'unreachable');
-    if (statusCode === undefined) return this.socket?.reset();
-    this.cancelRetry = this.device.clock.setTimer(
-      isRefused ? REFUSED_RETRY_DELAY_MS : REGISTRATION_RETRY_DELAY_MS,
-      () => this.userAgent?.register(),
-    );
-  }
-
   private receiveCall(session: RTCSession): void {
     const answerableSession: AnswerableSession = session;
     const answerSession = (mediaOptions: MediaOptions) => {
@@ -148,7 +132,6 @@ export class SipClient implements TelephonyClient {
   }
 
   private setStatus(status: LineStatus): void {
-    this.cancelRetry?.();
     if (status === this.status || this.isStopped) return;
     this.status = status;
     this.options.onStatusChange(status);

@@ -1,6 +1,6 @@
 import type { Socket as JsSipSocket } from 'jssip';
 import type { DeviceServices, Socket } from '../device';
-import type { Unsubscribe } from '../lib';
+import { Timer } from '../lib';
 
 const CONNECT_TIMEOUT_MS = 5000;
 
@@ -12,6 +12,7 @@ export class SipSocket implements JsSipSocket {
   url: string;
   via_transport: string;
   readonly sip_uri: string;
+  receivedMessageCount = 0;
 
   // JsSIP assigns these three before it calls connect().
   onconnect: JsSipSocket['onconnect'] = () => undefined;
@@ -20,7 +21,7 @@ export class SipSocket implements JsSipSocket {
 
   private readonly connectingSockets = new Set<Socket>();
   private openSocket?: Socket;
-  private cancelTimeout?: Unsubscribe;
+  private readonly connectTimer: Timer;
 
   constructor(
     private readonly device: Pick<DeviceServices, 'clock' | 'openSocket'>,
@@ -30,17 +31,19 @@ export class SipSocket implements JsSipSocket {
     this.url = urls[0] ?? '';
     this.via_transport = getViaTransport(this.url);
     this.sip_uri = `sip:${domain};transport=ws`;
+    this.connectTimer = new Timer(device.clock);
   }
 
+  /** Both JsSIP and `SipRegistration` reconnect, so a second call has no effect. */
   connect(): void {
-    this.disconnect();
-    this.cancelTimeout = this.device.clock.setTimer(CONNECT_TIMEOUT_MS, () => this.reset());
+    if (this.isConnected() || this.isConnecting()) return;
+    this.connectTimer.start(CONNECT_TIMEOUT_MS, () => this.reset());
     this.urls.forEach(url => this.connectTo(url));
   }
 
   disconnect(): void {
     const sockets = [...this.connectingSockets, this.openSocket];
-    this.cancelTimeout?.();
+    this.connectTimer.cancel();
     this.connectingSockets.clear();
     this.openSocket = undefined;
     sockets.forEach(socket => socket?.close());
@@ -78,7 +81,11 @@ export class SipSocket implements JsSipSocket {
           this.via_transport = getViaTransport(url);
           this.onconnect();
         },
-        onMessage: text => socket === this.openSocket && this.ondata(text),
+        onMessage: text => {
+          if (socket !== this.openSocket) return;
+          this.receivedMessageCount += 1;
+          this.ondata(text);
+        },
         onClose: () => {
           const isLastAttempt =
             this.connectingSockets.has(socket) && this.connectingSockets.size === 1;
