@@ -34,6 +34,7 @@ function createAlarmModule() {
     getElapsedRealtimeMs: jest.fn(() => performance.now()),
     isCrashReportingConfigured: jest.fn(() => false),
     onTick: jest.fn(),
+    onActivityDestroy: jest.fn(),
   };
 }
 
@@ -49,8 +50,12 @@ export const iosSettings = {
 
 NativeModules.NotifeeApiModule = notifeeModule;
 NativeModules.Vibration = { vibrate: jest.fn(), vibrateByPattern: jest.fn(), cancel: jest.fn() };
-if (Platform.OS === 'android') NativeModules.AlarmModule = alarmModule;
-else NativeModules.SettingsManager = { getConstants: () => ({ settings: iosSettings }) };
+if (Platform.OS === 'android') {
+  NativeModules.AlarmModule = alarmModule;
+} else {
+  NativeModules.ContinuousClock = { getElapsedRealtimeMs: () => performance.now() };
+  NativeModules.SettingsManager = { getConstants: () => ({ settings: iosSettings }) };
+}
 Object.assign(globalThis, { WebSocket });
 
 jest.mock('@bugsnag/react-native', () => ({ start: jest.fn(), notify: jest.fn() }));

@@ -1,23 +1,34 @@
 import InCallManager from 'react-native-incall-manager';
 import type { AudioSession } from '../../shared/device';
+import alarmModule from '../specs/NativeAlarmModule';
 import { setPlaybackAudioMode } from './expoAudio';
 
+type VoiceRoute = 'earpiece' | 'speaker';
+
+/** `InCallManager.start` is idempotent, so this also changes the route of a running session. */
+function startVoiceSession(route: VoiceRoute): void {
+  InCallManager.start({ media: 'audio' });
+  InCallManager.setForceSpeakerphoneOn(route === 'speaker');
+  if (route === 'earpiece') InCallManager.startProximitySensor();
+  else InCallManager.stopProximitySensor();
+}
+
 export function createAudioSession(): AudioSession {
-  let isVoiceSessionActive = false;
+  let voiceRoute: VoiceRoute | undefined;
+
+  // The library stops its session when an activity is destroyed, although the call continues.
+  alarmModule?.onActivityDestroy(() => {
+    if (voiceRoute) startVoiceSession(voiceRoute);
+  });
+
   return {
     async setMode(mode) {
       if (mode === 'earpiece' || mode === 'speaker') {
-        // start() is idempotent. On Android the library stops itself when the current activity,
-        // such as LockScreenActivity, is destroyed, so isVoiceSessionActive can be stale.
-        InCallManager.start({ media: 'audio' });
-        isVoiceSessionActive = true;
-        InCallManager.setForceSpeakerphoneOn(mode === 'speaker');
-        if (mode === 'earpiece') InCallManager.startProximitySensor();
-        else InCallManager.stopProximitySensor();
-        return;
+        voiceRoute = mode;
+        return startVoiceSession(mode);
       }
-      if (isVoiceSessionActive) InCallManager.stop();
-      isVoiceSessionActive = false;
+      if (voiceRoute) InCallManager.stop();
+      voiceRoute = undefined;
       // In `recording` mode, the recorder sets the session's category itself.
       if (mode === 'playback') await setPlaybackAudioMode();
     },

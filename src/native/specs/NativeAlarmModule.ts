@@ -31,6 +31,8 @@ export interface Spec extends TurboModule {
   closeLockScreen(): void;
   /** Emitted each second, also while JS timers are paused. */
   readonly onTick: CodegenTypes.EventEmitter<void>;
+  /** Emitted after the current activity was destroyed. The JS runtime keeps running. */
+  readonly onActivityDestroy: CodegenTypes.EventEmitter<void>;
 }
 
 export default TurboModuleRegistry.get<Spec>('AlarmModule');
