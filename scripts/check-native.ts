@@ -24,7 +24,7 @@ function listFiles(directory: string, suffix: string): string[] {
 }
 
 /** Fails if a Kotlin module lacks a method of the Java class that codegen derives from its spec. */
-function checkModuleImplementation(specPath: string): void {
+function checkKotlinModule(specPath: string): void {
   const specName = basename(specPath, '.java');
   const kotlinSource = listFiles(KOTLIN_DIRECTORY, '.kt')
     .map(path => readFileSync(path, 'utf8'))
@@ -49,8 +49,19 @@ function checkModuleImplementation(specPath: string): void {
   }
 }
 
+/** Fails if an iOS module's class lacks a method of the protocol that codegen derives for it. */
+function checkObjectiveCModule(className: string, specHeader: string): void {
+  const source = readFileSync(join(PROJECT_DIRECTORY, 'ios/Klaxa', `${className}.mm`), 'utf8');
+  const protocolName = new RegExp(`@interface ${className} : NSObject <(\\w+)>`).exec(source)?.[1];
+  const protocol = new RegExp(`@protocol ${protocolName} [^]*?@end`).exec(specHeader)?.[0];
+  assert(protocol, `${className} conforms to no generated protocol`);
+  for (const [signature] of protocol.matchAll(/^- [^;]+/gm)) {
+    assert(source.includes(signature), `${className} does not implement ${signature}`);
+  }
+}
+
 function checkCodegen(outputDirectory: string): void {
-  const { name, jsSrcsDir, android } = packageJson.codegenConfig;
+  const { name, jsSrcsDir, android, ios } = packageJson.codegenConfig;
   const schemaPath = join(outputDirectory, 'schema.json');
   runNode(
     '@react-native/codegen/lib/cli/combine/combine-js-to-schema-cli.js',
@@ -65,14 +76,14 @@ function checkCodegen(outputDirectory: string): void {
       ...['--javaPackageName', android.javaPackageName],
     );
   }
-  const specPaths = listFiles(outputDirectory, '.java');
-  assert.equal(
-    specPaths.length,
-    readdirSync(jsSrcsDir).length,
-    `A file in ${jsSrcsDir} has no spec`,
-  );
-  specPaths.forEach(checkModuleImplementation);
-  console.log(`Codegen: ${specPaths.length} modules match their Kotlin classes`);
+  const javaSpecPaths = listFiles(outputDirectory, '.java');
+  const iosClassNames = Object.values(ios.modulesProvider);
+  const moduleCount = javaSpecPaths.length + iosClassNames.length;
+  assert.equal(moduleCount, readdirSync(jsSrcsDir).length, `A file in ${jsSrcsDir} has no module`);
+  javaSpecPaths.forEach(checkKotlinModule);
+  const specHeader = readFileSync(join(outputDirectory, 'ios', name, `${name}.h`), 'utf8');
+  iosClassNames.forEach(className => checkObjectiveCModule(className, specHeader));
+  console.log(`Codegen: ${moduleCount} modules match their native classes`);
 }
 
 /** Asks Expo's autolinking, with the commands that Gradle and CocoaPods run. */

@@ -1,5 +1,6 @@
 import type { Clock } from '../shared/device';
 import alarmModule from './specs/NativeAlarmModule';
+import continuousClock from './specs/NativeContinuousClockIOS';
 
 interface Timer {
   deadlineMs: number;
@@ -8,8 +9,10 @@ interface Timer {
 
 export function createClock(): Clock {
   const timers = new Set<Timer>();
-  // On Android, performance.now() stops while the CPU sleeps.
-  const getMonotonicMs = () => alarmModule?.getElapsedRealtimeMs() ?? performance.now();
+  // On both platforms, performance.now() stops while the CPU sleeps.
+  const nativeClock = alarmModule ?? continuousClock;
+  if (!nativeClock) throw new Error('Neither AlarmModule nor ContinuousClock is linked');
+  const getMonotonicMs = () => nativeClock.getElapsedRealtimeMs();
 
   // Android can pause JS timers with the screen off. The native tick then fires them, up to 1 s late.
   alarmModule?.onTick(() => {

@@ -64,6 +64,15 @@ it.each([
   expect(infoPlist[key]).toMatch(/\w/);
 });
 
+it('compiles each source file', () => {
+  const compiledPaths = project.pbxSourcesBuildPhaseObj().files.map(({ value: buildFileId }) => {
+    const { fileRef } = objects.PBXBuildFile[buildFileId];
+    return join('ios', unquote(objects.PBXFileReference[fileRef].path));
+  });
+
+  expect(compiledPaths.sort()).toEqual(listProjectFiles('ios/Klaxa', /\.(swift|mm)$/).sort());
+});
+
 it('bundles each sound and font', () => {
   const assetPaths = [
     ...listProjectFiles('assets/sounds', /./),
