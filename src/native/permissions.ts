@@ -18,7 +18,8 @@ const { ANDROID, IOS } = PERMISSIONS;
 
 /** All are requested together, and the first one decides the status. */
 const ANDROID_PERMISSIONS: Record<RuntimePermissionName, [Permission, ...Permission[]]> = {
-  microphone: [ANDROID.RECORD_AUDIO],
+  // Without BLUETOOTH_CONNECT, InCallManager ignores Bluetooth headsets from Android 12.
+  microphone: [ANDROID.RECORD_AUDIO, ANDROID.BLUETOOTH_CONNECT],
   contacts: [ANDROID.READ_CONTACTS],
   camera: [ANDROID.CAMERA],
   location: [ANDROID.ACCESS_FINE_LOCATION, ANDROID.ACCESS_COARSE_LOCATION],
