@@ -44,7 +44,7 @@ function applyServerTimer(state: LoneWorker, received: ReceivedStatus): void {
   if (state.timer?.checkInId !== checkInId) {
     state.timer = { ...deadline, graceMs: received.graceMs, phase: 'running' };
   } else if (nextCheckAtMonotonicMs < state.timer.nextCheckAtMonotonicMs - DEADLINE_TOLERANCE_MS) {
-    // The site shortened the interval, or the phone's monotonic clock stopped while it slept.
+    // The server's deadline is earlier, for example because the site shortened the interval.
     Object.assign(state.timer, deadline);
   } else {
     state.timer.isHeldByServer = true;
