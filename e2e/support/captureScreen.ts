@@ -8,8 +8,12 @@ const VIEWPORTS = {
   large: { width: 390, height: 844 },
   small: { width: 320, height: 568 },
   tablet: { width: 1024, height: 768 },
+  portrait: { width: 768, height: 1024 },
 };
-const DEFAULT_VARIANTS = Object.keys(VIEWPORTS).flatMap(size => [`${size}-dark`, `${size}-light`]);
+const DEFAULT_VARIANTS = ['large', 'small', 'tablet'].flatMap(size => [
+  `${size}-dark`,
+  `${size}-light`,
+]);
 const VARIANTS = process.env.VARIANTS?.split(',') ?? DEFAULT_VARIANTS;
 const DEFAULT_TEXT_OPTIONS = { language: 'en', fontScale: 1 } as const;
 
@@ -38,14 +42,6 @@ async function applyVariant(page: Page, variant: string) {
   });
 }
 
-/** At the tablet width a detail screen moves into the side pane, which closes its sheet. */
-async function hasSheetOverDetail(page: Page): Promise<boolean> {
-  const routeName = await page.evaluate(
-    () => window.klaxa.runtime.store.getState().navigation.currentRouteName,
-  );
-  return routeName?.endsWith('Detail') && (await page.getByRole('dialog').count()) > 0;
-}
-
 async function saveScreenshot(page: Page, variant: string, name: string) {
   const pathPrefix = `screenshots/${variant}/${name}`;
   await page.mouse.move(0, 0);
@@ -63,10 +59,7 @@ async function saveScreenshot(page: Page, variant: string, name: string) {
  */
 export async function captureScreen({ page }: Phone, name: string) {
   const viewport = page.viewportSize();
-  for (const variant of VARIANTS) {
-    if (variant.startsWith('tablet') && (await hasSheetOverDetail(page))) continue;
-    await saveScreenshot(page, variant, name);
-  }
+  for (const variant of VARIANTS) await saveScreenshot(page, variant, name);
   await setTextOptions(page, DEFAULT_TEXT_OPTIONS);
   await page.setViewportSize(viewport);
 }

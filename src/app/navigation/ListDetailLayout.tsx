@@ -10,6 +10,7 @@ import {
   useTheme,
   type IconName,
 } from '../../shared/ui';
+import { DetailStateProvider } from './DetailStateProvider';
 import { useListSelection } from './useListSelection';
 
 interface ListDetailLayoutProps {
@@ -29,7 +30,7 @@ export function ListDetailLayout({
   const { t } = useTranslation();
   const theme = useTheme();
   const isTablet = useIsTablet();
-  const { selection, selectRecord } = useListSelection(detailRouteName, isTablet);
+  const { listId, selection, selectRecord } = useListSelection(detailRouteName, isTablet);
 
   return (
     <View style={styles.row}>
@@ -40,7 +41,9 @@ export function ListDetailLayout({
         <View style={styles.fill}>
           <IsDetailPaneContext value>
             {selection ? (
-              <Detail key={selection.id} {...selection} />
+              <DetailStateProvider key={selection.id} listId={listId}>
+                <Detail {...selection} />
+              </DetailStateProvider>
             ) : (
               <EmptyState icon={placeholderIcon} title={t('common.nothingSelected')} />
             )}

@@ -23,6 +23,7 @@ import { SoundCheckScreen, SoundRuleScreen, SoundsScreen } from '../../pages/sou
 import { TaskDetailScreen } from '../../pages/task-detail';
 import { routeRequested, type StackRoutes } from '../../shared/navigation';
 import { useAppDispatch } from '../../shared/store';
+import { DetailStateProvider } from './DetailStateProvider';
 import { ListDetailLayout } from './ListDetailLayout';
 import { TabNavigator } from './TabNavigator';
 
@@ -49,10 +50,18 @@ export function RootNavigator() {
         <>
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="AlarmDetail">
-            {({ route }) => <AlarmDetailScreen key={route.params.id} {...route.params} />}
+            {({ route: { params } }) => (
+              <DetailStateProvider key={params.id} listId={params.listId}>
+                <AlarmDetailScreen systemId={params.systemId} id={params.id} />
+              </DetailStateProvider>
+            )}
           </Stack.Screen>
           <Stack.Screen name="TaskDetail">
-            {({ route }) => <TaskDetailScreen key={route.params.id} {...route.params} />}
+            {({ route: { params } }) => (
+              <DetailStateProvider key={params.id} listId={params.listId}>
+                <TaskDetailScreen systemId={params.systemId} id={params.id} />
+              </DetailStateProvider>
+            )}
           </Stack.Screen>
           <Stack.Screen name="NewTask">
             {({ route }) => <NewTaskScreen key={route.params.id} {...route.params} />}

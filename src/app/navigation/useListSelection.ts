@@ -1,7 +1,8 @@
 import { StackActions, useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useId, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectCurrentRouteName, type RecordReference } from '../../shared/navigation';
+import { createDetailState, deleteDetailState } from './DetailStateProvider';
 
 /**
  * The selected record of a list. When a rotation crosses the tablet width, its detail moves between
@@ -10,8 +11,11 @@ import { selectCurrentRouteName, type RecordReference } from '../../shared/navig
 export function useListSelection(detailRouteName: 'AlarmDetail' | 'TaskDetail', isTablet: boolean) {
   const navigation = useNavigation();
   const currentRouteName = useSelector(selectCurrentRouteName);
+  const listId = useId();
   const [selection, setSelection] = useState<RecordReference>();
+  const selectedIdRef = useRef<string>(undefined);
   const hasPushedDetailRef = useRef(false);
+  useEffect(() => () => deleteDetailState(listId), [listId]);
   // A detail that the user has closed must not return on the next rotation.
   useFocusEffect(
     useCallback(() => {
@@ -23,9 +27,9 @@ export function useListSelection(detailRouteName: 'AlarmDetail' | 'TaskDetail', 
   const pushDetail = useCallback(
     (record: RecordReference) => {
       hasPushedDetailRef.current = true;
-      navigation.navigate(detailRouteName, record);
+      navigation.navigate(detailRouteName, { ...record, listId });
     },
-    [navigation, detailRouteName],
+    [navigation, detailRouteName, listId],
   );
 
   const moveDetail = useEffectEvent(() => {
@@ -39,10 +43,12 @@ export function useListSelection(detailRouteName: 'AlarmDetail' | 'TaskDetail', 
 
   const selectRecord = useCallback(
     (record: RecordReference) => {
+      if (record.id !== selectedIdRef.current) createDetailState(listId);
+      selectedIdRef.current = record.id;
       setSelection(record);
       if (!isTablet) pushDetail(record);
     },
-    [isTablet, pushDetail],
+    [isTablet, listId, pushDetail],
   );
-  return { selection, selectRecord };
+  return { listId, selection, selectRecord };
 }

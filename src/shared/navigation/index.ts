@@ -2,3 +2,4 @@ export type * from './media';
 export * from './navigationSlice';
 export type * from './routes';
 export * from './sectionRoutes';
+export * from './useDetailState';

@@ -8,6 +8,9 @@ export interface RecordReference {
   id: string;
 }
 
+/** `listId` identifies the list that opened the detail, if one did. */
+type DetailParams = RecordReference & { listId?: string };
+
 /** The props of a list that opens a detail: as a new screen on a phone, beside it on a tablet. */
 export interface RecordListProps {
   selectedId?: string;
@@ -33,9 +36,9 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   ActiveCall: undefined;
   AddSystem: { address?: string } | undefined;
-  AlarmDetail: RecordReference;
+  AlarmDetail: DetailParams;
   Conference: undefined;
-  TaskDetail: RecordReference;
+  TaskDetail: DetailParams;
   NewTask: RecordReference & { initialLaunch: TaskLaunch };
   RaiseAlarm: undefined;
   Camera: PhotoTarget;

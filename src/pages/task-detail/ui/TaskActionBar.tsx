@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { listAllowedActions, type TaskAction, type TaskView } from '../../../entities/task';
+import { useDetailState } from '../../../shared/navigation';
 import { Button, ButtonRow, CollapsibleActions, useConfirmation } from '../../../shared/ui';
 import { useTaskTransition } from '../model/useTaskTransition';
 import { CloseTaskSheet, type ClosingAction } from './CloseTaskSheet';
@@ -15,7 +15,10 @@ export function TaskActionBar({ task }: { task: TaskView }) {
   const { t } = useTranslation();
   const sendTransition = useTaskTransition(task);
   const requestConfirmation = useConfirmation();
-  const [closingAction, setClosingAction] = useState<ClosingAction>();
+  const [closingAction, setClosingAction] = useDetailState<ClosingAction | undefined>(
+    'closingAction',
+    undefined,
+  );
   const allowedActions = listAllowedActions(task);
   const rows = BUTTON_ROWS.map(row => row.filter(action => allowedActions.includes(action)));
 

@@ -1,6 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAwaitingResponse, type AlarmView } from '../../../entities/alarm';
+import { useDetailState } from '../../../shared/navigation';
 import {
   Button,
   ButtonRow,
@@ -22,8 +23,11 @@ export function AlarmActionBar({ alarm, contactButton }: AlarmActionBarProps) {
   const { t } = useTranslation();
   const sendResponse = useAlarmResponse();
   const requestConfirmation = useConfirmation();
-  const [sheetType, setSheetType] = useState<'reject' | 'resolve'>();
-  const [comment, setComment] = useState('');
+  const [sheetType, setSheetType] = useDetailState<'reject' | 'resolve' | undefined>(
+    'responseSheetType',
+    undefined,
+  );
+  const [comment, setComment] = useDetailState('responseComment', '');
   const actions = getAvailableActions(alarm);
 
   async function withdrawResponse() {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import type { AlarmView } from '../../../entities/alarm';
 import { describeTaskState, getTaskIcon, selectTasks } from '../../../entities/task';
 import { selectTemplates, type TemplatesState } from '../../../entities/template';
+import { useDetailState } from '../../../shared/navigation';
 import { ListRow, SectionLabel } from '../../../shared/ui';
 import { NewTaskSheet } from './NewTaskSheet';
 
@@ -12,7 +12,7 @@ import { NewTaskSheet } from './NewTaskSheet';
 export function AlarmTasks({ alarm }: { alarm: AlarmView }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useDetailState('isNewTaskSheetOpen', false);
   const { systemId } = alarm;
   const tasks = useSelector(selectTasks).filter(task => task.alarmId === alarm.id);
   const hasTemplates = useSelector((state: TemplatesState) =>

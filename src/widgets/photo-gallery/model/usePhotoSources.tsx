@@ -1,20 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { MAX_PHOTO_COUNT, type UploadsState } from '../../../entities/upload';
 import { pickPhotos, selectRemainingPhotoCount } from '../../../features/add-photos';
-import type { PhotoTarget } from '../../../shared/navigation';
+import { useDetailState, type PhotoTarget } from '../../../shared/navigation';
 import { useAppDispatch, useDevice } from '../../../shared/store';
 import { ListRow, Sheet, showBanner } from '../../../shared/ui';
 
 /** The choice between the camera and the library. The caller renders `sheet`. */
-export function usePhotoSources(target: PhotoTarget) {
+export function usePhotoSources(target: PhotoTarget, opener: 'button' | 'gallery') {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
   const { crashReporter } = useDevice();
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useDetailState(`isPhotoSheetOpen:${opener}`, false);
   const remainingCount = useSelector((state: UploadsState) =>
     selectRemainingPhotoCount(state, target),
   );

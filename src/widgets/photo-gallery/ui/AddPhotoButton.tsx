@@ -5,7 +5,7 @@ import { usePhotoSources } from '../model/usePhotoSources';
 
 export function AddPhotoButton({ target }: { target: PhotoTarget }) {
   const { t } = useTranslation();
-  const { sheet, openSheet } = usePhotoSources(target);
+  const { sheet, openSheet } = usePhotoSources(target, 'button');
   return (
     <>
       <IconButton icon="camera" label={t('media.photos.add')} onPress={openSheet} />

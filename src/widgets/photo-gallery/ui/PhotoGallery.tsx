@@ -20,7 +20,7 @@ interface PhotoGalleryProps {
 function AddPhotoTile({ target }: { target: PhotoTarget }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const { sheet, openSheet } = usePhotoSources(target);
+  const { sheet, openSheet } = usePhotoSources(target, 'gallery');
   return (
     <>
       <Pressable

@@ -1,14 +1,14 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AlarmView } from '../../../entities/alarm';
 import { canShelveAlarm } from '../../../features/shelve-point';
+import { useDetailState } from '../../../shared/navigation';
 import { ListRow } from '../../../shared/ui';
 import { ShelveSheet } from './ShelveSheet';
 
 export function ShelveRow({ alarm }: { alarm: AlarmView }) {
   const { t } = useTranslation();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [reason, setReason] = useState('');
+  const [isSheetOpen, setIsSheetOpen] = useDetailState('isShelveSheetOpen', false);
+  const [reason, setReason] = useDetailState('shelvingReason', '');
   return (
     <>
       {canShelveAlarm(alarm) && (

@@ -12,6 +12,7 @@ import {
 import { verifyIdentity } from '../../../features/verify-pin';
 import { SPACING } from '../../../shared/config';
 import { formatDateTime, formatDuration } from '../../../shared/i18n';
+import { useDetailState } from '../../../shared/navigation';
 import { useAppDispatch } from '../../../shared/store';
 import {
   Button,
@@ -41,7 +42,7 @@ export function ShelveSheet({ alarm, reason, onReasonChange, onClose }: ShelveSh
   const dispatch = useAppDispatch();
   // One id for all attempts, so that a retry after a lost response is not a second shelving.
   const [id] = useState(() => createUuid());
-  const [durationMin, setDurationMin] = useState(DEFAULT_DURATION_MIN);
+  const [durationMin, setDurationMin] = useDetailState('shelvingDurationMin', DEFAULT_DURATION_MIN);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isBusy, setIsBusy] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
