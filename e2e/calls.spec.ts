@@ -77,7 +77,7 @@ test('the phone book finds colleagues and device contacts, also offline', async 
   await expect(phone.getButton('Call Room 104, bed 2')).toBeVisible();
   await search.fill('muller');
   await phone.press('Call Dr. Jürgen Müller');
-  await phone.getRow('home · External').click();
+  await phone.getRow('Home · External').click();
 
   await expect.poll(() => getPbxCalls(phone)).toMatchObject([{ number: '003023125101' }]);
 });

@@ -48,7 +48,7 @@ function Tab({ routeName, options = {}, isFocused, onPress }: TabProps) {
         color={color}
         numberOfLines={1}
         adjustsFontSizeToFit
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1.1}
         style={styles.label}
       >
         {title}
@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
     borderRadius: 9,
     backgroundColor: ALERT_COLOR,
   },
-  label: { fontSize: 11 },
+  label: { fontSize: 11, letterSpacing: -0.3 },
 });

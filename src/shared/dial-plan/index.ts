@@ -1,2 +1,3 @@
+export * from './formatPublicNumber';
 export * from './parseDialString';
 export * from './resolveDialTarget';

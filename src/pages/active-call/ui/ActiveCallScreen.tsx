@@ -11,7 +11,7 @@ import {
 } from '../../../entities/call';
 import { SIZES, SPACING } from '../../../shared/config';
 import { useAppDispatch } from '../../../shared/store';
-import { Page, StatusLine, Typography } from '../../../shared/ui';
+import { LimitedFontScale, Page, StatusLine, Typography } from '../../../shared/ui';
 import { DialKeys } from '../../../widgets/dial-keys';
 import { CallActions } from './CallActions';
 import { CallControls } from './CallControls';
@@ -47,8 +47,10 @@ function CallPage({ call }: { call: Call }) {
 
   return (
     <Page isScrollable headerActions={quality} footer={footer}>
-      <View style={styles.content}>
-        <CallSummary call={call} isCompact={isKeypadOpen} />
+      <View style={[styles.content, isKeypadOpen && styles.contentWithKeypad]}>
+        <LimitedFontScale>
+          <CallSummary call={call} isCompact={isKeypadOpen} />
+        </LimitedFontScale>
         {isKeypadOpen && (
           <>
             <Typography variant="headline" isCentered numberOfLines={1}>
@@ -88,5 +90,6 @@ export function ActiveCallScreen() {
 const styles = StyleSheet.create({
   quality: { paddingRight: SPACING.md, flexShrink: 1 },
   content: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: SPACING.gutter },
+  contentWithKeypad: { justifyContent: 'flex-end', gap: SPACING.xs },
   footer: { width: '100%', maxWidth: SIZES.contentWidth, alignSelf: 'center', gap: SPACING.lg },
 });

@@ -38,7 +38,7 @@ function Control({ icon, label, isOn, isDisabled, onToggle }: ControlProps) {
         fillColor={isOn ? theme.foreground : undefined}
         contentColor={isOn ? theme.background : undefined}
       />
-      <Typography variant="meta" isCentered maxFontSizeMultiplier={1.3}>
+      <Typography variant="meta" isCentered maxFontSizeMultiplier={1.1}>
         {label}
       </Typography>
     </Pressable>

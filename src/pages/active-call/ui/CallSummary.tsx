@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import {
   describeCallStatus,
   describeParty,
@@ -12,11 +12,16 @@ import {
 } from '../../../entities/call';
 import { SIZES, SPACING } from '../../../shared/config';
 import { useClockValue } from '../../../shared/store';
-import { Disc, Icon, Typography, useLiveRegion, useTheme } from '../../../shared/ui';
+import {
+  Disc,
+  Icon,
+  Typography,
+  useIsShortWindow,
+  useLiveRegion,
+  useTheme,
+} from '../../../shared/ui';
 
-const DISC_SIZE = 120;
-/** In a shorter window the disc would push the timer out of view. */
-const MIN_HEIGHT_FOR_DISC = 640;
+const DISC_SIZE = { regular: 120, short: 80 };
 
 function AlarmLink({ systemId, id, label }: { systemId: string; id: string; label: string }) {
   const { t } = useTranslation();
@@ -33,7 +38,7 @@ function AlarmLink({ systemId, id, label }: { systemId: string; id: string; labe
       ]}
     >
       <Icon name="alarmBell" size={20} />
-      <Typography variant="small" numberOfLines={2} style={styles.linkLabel}>
+      <Typography variant="small" numberOfLines={2} style={styles.shrinkingText}>
         {label || t('calls.actions.openAlarm')}
       </Typography>
       <Icon name="chevronRight" size={20} tone="secondary" />
@@ -43,7 +48,7 @@ function AlarmLink({ systemId, id, label }: { systemId: string; id: string; labe
 
 export function CallSummary({ call, isCompact }: { call: Call; isCompact: boolean }) {
   const { t } = useTranslation();
-  const hasDisc = useWindowDimensions().height >= MIN_HEIGHT_FOR_DISC;
+  const isShortWindow = useIsShortWindow();
   const timer = useClockValue(nowMs => formatCallTimer(call, nowMs));
   const name = getPartyName(t, call);
   const status = describeCallStatus(t, call);
@@ -51,15 +56,26 @@ export function CallSummary({ call, isCompact }: { call: Call; isCompact: boolea
 
   if (isCompact) {
     return (
-      <Typography variant="small" tone="secondary" isCentered>
-        {[name, status, timer].filter(Boolean).join(' · ')}
-      </Typography>
+      <View style={styles.compactSummary}>
+        <Typography variant="small" tone="secondary" numberOfLines={1} style={styles.shrinkingText}>
+          {name}
+        </Typography>
+        <Typography variant="smallBold">{call.phase === 'connected' ? timer : status}</Typography>
+      </View>
     );
   }
+  // In a short window, the controls of an ongoing call leave no room for the disc.
+  const hasDisc = !isShortWindow || (!call.alarm && ['incoming', 'ended'].includes(call.phase));
   const statusTone = call.phase === 'reconnecting' ? 'warning' : 'foreground';
   return (
     <View style={styles.summary}>
-      {hasDisc && <Disc size={DISC_SIZE} icon={getPartyIcon(call)} name={call.name} />}
+      {hasDisc && (
+        <Disc
+          size={DISC_SIZE[isShortWindow ? 'short' : 'regular']}
+          icon={getPartyIcon(call)}
+          name={call.name}
+        />
+      )}
       <View>
         <Typography role="heading" variant="headline" isCentered>
           {name}
@@ -90,6 +106,7 @@ export function CallSummary({ call, isCompact }: { call: Call; isCompact: boolea
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: SPACING.lg },
+  compactSummary: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.md },
   // The height of the timer and its line, so that nothing moves when the call connects.
   status: { minHeight: 66, justifyContent: 'center' },
   link: {
@@ -99,7 +116,8 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
     borderRadius: SIZES.radius,
   },
-  linkLabel: { flexShrink: 1 },
+  shrinkingText: { flexShrink: 1 },
 });

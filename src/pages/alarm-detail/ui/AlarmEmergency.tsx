@@ -50,6 +50,7 @@ export function AlarmEmergency({ alarm }: { alarm: AlarmView }) {
         <PositionRow
           systemId={systemId}
           fix={fix}
+          hasDisc
           emptyText={t('loneWorker.responder.noPosition')}
         />
       )}

@@ -13,6 +13,7 @@ import { SIZES } from '../../../shared/config';
 import type { CallSection, TabRoutes } from '../../../shared/navigation';
 import { ChipBar, Page, useIsTablet, useTheme } from '../../../shared/ui';
 import { Talk } from '../../../widgets/talk';
+import { useKeypadState } from '../model/useKeypadState';
 import { usePhoneBookRefresh } from '../model/usePhoneBookRefresh';
 import { ContactPane, ContactSheet } from './ContactDetails';
 import { KeypadSection } from './KeypadSection';
@@ -35,11 +36,13 @@ export function CallScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
   const missedCount = useSelector(selectUnseenMissedCount);
   const [contactId, setContactId] = useState<string>();
   const contact = useSelector((state: PhoneBookState) => selectContact(state, contactId));
+  const keypadState = useKeypadState();
   usePhoneBookRefresh();
 
   const sections = getSections(isAccessDenied, hasSidePane);
   const section = sections.find(name => name === route.params?.section) ?? sections[0];
   const closeContact = () => setContactId(undefined);
+  const keypad = <KeypadSection state={keypadState} onSelectContact={setContactId} />;
 
   return (
     <View style={styles.row}>
@@ -61,17 +64,13 @@ export function CallScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
             />
           )}
           {section === 'recent' && <RecentSection />}
-          {section === 'keypad' && <KeypadSection onSelectContact={setContactId} />}
+          {section === 'keypad' && keypad}
           {section === 'talk' && <Talk />}
         </Page>
       </View>
       {hasSidePane && (
         <View style={styles.fill}>
-          {contact ? (
-            <ContactPane contact={contact} onClose={closeContact} />
-          ) : (
-            <KeypadSection onSelectContact={setContactId} />
-          )}
+          {contact ? <ContactPane contact={contact} onClose={closeContact} /> : keypad}
         </View>
       )}
       {!hasSidePane && contact && <ContactSheet contact={contact} onClose={closeContact} />}

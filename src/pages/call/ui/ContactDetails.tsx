@@ -23,7 +23,12 @@ import {
   Typography,
   useTheme,
 } from '../../../shared/ui';
-import { describeDuty, getContactRequest } from '../model/contactDescriptions';
+import {
+  describeDuty,
+  describeNumberLabel,
+  formatContactNumber,
+  getContactRequest,
+} from '../model/contactDescriptions';
 import { useDialTarget } from '../model/useDialTarget';
 
 interface ContactDetailsProps {
@@ -46,8 +51,10 @@ function NumberRow({ contact, onCall, number, label }: ContactActionsProps & Con
       leading={
         <RowDisc icon="phone" fillColor={theme.foreground} contentColor={theme.background} />
       }
-      title={number.replace(';ext=', ', ')}
-      subtitle={[label, target && t(`calls.route.${target.route}`)].filter(Boolean).join(' · ')}
+      title={formatContactNumber(number)}
+      subtitle={[describeNumberLabel(t, label), target && t(`calls.route.${target.route}`)]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => {
         onCall?.();
         void dispatch(startCall(getContactRequest(contact, number)));

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -15,10 +15,11 @@ import { startCall } from '../../../features/start-call';
 import { SIZES, SPACING } from '../../../shared/config';
 import type { DialTarget } from '../../../shared/dial-plan';
 import { useAppDispatch } from '../../../shared/store';
-import { Button, ChipBar, Typography } from '../../../shared/ui';
+import { Button, ChipBar, Typography, useIsShortWindow } from '../../../shared/ui';
 import { DialKeys } from '../../../widgets/dial-keys';
 import { createDialInput, insertText } from '../model/dialInput';
 import { useDialTarget } from '../model/useDialTarget';
+import type { KeypadState } from '../model/useKeypadState';
 import { ContactRow } from './ContactRow';
 import { ContactsAccessNotice, LineNotice } from './Notices';
 import { NumberField } from './NumberField';
@@ -27,15 +28,18 @@ const MAX_MATCH_COUNT = 12;
 const PAD_WIDTH = 360;
 
 interface KeypadSectionProps {
+  state: KeypadState;
   onSelectContact(contactId: string): void;
 }
 
-function describeTarget(t: TFunction, text: string, target: DialTarget | undefined): string {
+function describeTarget(t: TFunction, text: string, target?: DialTarget): string | undefined {
   if (target) return t(`calls.keypad.${target.route}Hint`, { number: target.displayNumber });
-  return /^\+?$/.test(text) ? ' ' : t('calls.keypad.invalid');
+  return /^\+?$/.test(text) ? undefined : t('calls.keypad.invalid');
 }
 
-function MatchingContacts({ text, onSelectContact }: KeypadSectionProps & { text: string }) {
+type MatchingContactsProps = Pick<KeypadSectionProps, 'onSelectContact'> & { text: string };
+
+function MatchingContacts({ text, onSelectContact }: MatchingContactsProps) {
   const phoneBook = useSelector(selectPhoneBook);
   const contacts = useMemo(
     () =>
@@ -53,17 +57,17 @@ function MatchingContacts({ text, onSelectContact }: KeypadSectionProps & { text
   );
 }
 
-export function KeypadSection({ onSelectContact }: KeypadSectionProps) {
+export function KeypadSection({ state, onSelectContact }: KeypadSectionProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const [input, setInput] = useState(createDialInput);
-  const [chosenSystemId, setChosenSystemId] = useState<string>();
+  const { input, setInput, chosenSystemId, setChosenSystemId } = state;
   const systems = useSelector(selectSystems);
   const defaultSystemId = useSelector(selectDefaultLineSystemId);
   const systemId = systems.find(({ id }) => id === chosenSystemId)?.id ?? defaultSystemId;
   const isAccessDenied = useSelector(selectContactsAccess) === 'denied';
   const lastCall = useSelector(selectCallRecords).find(({ direction }) => direction === 'outgoing');
   const target = useDialTarget(input.text, systemId);
+  const isShortWindow = useIsShortWindow();
   const matchText = useDeferredValue(input.text);
 
   const isRedial = input.text === '' && lastCall !== undefined;
@@ -81,14 +85,27 @@ export function KeypadSection({ onSelectContact }: KeypadSectionProps) {
     if (result === 'started' || result === 'systemDialler') setInput(createDialInput());
   }
 
+  const notices = (
+    <>
+      {isAccessDenied && <ContactsAccessNotice />}
+      <LineNotice systemId={systemId} />
+    </>
+  );
+  // In a short window the notices follow the keys, which they would otherwise push out of view.
+  const idleHint = isShortWindow && isAccessDenied ? t('calls.access.denied.title') : ' ';
+
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {isAccessDenied && <ContactsAccessNotice />}
-        <LineNotice systemId={systemId} />
+        {!isShortWindow && notices}
         <View style={styles.matches}>
           {!isAccessDenied && (
             <MatchingContacts text={matchText} onSelectContact={onSelectContact} />
+          )}
+          {!isAccessDenied && !isShortWindow && matchText === '' && (
+            <Typography variant="small" tone="secondary" isCentered style={styles.matchHint}>
+              {t('calls.keypad.matchHint')}
+            </Typography>
           )}
         </View>
         {systems.length > 1 && (
@@ -104,12 +121,14 @@ export function KeypadSection({ onSelectContact }: KeypadSectionProps) {
             variant="meta"
             tone={isEmergency ? 'danger' : 'secondary'}
             isCentered
+            maxFontSizeMultiplier={1.2}
             style={styles.hint}
           >
-            {describeTarget(t, input.text, target)}
+            {describeTarget(t, input.text, target) ?? idleHint}
           </Typography>
           <DialKeys onDigit={enterText} onSymbol={enterText} />
         </View>
+        {isShortWindow && notices}
       </ScrollView>
       <View style={[styles.pad, styles.footer]}>
         <Button
@@ -133,6 +152,7 @@ const styles = StyleSheet.create({
   matches: { flex: 1, width: '100%', maxWidth: SIZES.contentWidth, alignSelf: 'center' },
   // Takes only the space that the keys leave, so that they never move under the finger.
   matchList: { position: 'absolute', inset: 0 },
+  matchHint: { margin: 'auto', maxWidth: PAD_WIDTH, paddingHorizontal: SPACING.xxl },
   pad: {
     width: '100%',
     maxWidth: PAD_WIDTH + 2 * SPACING.gutter,

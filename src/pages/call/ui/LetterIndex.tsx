@@ -6,7 +6,6 @@ import { SIZES, SPACING } from '../../../shared/config';
 import { useDevice } from '../../../shared/store';
 import { Disc, Typography, useTheme } from '../../../shared/ui';
 
-const LETTER_INDEX_WIDTH = 24;
 const MIN_LABEL_HEIGHT = 15;
 const MAX_LABEL_HEIGHT = 24;
 
@@ -95,8 +94,14 @@ export function LetterIndex({ labels, onSelect }: LetterIndexProps) {
 }
 
 const styles = StyleSheet.create({
-  column: { width: LETTER_INDEX_WIDTH, justifyContent: 'center', paddingVertical: SPACING.sm },
+  // The column overlaps the end padding of the rows, which is not a touch target.
+  column: {
+    width: SIZES.touchTarget,
+    marginLeft: -SPACING.sm,
+    justifyContent: 'center',
+    paddingVertical: SPACING.sm,
+  },
   strip: { flex: 1 },
-  label: { position: 'absolute', left: 0, right: SPACING.xs, lineHeight: MIN_LABEL_HEIGHT },
+  label: { position: 'absolute', left: 0, right: 0, lineHeight: MIN_LABEL_HEIGHT },
   preview: { position: 'absolute', right: SIZES.button + SPACING.xl, pointerEvents: 'none' },
 });

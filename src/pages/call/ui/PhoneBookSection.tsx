@@ -11,7 +11,13 @@ import {
   selectPhoneBook,
 } from '../../../entities/contact';
 import { SPACING } from '../../../shared/config';
-import { EmptyState, LoadingState, SearchField, SectionLabel } from '../../../shared/ui';
+import {
+  EmptyState,
+  LoadingState,
+  SearchField,
+  SectionLabel,
+  useIsTablet,
+} from '../../../shared/ui';
 import { listContacts, listSections, type PhoneBookItem } from '../model/listItems';
 import { ContactRow } from './ContactRow';
 import { LetterIndex } from './LetterIndex';
@@ -26,9 +32,11 @@ interface PhoneBookSectionProps {
 }
 
 function PhoneBookNotices() {
+  // On a tablet, the keypad beside the list shows the line's notice.
+  const isTablet = useIsTablet();
   return (
     <>
-      <LineNotice />
+      {!isTablet && <LineNotice />}
       <ContactsAccessNotice />
       <LoadFailureNotices />
     </>

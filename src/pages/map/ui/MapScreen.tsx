@@ -9,7 +9,7 @@ import {
 } from '../../../entities/alarm';
 import { selectLastFix } from '../../../features/protect-lone-worker';
 import type { StackRoutes } from '../../../shared/navigation';
-import { EmptyState, Gutter, Page, Typography } from '../../../shared/ui';
+import { EmptyState, Gutter, LimitedFontScale, Page, Typography } from '../../../shared/ui';
 import { PositionMap } from '../../../widgets/map';
 
 export function MapScreen({ route }: NativeStackScreenProps<StackRoutes, 'Map'>) {
@@ -33,7 +33,9 @@ export function MapScreen({ route }: NativeStackScreenProps<StackRoutes, 'Map'>)
         </Gutter>
       ) : null}
       {position ? (
-        <PositionMap systemId={systemId} position={position} />
+        <LimitedFontScale>
+          <PositionMap systemId={systemId} position={position} />
+        </LimitedFontScale>
       ) : (
         <EmptyState
           icon="siteMap"

@@ -9,7 +9,7 @@ import {
   selectWorkerSettings,
   type Emergency,
 } from '../../../features/protect-lone-worker';
-import { ALERT_COLOR, SIZES, SPACING } from '../../../shared/config';
+import { ALERT_COLOR, MAX_FONT_SCALE, SIZES, SPACING } from '../../../shared/config';
 import { useClockValue, useDevice } from '../../../shared/store';
 import {
   Button,
@@ -48,7 +48,13 @@ export function EmergencyView({ emergency, accessNotice }: EmergencyViewProps) {
     <>
       <View accessible role="alert" aria-live="assertive" style={styles.summary}>
         {!isShortWindow && <Icon name="siren" size={56} tone="onAlert" />}
-        <Typography variant="metaBold" tone="onAlert" isCentered style={styles.cause}>
+        <Typography
+          variant="metaBold"
+          tone="onAlert"
+          isCentered
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          style={styles.cause}
+        >
           {t(`loneWorker.emergency.cause.${cause}`)}
         </Typography>
         <Typography variant="headline" tone="onAlert" isCentered>
@@ -73,10 +79,15 @@ export function EmergencyView({ emergency, accessNotice }: EmergencyViewProps) {
         />
       ))}
       {progress === 'received' && reachedCount > 0 && (
-        <ListRow icon="people" title={t('loneWorker.emergency.reached', { count: reachedCount })} />
+        <ListRow
+          leading={<RowDisc icon="people" />}
+          title={t('loneWorker.emergency.reached', { count: reachedCount })}
+        />
       )}
-      {cause === 'sos' && <ListRow icon="mutedBell" title={t('loneWorker.emergency.silent')} />}
-      <WorkerPosition />
+      {cause === 'sos' && (
+        <ListRow leading={<RowDisc icon="mutedBell" />} title={t('loneWorker.emergency.silent')} />
+      )}
+      <WorkerPosition hasDisc />
       {accessNotice}
     </>
   );
@@ -116,7 +127,10 @@ export function EmergencyActions({ emergency }: { emergency: Emergency }) {
       {isCallOffered && emergencyNumber && (
         <Button
           icon="phone"
-          label={t('loneWorker.emergency.call', { number: emergencyNumber })}
+          // A non-breaking number wraps as a whole.
+          label={t('loneWorker.emergency.call', {
+            number: emergencyNumber.replaceAll(' ', '\u00a0'),
+          })}
           onPress={() => callEmergencyNumber(emergencyNumber)}
         />
       )}

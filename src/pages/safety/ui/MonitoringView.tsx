@@ -19,6 +19,7 @@ import {
   Button,
   Disc,
   Gutter,
+  LimitedFontScale,
   StatusLine,
   ToggleRow,
   Typography,
@@ -95,8 +96,16 @@ export function MonitoringView({ canStart, accessNotice }: MonitoringViewProps) 
   const timer = useSelector(selectTimer);
   const status = useSelector(selectMonitoringStatus);
   const { positionRetentionHours } = useSelector(selectWorkerSettings);
+  // In a short window the timer comes first, so that its button needs no scrolling.
+  const isTimerFirst = useIsShortWindow();
+  const timerBlock = timer && (
+    <LimitedFontScale>
+      <TimerBlock timer={timer} />
+    </LimitedFontScale>
+  );
   return (
     <>
+      {isTimerFirst && timerBlock}
       <ToggleRow
         icon="guard"
         title={t('loneWorker.monitoring.title')}
@@ -105,7 +114,7 @@ export function MonitoringView({ canStart, accessNotice }: MonitoringViewProps) 
         isDisabled={!timer && !canStart}
         onChange={isOn => runAction(isOn ? startMonitoring() : stopMonitoring())}
       />
-      {timer && <TimerBlock timer={timer} />}
+      {!isTimerFirst && timerBlock}
       <MonitoringNotices />
       {!timer && canStart && <Introduction />}
       {!canStart && accessNotice}

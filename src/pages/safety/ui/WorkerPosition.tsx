@@ -5,14 +5,19 @@ import { selectLastFix, selectWorkerSystemId } from '../../../features/protect-l
 import { PositionRow } from '../../../widgets/lone-worker';
 import { PositionMap } from '../../../widgets/map';
 
-export function WorkerPosition() {
+export function WorkerPosition({ hasDisc }: { hasDisc?: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const systemId = useSelector(selectWorkerSystemId);
   const fix = useSelector(selectLastFix);
   return (
     <>
-      <PositionRow systemId={systemId} fix={fix} emptyText={t('loneWorker.position.searching')} />
+      <PositionRow
+        systemId={systemId}
+        fix={fix}
+        hasDisc={hasDisc}
+        emptyText={t('loneWorker.position.searching')}
+      />
       {fix && (
         <PositionMap
           systemId={systemId}

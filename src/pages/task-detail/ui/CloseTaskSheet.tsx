@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { TaskView } from '../../../entities/task';
 import { SPACING } from '../../../shared/config';
+import { useDetailState } from '../../../shared/navigation';
 import { Button, ButtonRow, Gutter, Sheet, ToggleRow } from '../../../shared/ui';
 import { DraftField, useDraftText } from '../../../widgets/comment-composer';
 import { useTaskTransition } from '../model/useTaskTransition';
@@ -20,7 +21,7 @@ export function CloseTaskSheet({ task, action, onClose }: CloseTaskSheetProps) {
   const { t } = useTranslation();
   const sendTransition = useTaskTransition(task);
   const { isBlank, isTooLong } = useDraftText(task);
-  const [notifyManager, setNotifyManager] = useState(false);
+  const [notifyManager, setNotifyManager] = useDetailState('notifyManager', false);
   const [isCommentMissing, setIsCommentMissing] = useState(false);
 
   async function closeTask() {
@@ -40,6 +41,7 @@ export function CloseTaskSheet({ task, action, onClose }: CloseTaskSheetProps) {
           <DraftField
             record={task}
             label={t('tasks.close.comment')}
+            placeholder={t(`tasks.close.placeholder.${action}`)}
             error={isCommentMissing && isBlank ? t('tasks.close.commentRequired') : undefined}
           />
         </Gutter>

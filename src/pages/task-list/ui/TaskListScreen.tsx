@@ -6,6 +6,7 @@ import { useSelector } from 'react-redux';
 import { selectTasksByTab, TASK_TABS, type TaskTab } from '../../../entities/task';
 import { SIZES, SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
+import { useDevice } from '../../../shared/store';
 import { ChipBar, EmptyState, Icon, Page, useTheme } from '../../../shared/ui';
 import { OfflineBanner } from '../../../widgets/connection-status';
 import { NewTaskSheet } from '../../../widgets/launch-task';
@@ -18,6 +19,7 @@ const CONTENT_POSITION = { disabled: true };
 export function TaskListScreen({ selectedId, onSelect }: RecordListProps) {
   const { t } = useTranslation();
   const theme = useTheme();
+  const { haptics } = useDevice();
   const tasksByTab = useSelector(selectTasksByTab);
   const [selectedTab, setSelectedTab] = useState<TaskTab>('open');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -57,7 +59,10 @@ export function TaskListScreen({ selectedId, onSelect }: RecordListProps) {
       <Pressable
         role="button"
         aria-label={t('tasks.launch.title')}
-        onPress={() => setIsSheetOpen(true)}
+        onPress={() => {
+          haptics.play('impact');
+          setIsSheetOpen(true);
+        }}
         style={({ pressed }) => [
           styles.launchButton,
           { backgroundColor: pressed ? theme.secondary : theme.foreground },

@@ -62,11 +62,7 @@ function TaskTime({ task }: { task: TaskView }) {
     dueAt ? getDueTone(dueAt, nowMs) : 'secondary',
   );
   return (
-    <Typography
-      variant={tone === 'secondary' ? 'meta' : 'metaBold'}
-      tone={tone}
-      style={styles.time}
-    >
+    <Typography variant={tone === 'secondary' ? 'meta' : 'metaBold'} tone={tone}>
       {text}
     </Typography>
   );
@@ -104,22 +100,24 @@ export const TaskRow = memo(function TaskRow({ task, isSelected, onSelect }: Tas
             {locationText}
           </Typography>
         ) : null}
-        <View style={styles.facts}>
-          <StatusFact task={task} />
-          {photoCount > 0 && (
-            <Fact
-              icon="image"
-              text={photoCount}
-              label={t('media.photos.count', { count: photoCount })}
-            />
-          )}
-          {commentCount > 0 && (
-            <Fact
-              icon="comment"
-              text={commentCount}
-              label={t('media.comment.count', { count: commentCount })}
-            />
-          )}
+        <View style={[styles.facts, styles.footer]}>
+          <View style={styles.facts}>
+            <StatusFact task={task} />
+            {photoCount > 0 && (
+              <Fact
+                icon="image"
+                text={photoCount}
+                label={t('media.photos.count', { count: photoCount })}
+              />
+            )}
+            {commentCount > 0 && (
+              <Fact
+                icon="comment"
+                text={commentCount}
+                label={t('media.comment.count', { count: commentCount })}
+              />
+            )}
+          </View>
           <TaskTime task={task} />
         </View>
       </View>
@@ -135,8 +133,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, marginTop: 2 },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, flexShrink: 1 },
+  footer: { justifyContent: 'space-between', marginTop: 2 },
   fact: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, flexShrink: 1 },
   factText: { flexShrink: 1 },
-  time: { marginLeft: 'auto' },
 });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 import { blockedCallDismissed, selectBlockedCall, type BlockedCall } from '../../../entities/call';
 import { replaceActiveCall, startMobileCall } from '../../../features/start-call';
+import { formatPublicNumber } from '../../../shared/dial-plan';
 import { useAppDispatch, useDevice } from '../../../shared/store';
 import { Button, Gutter, Sheet } from '../../../shared/ui';
 
@@ -12,7 +13,7 @@ function describeBlockedCall(t: TFunction, { reason, request, mobileNumber }: Bl
   const cause = t(`calls.blocked.${reason}`, { number: request.number });
   if (!LINE_FAULTS.includes(reason)) return cause;
   const alternative = mobileNumber
-    ? t('calls.blocked.mobileAvailable', { number: mobileNumber })
+    ? t('calls.blocked.mobileAvailable', { number: formatPublicNumber(mobileNumber) })
     : t('calls.blocked.internalOnly', { number: request.number });
   return `${cause}\n\n${alternative}`;
 }

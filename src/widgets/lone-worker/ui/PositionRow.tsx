@@ -3,17 +3,19 @@ import { describeRoom } from '../../../entities/alarm';
 import { useServerClockValue } from '../../../entities/system';
 import type { PositionFix } from '../../../features/protect-lone-worker';
 import { formatDuration } from '../../../shared/i18n';
-import { ListRow } from '../../../shared/ui';
+import { ListRow, RowDisc } from '../../../shared/ui';
 
 interface PositionRowProps {
   systemId: string;
   fix: PositionFix | undefined;
   /** Shown while there is no fix. */
   emptyText: string;
+  /** Aligns the row with neighbours that start with a disc. */
+  hasDisc?: boolean;
 }
 
 /** The room, source, accuracy and age of a fix. */
-export function PositionRow({ systemId, fix, emptyText }: PositionRowProps) {
+export function PositionRow({ systemId, fix, emptyText, hasDisc }: PositionRowProps) {
   const { t } = useTranslation();
   const summary = useServerClockValue(
     systemId,
@@ -28,6 +30,7 @@ export function PositionRow({ systemId, fix, emptyText }: PositionRowProps) {
   return (
     <ListRow
       icon="locationPin"
+      leading={hasDisc ? <RowDisc icon="locationPin" /> : undefined}
       title={(fix && describeRoom(t, fix)) ?? t('loneWorker.position.title')}
       subtitle={summary ?? emptyText}
     />
