@@ -1,23 +1,37 @@
 import { captureScreen, expect, ROUTINE_CALL, test } from '../support';
 import { dialNumber, expectCallStatus, getCallControl, openCallSection } from '../support/calls';
 
-test('calls', async ({ installation, openPhone, connectColleague }) => {
+test('phone book and keypad', async ({ openPhone, connectColleague }) => {
   await connectColleague('a.costa');
   const phone = await openPhone('m.keller');
-  const { page } = phone;
+  await openCallSection(phone, 'Recent');
+  await captureScreen(phone, 'call-recent-empty');
   await openCallSection(phone, 'Phone book');
   await expect(phone.getRow('On duty').first()).toBeVisible();
   await captureScreen(phone, 'call-phone-book');
+  await phone.getField('Name, number or room').fill('xyz');
+  await captureScreen(phone, 'call-no-match');
   await phone.getField('Name, number or room').fill('mull');
   await phone.press('Call Dr. Jürgen Müller');
   await captureScreen(phone, 'call-contact');
-  await phone.getRow('home · External').click();
+  await phone.getRow('Home · External').click();
   await captureScreen(phone, 'call-external');
   await phone.press('End call');
 
   await openCallSection(phone, 'Keypad');
+  await captureScreen(phone, 'call-keypad-empty');
   await phone.getField('Phone number').fill('41');
   await captureScreen(phone, 'call-keypad');
+  await phone.getField('Phone number').fill('112');
+  await captureScreen(phone, 'call-keypad-emergency');
+  await openCallSection(phone, 'Phone book');
+  await phone.setOffline(true);
+  await captureScreen(phone, 'call-phone-book-offline');
+});
+
+test('calls', async ({ installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  const { page } = phone;
   await dialNumber(phone, '4486');
   await expectCallStatus(phone, 'Busy');
   await captureScreen(phone, 'call-busy');
@@ -44,6 +58,9 @@ test('calls', async ({ installation, openPhone, connectColleague }) => {
 
   await openCallSection(phone, 'Recent');
   await captureScreen(phone, 'call-recent');
+  await phone.press('Clear recent calls');
+  await captureScreen(phone, 'call-recent-clear-dialog');
+  await phone.press('Cancel');
   await page.evaluate(() => window.klaxa.device.pbx.setStatus('unreachable'));
   await dialNumber(phone, '+49 30 23125104');
   await captureScreen(phone, 'call-pbx-unreachable');

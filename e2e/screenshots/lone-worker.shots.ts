@@ -15,6 +15,9 @@ test('monitoring', async ({ openPhone }) => {
   await captureScreen(phone, 'lone-worker-blocked');
   await phone.getRow('Location is blocked').click();
   await captureScreen(phone, 'lone-worker-off');
+  await phone.getRow('Check in every').click();
+  await captureScreen(phone, 'lone-worker-interval-sheet');
+  await phone.page.getByRole('radio', { name: '30 min' }).click();
   await phone.getRow('Tracking stops in the background').click();
   await setLocation(phone, LOCATION_SCENARIOS.boilerRoom);
   await startMonitoring(phone);
@@ -52,6 +55,8 @@ test('SOS', async ({ openPhone }) => {
   await responder.press('Acknowledge');
   await expect(worker.getText('Help is coming')).toBeVisible();
   await captureScreen(worker, 'lone-worker-help-coming');
+  await worker.press('Report false alarm');
+  await captureScreen(worker, 'lone-worker-false-alarm-dialog');
   await responder.getRow('SOS from Jonas Weber').click();
   await expect(getMapFrame(responder).getByText('Boiler room')).toBeVisible();
   await captureScreen(responder, 'emergency-detail');

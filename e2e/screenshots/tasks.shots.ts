@@ -1,6 +1,6 @@
 import { seedHospital } from '../../dev/seed/seedHospital';
 import { captureScreen, expect, SAMPLE_ALARMS, test } from '../support';
-import { openTask, SAMPLE_TASKS, takePhoto } from '../support/tasks';
+import { createTask, openTask, SAMPLE_TASKS, takePhoto } from '../support/tasks';
 
 test('task list and detail', async ({ installation, openPhone }) => {
   await seedHospital(installation);
@@ -17,6 +17,12 @@ test('task list and detail', async ({ installation, openPhone }) => {
   await captureScreen(phone, 'task-list');
 
   await phone.getRow(SAMPLE_TASKS.fridge.title).click();
+  await phone.press('Add photo');
+  await captureScreen(phone, 'photo-sources-sheet');
+  await phone.page.getByLabel('Close', { exact: true }).click({ position: { x: 10, y: 10 } });
+  await phone.press('Reject');
+  await captureScreen(phone, 'task-reject-dialog');
+  await phone.press('Cancel');
   await phone.press('Accept');
   await captureScreen(phone, 'task-accepted');
   await phone.page.route('**/attachments', route =>
@@ -43,9 +49,27 @@ test('task list and detail', async ({ installation, openPhone }) => {
   await captureScreen(phone, 'alarm-composer');
 });
 
+test('identification', async ({ installation, openPhone }) => {
+  await createTask(installation, SAMPLE_TASKS.transport);
+  const phone = await openPhone('m.keller');
+  await phone.page.evaluate(() => window.klaxa.device.biometrics.setOutcome('match'));
+  await openTask(phone, SAMPLE_TASKS.transport.title);
+  await phone.setOffline(true);
+  await phone.press('Accept');
+  await captureScreen(phone, 'pin-empty');
+  for (const pin of ['0001', '0002', '0003']) await phone.enterPin(pin);
+  await captureScreen(phone, 'pin-locked');
+  await phone.advanceClock(60_000);
+  await phone.press('Use fingerprint or face');
+  await expect(phone.getButton('Start')).toBeVisible();
+  await captureScreen(phone, 'task-pending-sync');
+});
+
 test('launching and raising', async ({ openPhone }) => {
   const phone = await openPhone('m.keller');
   await phone.press('Raise alarm');
+  await phone.press('Raise alarm');
+  await captureScreen(phone, 'raise-alarm-errors');
   await phone.page.getByRole('radio', { name: 'Resuscitation' }).click();
   await phone.getField('Location').fill('Ward 3 · Room 104');
   await captureScreen(phone, 'raise-alarm');
@@ -68,6 +92,7 @@ test('launching and raising', async ({ openPhone }) => {
   await phone.page.evaluate(() => window.klaxa.device.appLifecycle.setForeground(true));
   await captureScreen(phone, 'camera');
   await phone.press('Take photo');
+  await captureScreen(phone, 'camera-review');
   await phone.press('Use photo');
   await captureScreen(phone, 'task-new');
   await phone.press('Back');

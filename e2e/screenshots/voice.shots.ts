@@ -1,4 +1,5 @@
 import { captureScreen, expect, SAMPLE_ALARMS, test } from '../support';
+import { openCallSection } from '../support/calls';
 import {
   holdTalkButton,
   joinChannel,
@@ -43,6 +44,22 @@ test('conference and talk', async ({ installation, openPhone }) => {
   await captureScreen(mia, 'conference-offline');
 });
 
+test('talk without a server or a microphone', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
+  const channelsUrl = '**/voice/channels';
+  await phone.page.route(channelsUrl, () => undefined);
+  await openCallSection(phone, 'Talk');
+  await captureScreen(phone, 'talk-loading');
+  await phone.page.route(channelsUrl, route => route.abort());
+  await expect(phone.getText("Channels can't be loaded")).toBeVisible();
+  await captureScreen(phone, 'talk-error');
+  await phone.page.evaluate(() => {
+    window.klaxa.device.permissions.setStatus('microphone', 'blocked');
+    window.klaxa.device.appLifecycle.setForeground(true);
+  });
+  await captureScreen(phone, 'talk-microphone-blocked');
+});
+
 test('baby phone', async ({ openPhone }) => {
   const listener = await openPhone('m.keller');
   const parent = await openPhone('b.okafor');
@@ -68,6 +85,9 @@ test('baby phone', async ({ openPhone }) => {
   );
   await captureScreen(listener, 'baby-phone-listen');
   await captureScreen(parent, 'baby-phone-parent');
+  await listener.press('Stop listening');
+  await captureScreen(listener, 'baby-phone-stop-dialog');
+  await listener.press('Cancel');
   await parent.press('Listen in');
   await expect(listener.getText('A parent is listening in')).toBeVisible();
   await captureScreen(listener, 'baby-phone-listened-in');
