@@ -1,4 +1,4 @@
-import { captureScreen, expect, ROUTINE_CALL, test } from '../support';
+import { captureDialog, captureScreen, expect, ROUTINE_CALL, test } from '../support';
 import { dialNumber, expectCallStatus, getCallControl, openCallSection } from '../support/calls';
 
 test('phone book and keypad', async ({ openPhone, connectColleague }) => {
@@ -58,9 +58,11 @@ test('calls', async ({ installation, openPhone }) => {
 
   await openCallSection(phone, 'Recent');
   await captureScreen(phone, 'call-recent');
-  await phone.press('Clear recent calls');
-  await captureScreen(phone, 'call-recent-clear-dialog');
-  await phone.press('Cancel');
+  await captureDialog(
+    phone,
+    'call-recent-clear-dialog',
+    phone.getButton('Clear recent calls').last(),
+  );
   await page.evaluate(() => window.klaxa.device.pbx.setStatus('unreachable'));
   await dialNumber(phone, '+49 30 23125104');
   await captureScreen(phone, 'call-pbx-unreachable');

@@ -1,5 +1,5 @@
 import { LOCATION_SCENARIOS } from '../../dev/fakes/fakeLocation';
-import { captureScreen, expect, test } from '../support';
+import { captureDialog, captureScreen, expect, test } from '../support';
 import {
   getMapFrame,
   pressSos,
@@ -55,8 +55,11 @@ test('SOS', async ({ openPhone }) => {
   await responder.press('Acknowledge');
   await expect(worker.getText('Help is coming')).toBeVisible();
   await captureScreen(worker, 'lone-worker-help-coming');
-  await worker.press('Report false alarm');
-  await captureScreen(worker, 'lone-worker-false-alarm-dialog');
+  await captureDialog(
+    worker,
+    'lone-worker-false-alarm-dialog',
+    worker.getButton('Report false alarm').last(),
+  );
   await responder.getRow('SOS from Jonas Weber').click();
   await expect(getMapFrame(responder).getByText('Boiler room')).toBeVisible();
   await captureScreen(responder, 'emergency-detail');

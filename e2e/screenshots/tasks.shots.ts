@@ -1,5 +1,5 @@
 import { seedHospital } from '../../dev/seed/seedHospital';
-import { captureScreen, expect, SAMPLE_ALARMS, test } from '../support';
+import { captureDialog, captureScreen, expect, SAMPLE_ALARMS, test } from '../support';
 import { createTask, openTask, SAMPLE_TASKS, takePhoto } from '../support/tasks';
 
 test('task list and detail', async ({ installation, openPhone }) => {
@@ -20,9 +20,7 @@ test('task list and detail', async ({ installation, openPhone }) => {
   await phone.press('Add photo');
   await captureScreen(phone, 'photo-sources-sheet');
   await phone.page.getByLabel('Close', { exact: true }).click({ position: { x: 10, y: 10 } });
-  await phone.press('Reject');
-  await captureScreen(phone, 'task-reject-dialog');
-  await phone.press('Cancel');
+  await captureDialog(phone, 'task-reject-dialog', phone.getButton('Reject').last());
   await phone.press('Accept');
   await captureScreen(phone, 'task-accepted');
   await phone.page.route('**/attachments', route =>
@@ -73,9 +71,7 @@ test('launching and raising', async ({ openPhone }) => {
   await phone.page.getByRole('radio', { name: 'Resuscitation' }).click();
   await phone.getField('Location').fill('Ward 3 · Room 104');
   await captureScreen(phone, 'raise-alarm');
-  await phone.press('Raise alarm');
-  await captureScreen(phone, 'raise-alarm-confirmation');
-  await phone.press('Cancel');
+  await captureDialog(phone, 'raise-alarm-confirmation', phone.getButton('Raise alarm').last());
   await phone.press('Back');
 
   await phone.getTab('Tasks').click();

@@ -1,4 +1,4 @@
-import { captureScreen, expect, SAMPLE_ALARMS, test } from '../support';
+import { captureDialog, captureScreen, expect, SAMPLE_ALARMS, test } from '../support';
 import { openCallSection } from '../support/calls';
 import {
   holdTalkButton,
@@ -85,9 +85,11 @@ test('baby phone', async ({ openPhone }) => {
   );
   await captureScreen(listener, 'baby-phone-listen');
   await captureScreen(parent, 'baby-phone-parent');
-  await listener.press('Stop listening');
-  await captureScreen(listener, 'baby-phone-stop-dialog');
-  await listener.press('Cancel');
+  await captureDialog(
+    listener,
+    'baby-phone-stop-dialog',
+    listener.getButton('Stop listening').last(),
+  );
   await parent.press('Listen in');
   await expect(listener.getText('A parent is listening in')).toBeVisible();
   await captureScreen(listener, 'baby-phone-listened-in');
