@@ -1,6 +1,6 @@
-export * from './ensurePermission';
 export * from './hooks';
 export * from './ownedItems';
+export * from './permissions';
 export * from './persistSlice';
 export * from './processes';
 export type * from './types';

@@ -26,9 +26,6 @@ export const systemsSlice = createSlice({
       const system = state.items.find(({ id }) => id === payload.id);
       if (system) Object.assign(system, payload);
     },
-    forcedSignOutDismissed(state, { payload }: PayloadAction<{ systemId: string }>) {
-      removeForcedSignOut(state, payload.systemId);
-    },
   },
   extraReducers: builder => {
     builder.addCase(systemSignedOut, (state, { payload: { systemId, reason } }) => {
@@ -40,5 +37,5 @@ export const systemsSlice = createSlice({
   },
 });
 
-export const { systemsLoaded, systemSignedIn, systemUpdated, forcedSignOutDismissed } =
+export const { systemsLoaded, systemSignedIn, systemUpdated } =
   systemsSlice.actions;

@@ -27,7 +27,7 @@ export interface AlarmSystem {
   databaseEpoch?: string;
 }
 
-/** A session that the server ended. It remains until the user signs in again or dismisses it. */
+/** A session that the server ended. It remains until the user signs in again or signs out. */
 export interface ForcedSignOut {
   system: AlarmSystem;
   reason: SessionRefusal;

@@ -6,7 +6,7 @@ import type {
   RtpSender,
   WebRtc,
 } from '../../../shared/device';
-import type { Unsubscribe } from '../../../shared/lib';
+import { createSerialQueue, type Unsubscribe } from '../../../shared/lib';
 import type { SignalFrame } from '../model/types';
 
 const CONNECT_TIMEOUT_MS = 12_000;
@@ -46,7 +46,7 @@ export class Peer {
   private hasRemoteDescription = false;
   private isClosed = false;
   private deadlineMs: number;
-  private lastOperation = Promise.resolve();
+  private readonly enqueueTask = createSerialQueue(error => this.reportError(error));
   private cancelBatchTimer: Unsubscribe | undefined;
 
   constructor(readonly options: PeerOptions) {
@@ -154,9 +154,7 @@ export class Peer {
   }
 
   private enqueueOperation(operation: () => Promise<void>): void {
-    this.lastOperation = this.lastOperation
-      .then(() => (this.isClosed ? undefined : operation()))
-      .catch(error => this.reportError(error));
+    void this.enqueueTask(() => (this.isClosed ? undefined : operation()));
   }
 
   // Operations that are in flight when the connection closes reject.

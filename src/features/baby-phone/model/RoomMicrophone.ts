@@ -1,6 +1,7 @@
 import { RoomConnection, type RoomTarget } from '../../../entities/voice-room';
 import type { AudioLease } from '../../../shared/audio';
 import type { LevelSample } from '../../../shared/device';
+import { createSerialQueue, type EnqueueTask } from '../../../shared/lib';
 import type { AppServices } from '../../../shared/store';
 
 const SAMPLE_TIMEOUT_MS = 5000;
@@ -24,23 +25,24 @@ interface Source {
  */
 export class RoomMicrophone {
   private readonly lease: AudioLease;
+  private readonly enqueueTransition: EnqueueTask;
   private source: Source = { kind: 'none', startedAtMs: 0 };
   private lastSampleAtMs = 0;
   private listenInRetryAtMs = 0;
   private isListenedIn = false;
   private isStopped = false;
-  private lastTransition = Promise.resolve();
 
   constructor(
     private readonly services: AppServices,
     private readonly target: RoomTarget,
     private readonly onSample: (sample: LevelSample) => void,
   ) {
+    this.enqueueTransition = createSerialQueue(services.device.crashReporter.reportError);
     this.lease = services.audio.acquire('babyPhone', {
       onSuspend: () => this.updateSource(),
       onResume: () => this.updateSource(),
     });
-    this.lastTransition = this.lease.activation.then(() => undefined);
+    void this.enqueueTransition(() => this.lease.activation);
     void this.updateSource();
   }
 
@@ -51,10 +53,7 @@ export class RoomMicrophone {
 
   /** Starts the source that is due, and restarts one that has stalled. Call it periodically. */
   updateSource(): Promise<void> {
-    this.lastTransition = this.lastTransition
-      .then(() => this.replaceSourceIfDue())
-      .catch(this.services.device.crashReporter.reportError);
-    return this.lastTransition;
+    return this.enqueueTransition(() => this.replaceSourceIfDue());
   }
 
   async stop(): Promise<void> {

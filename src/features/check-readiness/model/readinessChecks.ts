@@ -1,4 +1,5 @@
 import type { DeviceServices, PermissionStatus, SystemSettingName } from '../../../shared/device';
+import { requestOrOpenSettings } from '../../../shared/store';
 
 export type DeviceCheckName = 'notifications' | 'localNetwork' | SystemSettingName;
 
@@ -59,8 +60,7 @@ export async function fixDeviceCheck(
 ): Promise<void> {
   if (name !== 'notifications' && name !== 'localNetwork')
     return systemSettings.requestChange(name);
-  const isRequestable = (await permissions.getStatus(name)) === 'requestable';
-  // Android reports `blocked` only as the result of a request.
-  if (!isRequestable || (await permissions.requestAccess(name)) === 'blocked')
-    await permissions.openSettings();
+  // iOS always reports `localNetwork` as granted, so only its settings show the real state.
+  if (isGranted(await permissions.getStatus(name))) await permissions.openSettings();
+  else await requestOrOpenSettings(permissions, name);
 }

@@ -5,7 +5,7 @@ import {
   type SystemsState,
 } from '../../../entities/system';
 import { ApiError, systemSynchronised } from '../../../shared/api';
-import { combineUnsubscribes, repeatOnClock } from '../../../shared/lib';
+import { combineUnsubscribes, createSerialQueue, repeatOnClock } from '../../../shared/lib';
 import { watchAction, type ProcessThunk } from '../../../shared/store';
 import { listChecks, readDeviceChecks } from './readinessChecks';
 
@@ -17,7 +17,11 @@ type State = SystemsState & ConnectionsState;
 function reportToSystem(systemId: string): ProcessThunk<State> {
   return (dispatch, getState, { api, device }) => {
     let reportedChecks: string | undefined;
-    let lastReport = Promise.resolve();
+    // One request at a time, so that an older report cannot overwrite a newer one.
+    const enqueueTask = createSerialQueue(error => {
+      // After a failed request, the next trigger sends the report again.
+      if (!(error instanceof ApiError)) device.crashReporter.reportError(error);
+    });
 
     async function reportIfChanged(): Promise<void> {
       if (!selectIsOnline(getState(), systemId)) return;
@@ -31,14 +35,7 @@ function reportToSystem(systemId: string): ProcessThunk<State> {
       reportedChecks = failedChecks.join();
     }
 
-    /** One request at a time, so that an older report cannot overwrite a newer one. */
-    function enqueueReport(): void {
-      lastReport = lastReport.then(reportIfChanged).catch(error => {
-        // After a failed request, the next trigger sends the report again.
-        if (!(error instanceof ApiError)) device.crashReporter.reportError(error);
-      });
-    }
-
+    const enqueueReport = () => void enqueueTask(reportIfChanged);
     return combineUnsubscribes(
       dispatch(watchAction(systemSynchronised, enqueueReport)),
       device.appLifecycle.subscribe(enqueueReport),

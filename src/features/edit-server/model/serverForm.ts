@@ -26,5 +26,4 @@ export const serverFormSchema = z.object({
     .transform((address, context) => (address ? toBaseUrl(address, context) : undefined)),
 });
 
-export type ServerFormInput = z.input<typeof serverFormSchema>;
 export type ServerFormValues = z.output<typeof serverFormSchema>;

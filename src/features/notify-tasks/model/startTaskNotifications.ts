@@ -3,7 +3,7 @@ import type { SystemsState } from '../../../entities/system';
 import { selectTasks, type TaskViewsState } from '../../../entities/task';
 import { readStoredValue, writeStoredValue } from '../../../shared/db';
 import type { NotificationResponse } from '../../../shared/device';
-import { combineUnsubscribes } from '../../../shared/lib';
+import { combineUnsubscribes, createSerialQueue } from '../../../shared/lib';
 import { watchLanguage, watchState, type AppThunk, type ProcessThunk } from '../../../shared/store';
 import {
   createNotification,
@@ -56,14 +56,12 @@ const selectNoticeSignature = createSelector([selectTaskNotices], notices =>
 /** Posts each task notice once, across restarts, and removes it when it no longer applies. */
 export function startTaskNotifications(): ProcessThunk<State> {
   return (dispatch, _getState, { device }) => {
-    let lastUpdate = Promise.resolve();
-    const queueUpdate = (update: AppThunk<State>) => {
-      lastUpdate = lastUpdate.then(() => dispatch(update)).catch(device.crashReporter.reportError);
-    };
-    queueUpdate(updateNotifications());
+    const enqueueTask = createSerialQueue(device.crashReporter.reportError);
+    const enqueueUpdate = (update: AppThunk<State>) => enqueueTask(() => dispatch(update));
+    void enqueueUpdate(updateNotifications());
     return combineUnsubscribes(
-      dispatch(watchState(selectNoticeSignature, () => queueUpdate(updateNotifications()))),
-      dispatch(watchLanguage(() => queueUpdate(translatePostedNotifications()))),
+      dispatch(watchState(selectNoticeSignature, () => enqueueUpdate(updateNotifications()))),
+      dispatch(watchLanguage(() => enqueueUpdate(translatePostedNotifications()))),
     );
   };
 }

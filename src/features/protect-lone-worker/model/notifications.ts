@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { formatTime } from '../../../shared/i18n';
 import type { NotificationRequest, NotificationResponse } from '../../../shared/device';
-import { combineUnsubscribes } from '../../../shared/lib';
+import { combineUnsubscribes, createSerialQueue } from '../../../shared/lib';
 import type { RouteTarget } from '../../../shared/navigation';
 import { watchLanguage, watchState, type ProcessThunk } from '../../../shared/store';
 import { getPhaseStarts, getWallClockTimes } from './rules';
@@ -46,11 +46,8 @@ function describeEmergency(t: TFunction, { status, responders }: Emergency, isOf
 export function startNotifications(): ProcessThunk<LoneWorkerState> {
   return (dispatch, getState, { device, i18n: { t } }) => {
     const { alarmPlayer, clock, crashReporter, notifications } = device;
-    // One chain, so that a cancellation never overtakes the next notification with its id.
-    let lastUpdate = Promise.resolve();
-    const enqueueUpdate = (update: () => Promise<void>) => {
-      lastUpdate = lastUpdate.then(update).catch(crashReporter.reportError);
-    };
+    // One queue, so that a cancellation never overtakes the next notification with its id.
+    const enqueueUpdate = createSerialQueue(crashReporter.reportError);
 
     function createStatusContent(state: LoneWorkerState) {
       const emergency = selectActiveEmergency(state);
@@ -105,15 +102,16 @@ export function startNotifications(): ProcessThunk<LoneWorkerState> {
     }
 
     function updateAlerts() {
-      enqueueUpdate(() => updateAlert('reminder'));
-      enqueueUpdate(() => updateAlert('grace'));
+      void enqueueUpdate(() => updateAlert('reminder'));
+      void enqueueUpdate(() => updateAlert('grace'));
     }
 
     async function handleResponse({ notificationId, actionId }: NotificationResponse) {
       if (!Object.values(NOTIFICATION_IDS).includes(notificationId)) return;
       if (actionId === 'checkIn') await dispatch(checkIn());
       if (actionId === 'sos') await dispatch(sendSos());
-      await lastUpdate;
+      // The OS may suspend the app once this resolves, so the queued updates must finish first.
+      await enqueueUpdate(() => undefined);
     }
 
     const selectStatusKey = (state: LoneWorkerState) => JSON.stringify(createStatusContent(state));
@@ -123,7 +121,7 @@ export function startNotifications(): ProcessThunk<LoneWorkerState> {
     };
 
     function updateNotifications() {
-      enqueueUpdate(updateStatus);
+      void enqueueUpdate(updateStatus);
       updateAlerts();
     }
 

@@ -5,7 +5,7 @@ import {
   type Alarm,
   type AlarmsState,
 } from '../../../entities/alarm';
-import type { SystemsState } from '../../../entities/system';
+import { getServerNowMs, type SystemsState } from '../../../entities/system';
 import { isOwnerSignedIn, selectOwner, type AppThunk } from '../../../shared/store';
 import type { HistoryFilter } from './matching';
 
@@ -22,7 +22,7 @@ export function fetchHistoryPage(
   filter: HistoryFilter & { cursor?: string },
   signal?: AbortSignal,
 ): AppThunk<State, Promise<HistoryPage>> {
-  return async (dispatch, getState, { api, device }) => {
+  return async (dispatch, getState, { api }) => {
     const owner = selectOwner(getState(), systemId);
     const { items, nextCursor } = await api.request(systemId, 'get', '/alarms', {
       query: { ...filter, isCleared: true },
@@ -30,7 +30,7 @@ export function fetchHistoryPage(
       signal,
     });
     if (!owner || !isOwnerSignedIn(getState(), owner)) return { alarms: [] };
-    const receivedAt = new Date(device.clock.getNowMs()).toISOString();
+    const receivedAt = new Date(dispatch(getServerNowMs(systemId))).toISOString();
     dispatch(storeAlarms({ ...owner, records: items, receivedAt }));
     return {
       alarms: items.map(item => ({ ...item, systemId, receivedAt })),

@@ -10,7 +10,7 @@ import {
   type CallRecord,
 } from '../../../entities/call';
 import type { NotificationRequest, NotificationResponse } from '../../../shared/device';
-import { combineUnsubscribes } from '../../../shared/lib';
+import { combineUnsubscribes, createSerialQueue } from '../../../shared/lib';
 import {
   keepNotificationTranslated,
   watchAction,
@@ -61,12 +61,11 @@ export function startCallNotifications(): ProcessThunk<TelephonyState> {
   return (dispatch, getState, { device, i18n }) => {
     const { alarmPlayer, appLifecycle, crashReporter, notifications } = device;
     // Serialised, because a cancellation that overtook its post would leave the notification behind.
-    let lastUpdate = Promise.resolve();
+    const enqueueUpdate = createSerialQueue(crashReporter.reportError);
     let buildMissedCallRequest: (() => NotificationRequest) | undefined;
 
     function updateCallNotification(): void {
-      lastUpdate = lastUpdate
-        .then(() => {
+      void enqueueUpdate(() => {
           const call = selectActiveCall(getState());
           if (!call || call.isConference || appLifecycle.isInForeground()) {
             return notifications.cancel(CALL_NOTIFICATION_ID);
@@ -74,8 +73,7 @@ export function startCallNotifications(): ProcessThunk<TelephonyState> {
           return notifications.post(
             describeCall(i18n.t, call, !alarmPlayer.isReliableInBackground()),
           );
-        })
-        .catch(crashReporter.reportError);
+        });
     }
 
     async function handleResponse({ notificationId, actionId }: NotificationResponse) {

@@ -1,7 +1,7 @@
 import { combineUnsubscribes } from '../../../shared/lib';
 import type { ProcessThunk } from '../../../shared/store';
+import { startCallHistory } from './startCallHistory';
 import { startCallNotifications } from './startCallNotifications';
-import { startCallRecording } from './startCallRecording';
 import { startCallSignals } from './startCallSignals';
 import { startLines } from './startLines';
 import type { TelephonyState } from './types';
@@ -9,7 +9,7 @@ import type { TelephonyState } from './types';
 export function startTelephony(): ProcessThunk<TelephonyState> {
   return dispatch =>
     combineUnsubscribes(
-      dispatch(startCallRecording()),
+      dispatch(startCallHistory()),
       dispatch(startCallSignals()),
       dispatch(startCallNotifications()),
       dispatch(startLines()),

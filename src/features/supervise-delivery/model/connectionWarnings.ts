@@ -1,13 +1,13 @@
 import {
+  runForEachSystem,
   selectForcedSignOuts,
   selectIsOnDuty,
   selectIsOnline,
-  selectSystems,
   systemSignedIn,
   systemSignedOut,
 } from '../../../entities/system';
 import { combineUnsubscribes, type Unsubscribe } from '../../../shared/lib';
-import { runWhile, watchAction, watchState, type ProcessThunk } from '../../../shared/store';
+import { runWhile, watchAction, type ProcessThunk } from '../../../shared/store';
 import { raiseWarning } from './raiseWarning';
 import type { DeliveryState } from './types';
 
@@ -35,30 +35,13 @@ function startOutageWarning(systemId: string, systemName: string): ProcessThunk<
 
 /** Warns once for each outage of a system in which the user is on duty. */
 export function startOutageWarnings(): ProcessThunk<DeliveryState> {
-  return (dispatch, getState, { device }) => {
-    const stopFunctionsBySystemId = new Map<string, Unsubscribe>();
-
-    function watchNewSystems() {
-      for (const { id, profile } of selectSystems(getState())) {
-        if (stopFunctionsBySystemId.has(id)) continue;
-        // An earlier process may have ended during an outage.
-        device.notifications
-          .cancel(getOutageNotificationId(id))
-          .catch(device.crashReporter.reportError);
-        const selectIsInOutage = (state: DeliveryState) =>
-          selectIsOnDuty(state, id) && !selectIsOnline(state, id);
-        const stop = dispatch(
-          runWhile(selectIsInOutage, () => startOutageWarning(id, profile.name)),
-        );
-        stopFunctionsBySystemId.set(id, stop);
-      }
-    }
-
-    watchNewSystems();
-    return combineUnsubscribes(dispatch(watchState(selectSystems, watchNewSystems)), () =>
-      stopFunctionsBySystemId.forEach(stop => stop()),
-    );
-  };
+  return runForEachSystem<DeliveryState>(({ id, profile }) => (dispatch, _getState, { device }) => {
+    // An earlier process may have ended during an outage.
+    device.notifications.cancel(getOutageNotificationId(id)).catch(device.crashReporter.reportError);
+    const selectIsInOutage = (state: DeliveryState) =>
+      selectIsOnDuty(state, id) && !selectIsOnline(state, id);
+    return dispatch(runWhile(selectIsInOutage, () => startOutageWarning(id, profile.name)));
+  });
 }
 
 /** Warns when a server ends the session, and until the user has signed in again. */

@@ -53,7 +53,7 @@ function reportToTimeline(record: CallRecord): AppThunk<TelephonyState> {
 }
 
 /** Keeps Recent on the phone, and reports the calls that belong to an alarm to its timeline. */
-export function startCallRecording(): ProcessThunk<TelephonyState> {
+export function startCallHistory(): ProcessThunk<TelephonyState> {
   return (dispatch, getState, { device }) => {
     const selectEndedCallId = (state: TelephonyState) => {
       const call = selectCurrentCall(state);
