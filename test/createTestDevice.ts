@@ -1,5 +1,6 @@
 import initSqlJs from 'sql.js';
 import WebSocket from 'ws';
+import type { FakeClock } from '../dev/fakes/clock';
 import { createFakeDevice } from '../dev/fakes/createFakeDevice';
 import { createSqlJsDatabase } from '../dev/fakes/storage';
 import type { OpenSocket } from '../src/shared/device';
@@ -23,9 +24,9 @@ export async function createTestDatabase() {
 }
 
 /** A device for Node: stand-ins, real SQLite and real sockets. It loads no React Native. */
-export async function createTestDevice(overrides = {}) {
+export async function createTestDevice(overrides: { clock?: FakeClock } = {}) {
   return {
-    ...createFakeDevice(),
+    ...createFakeDevice(overrides.clock),
     database: await createTestDatabase(),
     openSocket: openNodeSocket,
     ...overrides,

@@ -1,7 +1,4 @@
 import { createFakeClock } from '../dev/fakes/clock';
-import { createFakeAlertServices } from '../dev/fakes/fakeAlertServices';
-import { createFakeTelephonyServices } from '../dev/fakes/fakeTelephony';
-import { createFakeAppLifecycle } from '../dev/fakes/phone';
 import { startRuntime } from '../src/app/runtime/startRuntime';
 import { selectCallRecords, selectCurrentCall, selectLine } from '../src/entities/call';
 import { selectHasDirectory } from '../src/entities/contact';
@@ -27,13 +24,7 @@ export type CallingPhone = Awaited<ReturnType<typeof startCallingPhone>>;
 /** The call and contact processes of a signed-in phone, with the stand-in PBX and a manual clock. */
 export async function startCallingPhone() {
   const clock = createFakeClock();
-  const appLifecycle = createFakeAppLifecycle();
-  const device = await createTestDevice({
-    ...createFakeAlertServices(clock, appLifecycle),
-    ...createFakeTelephonyServices(clock),
-    appLifecycle,
-    clock,
-  });
+  const device = await createTestDevice({ clock });
   const system = await StandInSystem.start({ clock });
   const settings: ApiSchemas['TelephonySettings'] = {
     dialPlan: { ...FALLBACK_DIAL_PLAN, country: 'DE', trunkPrefix: '0' },

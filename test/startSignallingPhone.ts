@@ -1,6 +1,4 @@
 import { createFakeClock } from '../dev/fakes/clock';
-import { createFakeAlertServices } from '../dev/fakes/fakeAlertServices';
-import { createFakeAppLifecycle } from '../dev/fakes/phone';
 import { startPushDelivery } from '../src/app/runtime/startPushDelivery';
 import { startRuntime } from '../src/app/runtime/startRuntime';
 import { selectAlarm } from '../src/entities/alarm';
@@ -29,13 +27,8 @@ export type SignallingPhone = Awaited<ReturnType<typeof startSignallingPhone>>;
 /** The signalling processes of an on-duty phone in the background, on a manual clock. */
 export async function startSignallingPhone() {
   const clock = createFakeClock();
-  const appLifecycle = createFakeAppLifecycle();
-  appLifecycle.setForeground(false);
-  const device = await createTestDevice({
-    ...createFakeAlertServices(clock, appLifecycle),
-    appLifecycle,
-    clock,
-  });
+  const device = await createTestDevice({ clock });
+  device.appLifecycle.setForeground(false);
   const system = await StandInSystem.start({ clock });
 
   async function waitUntilStored(alarm: Alarm): Promise<Alarm> {

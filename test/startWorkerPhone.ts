@@ -1,7 +1,6 @@
 import { combineSlices } from '@reduxjs/toolkit';
 import { createFakeClock } from '../dev/fakes/clock';
-import { createFakeAlertServices } from '../dev/fakes/fakeAlertServices';
-import { createFakeAppLifecycle, OFFLINE_STATE, WIFI_STATE } from '../dev/fakes/phone';
+import { OFFLINE_STATE, WIFI_STATE } from '../dev/fakes/phone';
 import { startRuntime } from '../src/app/runtime/startRuntime';
 import { alarmsSlice } from '../src/entities/alarm';
 import { pendingActionsSlice } from '../src/entities/pending-action';
@@ -53,12 +52,7 @@ export type WorkerPhone = Awaited<ReturnType<typeof startWorkerPhone>>;
 /** The lone worker processes on a manual clock, at a site whose interval is 5 minutes. */
 export async function startWorkerPhone() {
   const clock = createFakeClock();
-  const appLifecycle = createFakeAppLifecycle();
-  const device = await createTestDevice({
-    ...createFakeAlertServices(clock, appLifecycle),
-    appLifecycle,
-    clock,
-  });
+  const device = await createTestDevice({ clock });
   const system = await StandInSystem.start({ clock, hasStandby: false });
   const reports: ApiSchemas['WorkerReport'][] = [];
   system.routes.set('GET /lone-worker/settings', () => ({ body: SETTINGS }));

@@ -22,9 +22,8 @@ import { createFakeSecureStore } from './storage';
  * The stand-ins that run both in Node and in the browser, with their controls. The caller adds the
  * services that depend on its environment.
  */
-export function createFakeDevice() {
+export function createFakeDevice(clock = createFakeClock({ isRunning: true })) {
   const appLifecycle = createFakeAppLifecycle();
-  const clock = createFakeClock({ isRunning: true });
   return {
     ...createFakeAlertServices(clock, appLifecycle),
     ...createFakeTelephonyServices(clock),
@@ -45,5 +44,3 @@ export function createFakeDevice() {
     MapFrame: FakeMapFrame,
   } satisfies Partial<DeviceServices>;
 }
-
-export type FakeDevice = ReturnType<typeof createFakeDevice>;

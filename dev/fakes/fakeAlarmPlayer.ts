@@ -6,7 +6,7 @@ import type {
   ToneName,
 } from '../../src/shared/device';
 
-export const FAKE_PLAYBACK_DURATION_MS = 2000;
+const FAKE_PLAYBACK_DURATION_MS = 2000;
 
 export interface FakeAlarmPlayer extends AlarmPlayer {
   playedSounds: (SoundSource & PlaybackOptions)[];

@@ -1,7 +1,7 @@
 import type { DeviceServices, LevelSample, WebRtc } from '../../src/shared/device';
 
 /** A level meter that reports only the samples that a test emits. */
-export function createFakeLevelMeter() {
+function createFakeLevelMeter() {
   let listener: ((sample: LevelSample) => void) | undefined;
   let startCount = 0;
   return {

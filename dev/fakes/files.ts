@@ -40,7 +40,7 @@ export function createFakeFileStorage(blobs: BlobStore = new Map<string, Blob>()
   return { ...storage, listPaths };
 }
 
-export function createFakePhotoLibrary() {
+function createFakePhotoLibrary() {
   let selectedUris: string[] = [];
   const library: PhotoLibrary = {
     pickPhotos: async () => selectedUris,

@@ -25,7 +25,7 @@ function encodeDer(tag: keyof typeof DER_TAGS, ...contents: Buffer[]): Buffer {
 }
 
 /** A minimal Ed25519 certificate for `localhost`, so that no private key is committed. */
-export function createSelfSignedCertificate(): { key: string; cert: string } {
+function createSelfSignedCertificate(): { key: string; cert: string } {
   const { publicKey, privateKey } = generateKeyPairSync('ed25519');
   const algorithm = encodeDer('sequence', encodeDer('oid', Buffer.from('2b6570', 'hex')));
   const commonName = encodeDer(

@@ -16,20 +16,20 @@ export function fillPointSettings(
   settings: PointSettings,
   getValue: GetPlaceholderValue,
 ): PointSettings {
-  const fill = (template?: string) =>
+  const fillTemplate = (template?: string) =>
     (template && fillPlaceholders(template, getValue)) || undefined;
   const { lift } = settings;
   return {
     ...settings,
-    message: fill(settings.message),
-    location: fill(settings.location),
-    bedTerminal: fill(settings.bedTerminal),
-    equipment: fill(settings.equipment),
-    zone: fill(settings.zone),
+    message: fillTemplate(settings.message),
+    location: fillTemplate(settings.location),
+    bedTerminal: fillTemplate(settings.bedTerminal),
+    equipment: fillTemplate(settings.equipment),
+    zone: fillTemplate(settings.zone),
     lift: lift && {
       car: fillPlaceholders(lift.car, getValue),
-      floor: fill(lift.floor),
-      extension: fill(lift.extension),
+      floor: fillTemplate(lift.floor),
+      extension: fillTemplate(lift.extension),
     },
   };
 }

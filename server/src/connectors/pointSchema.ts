@@ -55,6 +55,7 @@ export const connectorShape = {
   silencePriority: alarmRankSchema.default(2),
 };
 
+export const pollIntervalSchema = z.number().min(0.1).max(3600);
 export const silenceTimeoutSchema = z.int().min(5).max(604_800);
 
 export function hasLimits({ lowLimit, highLimit }: PointSettings): boolean {

@@ -14,7 +14,7 @@ export function isShelvable({ type, priority }: Pick<NewAlarm, 'type' | 'priorit
 }
 
 /** A source cannot resend a shorter text, so its text is truncated instead of refused. */
-export function truncateText(text: string, maxLength: number): string {
+function truncateText(text: string, maxLength: number): string {
   return text.length <= maxLength ? text : `${text.slice(0, maxLength - 1)}…`;
 }
 
@@ -27,22 +27,24 @@ function composeMessage({
   condition,
 }: Point): Pick<NewAlarm, 'message' | 'messageText'> {
   const name = truncateText(description.name, MAX_LABEL_LENGTH);
-  const compose = (key: string, message: string, parameters = {}) => ({
+  const createTranslatableMessage = (key: string, message: string, parameters = {}) => ({
     message,
     messageText: { key: `point.${key}`, parameters: { name, ...parameters } },
   });
-  if (condition === 'silent') return compose('silent', `No connection to ${name}`);
-  if (condition === 'fault') return compose('fault', `Sensor fault: ${name}`);
+  if (condition === 'silent')
+    return createTranslatableMessage('silent', `No connection to ${name}`);
+  if (condition === 'fault') return createTranslatableMessage('fault', `Sensor fault: ${name}`);
   const siteMessage = description.message?.trim();
   if (siteMessage) return { message: truncateText(siteMessage, MAX_MESSAGE_LENGTH) };
   if (condition !== 'high' && condition !== 'low') return { message: name };
 
   const limitValue = condition === 'high' ? description.highLimit : description.lowLimit;
-  if (limitValue === undefined) return compose(condition, `${name} too ${condition}`);
+  if (limitValue === undefined)
+    return createTranslatableMessage(condition, `${name} too ${condition}`);
   const limit = `${roundValue(limitValue)} ${description.unit ?? ''}`.trim();
   const direction = condition === 'high' ? 'above' : 'below';
   // The app's text has a no-break space, so that a line never ends between the number and its unit.
-  return compose(direction, `${name} ${direction} ${limit}`, {
+  return createTranslatableMessage(direction, `${name} ${direction} ${limit}`, {
     limit: limit.replace(' ', '\u00a0'),
   });
 }

@@ -67,17 +67,17 @@ export async function storeSipAccounts(
 
   const errors = findDuplicateRows(rows, 'username', value => value.username);
   const accounts = rows.flatMap(({ rowNumber, value }) => {
-    function refuse(message: string) {
+    function rejectRow(message: string) {
       errors.push({ rowNumber, message });
       return [];
     }
     const user = userByName.get(value.username);
-    if (!user) return refuse(`no user has the username "${value.username}"`);
+    if (!user) return rejectRow(`no user has the username "${value.username}"`);
     const username = sipNameSchema.safeParse(value.sipUsername ?? user.extension).data;
     if (!username)
-      return refuse(`"${user.username}" has no usable extension, so a SIP username is needed`);
+      return rejectRow(`"${user.username}" has no usable extension, so a SIP username is needed`);
     const owner = otherOwners.get(username);
-    if (owner) return refuse(`the SIP username "${username}" belongs to "${owner}"`);
+    if (owner) return rejectRow(`the SIP username "${username}" belongs to "${owner}"`);
     const authUsername = value.authUsername ?? username;
     const ha1 = createHash('md5')
       .update(`${authUsername}:${realm}:${value.password}`)

@@ -18,10 +18,7 @@ export interface ParticipantReference {
 }
 
 /** Sends a changed room to its participants, or deletes it if it has none. */
-export async function publishRoom(
-  transaction: Transaction,
-  roomId: string,
-): Promise<Room | undefined> {
+async function publishRoom(transaction: Transaction, roomId: string): Promise<Room | undefined> {
   await repository.incrementRoomVersion(transaction, roomId);
   const snapshot = await repository.findRoom(transaction, roomId);
   if (!snapshot) {

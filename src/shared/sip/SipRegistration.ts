@@ -68,17 +68,17 @@ export class SipRegistration {
   private handleRegistration(response: IncomingResponse): void {
     const expirySec = getGrantedExpirySec(response, String(this.userAgent.contact.uri));
     const intervalMs = (Math.min(expirySec, REGISTRATION_EXPIRY_SEC) * 1000) / 2;
-    this.startTimer(intervalMs, () => this.refresh(intervalMs));
+    this.startTimer(intervalMs, () => this.refreshRegistration(intervalMs));
     this.onStatusChange('registered');
   }
 
   /** JsSIP emits no event for a successful refresh, so any message counts as the response. */
-  private refresh(intervalMs: number): void {
+  private refreshRegistration(intervalMs: number): void {
     const previousMessageCount = this.socket.receivedMessageCount;
     const timeoutMs = Math.min(RESPONSE_TIMEOUT_MS, intervalMs);
     this.startTimer(timeoutMs, () => {
       if (this.socket.receivedMessageCount === previousMessageCount) this.socket.reset();
-      else this.startTimer(intervalMs - timeoutMs, () => this.refresh(intervalMs));
+      else this.startTimer(intervalMs - timeoutMs, () => this.refreshRegistration(intervalMs));
     });
     this.userAgent.register();
   }

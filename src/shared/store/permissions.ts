@@ -14,7 +14,10 @@ export function ensurePermission(name: PermissionName): AppThunk<unknown, Promis
  * Shows the system prompt, or the settings if the permission is blocked. Android reports a blocked
  * permission only as the result of a request, which shows no prompt.
  */
-export async function requestOrOpenSettings(permissions: Permissions, name: PermissionName): Promise<void> {
+export async function requestOrOpenSettings(
+  permissions: Permissions,
+  name: PermissionName,
+): Promise<void> {
   const status = await permissions.getStatus(name);
   if (status === 'granted') return;
   const result = status === 'requestable' ? await permissions.requestAccess(name) : status;
@@ -22,4 +25,3 @@ export async function requestOrOpenSettings(permissions: Permissions, name: Perm
     status === 'requestable' && (await permissions.getStatus(name)) === 'blocked';
   if (result === 'blocked' && !wasPromptDeclined) await permissions.openSettings();
 }
-

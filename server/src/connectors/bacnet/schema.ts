@@ -4,6 +4,7 @@ import {
   connectorShape,
   pointNameSchema,
   pointSettingsShape,
+  pollIntervalSchema,
   portSchema,
   requireUnique,
   silenceTimeoutSchema,
@@ -23,11 +24,11 @@ export function formatObjectId({ type, instance }: ObjectId): string {
 /** Accepts `analog-input:3`, `analogInput 3`, `ANALOG_INPUT,3` and, for vendor types, `130:3`. */
 export function parseObjectId(text: string): ObjectId | undefined {
   const [, typeText = '', instanceText] = /^(.+?)\s*[:, ]\s*(\d+)$/.exec(text.trim()) ?? [];
-  const normalizeName = (name: string) => name.replace(/[-_ ]/g, '').toLowerCase();
+  const normaliseName = (name: string) => name.replace(/[-_ ]/g, '').toLowerCase();
   const type = /^\d+$/.test(typeText)
     ? Number(typeText)
     : Object.entries(ObjectType).find(
-        ([name]) => normalizeName(name) === normalizeName(typeText),
+        ([name]) => normaliseName(name) === normaliseName(typeText),
       )?.[1];
   const instance = Number(instanceText);
   return typeof type === 'number' && type < 1024 && instance <= MAX_INSTANCE
@@ -69,7 +70,7 @@ export const bacnetSchema = z
     listenHost: z.ipv4(),
     listenPort: portSchema.default(BACNET_PORT),
     processId: z.int().min(0).max(4_294_967_295).default(1),
-    pollIntervalSec: z.number().min(0.1).max(3600).default(30),
+    pollIntervalSec: pollIntervalSchema.default(30),
     silenceTimeoutSec: silenceTimeoutSchema.default(120),
     /** The highest BACnet priority of Klaxa's priorities 1 to 4. */
     priorityBands: z

@@ -1,8 +1,8 @@
-export const SOH = 0x01;
-export const STX = 0x02;
-export const ETX = 0x03;
+const SOH = 0x01;
+const STX = 0x02;
+const ETX = 0x03;
 export const EOT = 0x04;
-export const ENQ = 0x05;
+const ENQ = 0x05;
 export const ACK = 0x06;
 export const NAK = 0x15;
 const RECORD_SEPARATOR = '\x1e';
@@ -30,7 +30,7 @@ export type EspaMessage =
   | { kind: 'corruptBlock' };
 
 /** The block check character: the XOR of every byte after SOH, up to and including ETX. */
-export function computeChecksum(bytes: Iterable<number>): number {
+function computeChecksum(bytes: Iterable<number>): number {
   return [...bytes].reduce((checksum, byte) => checksum ^ byte, 0);
 }
 

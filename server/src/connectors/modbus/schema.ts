@@ -3,6 +3,7 @@ import {
   connectorShape,
   pointNameSchema,
   pointSettingsShape,
+  pollIntervalSchema,
   portSchema,
   requireUnique,
   silenceTimeoutSchema,
@@ -38,7 +39,7 @@ export const modbusSchema = z
     host: z.string().min(1),
     port: portSchema.default(502),
     unitId: z.int().min(0).max(255).default(1),
-    pollIntervalSec: z.number().min(0.1).max(3600).default(2),
+    pollIntervalSec: pollIntervalSchema.default(2),
     silenceTimeoutSec: silenceTimeoutSchema.default(60),
     points: z
       .array(pointSchema)

@@ -3,7 +3,7 @@ import type { Schemas } from '../../api/types.js';
 import { phoneNumberSchema } from '../../telephony/phoneNumbers.js';
 import { hasUniqueValues, nameSchema } from './common.js';
 
-export const entryKindSchema = z.enum([
+const entryKindSchema = z.enum([
   'person',
   'room',
   'bedTerminal',

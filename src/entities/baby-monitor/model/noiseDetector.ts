@@ -1,7 +1,7 @@
 import type { LevelSample } from '../../../shared/device';
 
-export const NOISE_DURATION_MS = 3000;
-export const NOISE_COOLDOWN_MS = 30_000;
+const NOISE_DURATION_MS = 3000;
+const NOISE_COOLDOWN_MS = 30_000;
 /** The longest quiet interval, such as a breath between cries, that does not end a noise. */
 const MAX_PAUSE_MS = 1500;
 /** The share of the last 3 s that must be loud. It tells crying from a few knocks. */

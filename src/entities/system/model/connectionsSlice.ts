@@ -3,7 +3,7 @@ import { systemSignedOut, type SystemStatus } from '../../../shared/api';
 import type { NetworkState } from '../../../shared/device';
 import type { ConnectionLogEntry, ConnectionsState } from './types';
 
-export const MAX_LOG_ENTRY_COUNT = 50;
+const MAX_LOG_ENTRY_COUNT = 50;
 
 const initialState: ConnectionsState['connections'] = {
   statusBySystemId: {},

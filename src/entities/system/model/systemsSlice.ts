@@ -37,5 +37,4 @@ export const systemsSlice = createSlice({
   },
 });
 
-export const { systemsLoaded, systemSignedIn, systemUpdated } =
-  systemsSlice.actions;
+export const { systemsLoaded, systemSignedIn, systemUpdated } = systemsSlice.actions;

@@ -25,7 +25,7 @@ export interface AlarmNotificationResponse {
   action?: (typeof ACTION_IDS)[number];
 }
 
-export function getNotificationId(alarm: Alarm): string {
+function getNotificationId(alarm: Alarm): string {
   return NOTIFICATION_ID_PREFIX + getAlarmKey(alarm);
 }
 

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { combineSlices } from '@reduxjs/toolkit';
 import { createFakeClock } from '../../../../dev/fakes/clock';
-import { createFakeAlertServices } from '../../../../dev/fakes/fakeAlertServices';
-import { createFakeAppLifecycle, OFFLINE_STATE } from '../../../../dev/fakes/phone';
+import { OFFLINE_STATE } from '../../../../dev/fakes/phone';
 import { advanceClock } from '../../../../test/advanceClock';
 import { createTestDevice } from '../../../../test/createTestDevice';
 import { signInToStandIn, StandInSystem } from '../../../../test/stand-in';
@@ -55,12 +54,7 @@ const MONITOR: BabyMonitor = {
 
 async function startPhone() {
   const clock = createFakeClock();
-  const appLifecycle = createFakeAppLifecycle();
-  const device = await createTestDevice({
-    ...createFakeAlertServices(clock, appLifecycle),
-    appLifecycle,
-    clock,
-  });
+  const device = await createTestDevice({ clock });
   const system = await StandInSystem.start({ clock });
   for (const operation of ['PUT /baby-phone/listener', 'PUT /baby-phone/parent']) {
     system.routes.set(operation, () => ({ body: MONITOR }));

@@ -2,7 +2,7 @@ import { alarmsChanged } from '../../../entities/alarm';
 import { ApiError } from '../../../shared/api';
 import { watchAction, type AppThunk } from '../../../shared/store';
 
-export const TEST_ALARM_TIMEOUT_MS = 15_000;
+const TEST_ALARM_TIMEOUT_MS = 15_000;
 
 export type TestAlarmResult =
   { status: 'delivered'; durationMs: number } | { status: 'notSent' | 'notDelivered' };

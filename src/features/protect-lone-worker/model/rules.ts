@@ -2,7 +2,7 @@ import type { Clock } from '../../../shared/device';
 import type { CheckInTimer, Emergency, TimerPhase } from './types';
 
 export const SOS_HOLD_MS = 3000;
-export const REMINDER_LEAD_MS = 60_000;
+const REMINDER_LEAD_MS = 60_000;
 
 const INTERVAL_STEPS_MIN = [5, 10, 15, 20, 30, 45, 60];
 /** The time that a send or a delivery may take before the worker is offered a mobile call. */

@@ -66,14 +66,14 @@ export function startCallNotifications(): ProcessThunk<TelephonyState> {
 
     function updateCallNotification(): void {
       void enqueueUpdate(() => {
-          const call = selectActiveCall(getState());
-          if (!call || call.isConference || appLifecycle.isInForeground()) {
-            return notifications.cancel(CALL_NOTIFICATION_ID);
-          }
-          return notifications.post(
-            describeCall(i18n.t, call, !alarmPlayer.isReliableInBackground()),
-          );
-        });
+        const call = selectActiveCall(getState());
+        if (!call || call.isConference || appLifecycle.isInForeground()) {
+          return notifications.cancel(CALL_NOTIFICATION_ID);
+        }
+        return notifications.post(
+          describeCall(i18n.t, call, !alarmPlayer.isReliableInBackground()),
+        );
+      });
     }
 
     async function handleResponse({ notificationId, actionId }: NotificationResponse) {

@@ -37,7 +37,9 @@ function startOutageWarning(systemId: string, systemName: string): ProcessThunk<
 export function startOutageWarnings(): ProcessThunk<DeliveryState> {
   return runForEachSystem<DeliveryState>(({ id, profile }) => (dispatch, _getState, { device }) => {
     // An earlier process may have ended during an outage.
-    device.notifications.cancel(getOutageNotificationId(id)).catch(device.crashReporter.reportError);
+    device.notifications
+      .cancel(getOutageNotificationId(id))
+      .catch(device.crashReporter.reportError);
     const selectIsInOutage = (state: DeliveryState) =>
       selectIsOnDuty(state, id) && !selectIsOnline(state, id);
     return dispatch(runWhile(selectIsInOutage, () => startOutageWarning(id, profile.name)));

@@ -1,7 +1,7 @@
 import { combineUnsubscribes } from '../../../shared/lib';
 import { repeatEvery, watchLanguage, type ProcessThunk } from '../../../shared/store';
 
-export const WATCHDOG_ID = 'watchdog';
+const WATCHDOG_ID = 'watchdog';
 export const WATCHDOG_DELAY_MS = 120_000;
 const POSTPONE_INTERVAL_MS = 30_000;
 

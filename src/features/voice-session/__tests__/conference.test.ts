@@ -1,6 +1,4 @@
 import { createFakeClock } from '../../../../dev/fakes/clock';
-import { createFakeAlertServices } from '../../../../dev/fakes/fakeAlertServices';
-import { createFakeAppLifecycle } from '../../../../dev/fakes/phone';
 import { createTestDevice } from '../../../../test/createTestDevice';
 import { linkReducer } from '../../../../test/link/startLinkRuntime';
 import { signInToStandIn, StandInSystem } from '../../../../test/stand-in';
@@ -20,12 +18,7 @@ const PARTS = {
 
 async function startPhone() {
   const clock = createFakeClock();
-  const appLifecycle = createFakeAppLifecycle();
-  const device = await createTestDevice({
-    ...createFakeAlertServices(clock, appLifecycle),
-    appLifecycle,
-    clock,
-  });
+  const device = await createTestDevice({ clock });
   const system = await StandInSystem.start({ clock });
   const runtime = await startRuntime(device, PARTS);
   await signInToStandIn(runtime, system);

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Clock } from '../../device';
 import { ApiError } from './ApiError';
 
-export const DEFAULT_TIMEOUT_MS = 10_000;
+const DEFAULT_TIMEOUT_MS = 10_000;
 
 const problemSchema = z.looseObject({ title: z.string(), status: z.number(), code: z.string() });
 

@@ -51,7 +51,7 @@ async function startClient(registrarOptions = {}) {
   const clock = createFakeClock();
   const statuses: LineStatus[] = [];
   const client = new SipClient(
-    { ...createFakeDevice(), clock, openSocket, loadWebRtc: jest.fn() },
+    { ...createFakeDevice(clock), openSocket, loadWebRtc: jest.fn() },
     {
       account: ACCOUNT,
       getIceConfiguration: jest.fn(),

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useDevice } from '../../../shared/store';
 
-export const ARMING_DELAY_MS = 700;
+const ARMING_DELAY_MS = 700;
 
 /**
  * `false` for a moment after mounting, so that a double tap, or a tap that was meant for the screen
