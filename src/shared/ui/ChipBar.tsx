@@ -3,6 +3,7 @@ import { Pressable, ScrollView, StyleSheet, View, type ViewProps } from 'react-n
 import { useReducedMotion } from 'react-native-reanimated';
 import { MAX_FONT_SCALE, SIZES, SPACING } from '../config';
 import { useDevice } from '../store';
+import { useIsNarrowWindow } from './layout';
 import { useTheme } from './theme';
 import { Typography } from './Typography';
 
@@ -28,6 +29,7 @@ const CHIP_HEIGHT = 36;
 function Chip({ label, count, isSelected, onPress, onLayout }: ChipProps) {
   const theme = useTheme();
   const { haptics } = useDevice();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Pressable
       role="tab"
@@ -43,7 +45,11 @@ function Chip({ label, count, isSelected, onPress, onLayout }: ChipProps) {
         variant={isSelected ? 'smallBold' : 'small'}
         tone={isSelected ? 'background' : 'foreground'}
         maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-        style={[styles.chip, { backgroundColor: isSelected ? theme.foreground : theme.fill }]}
+        style={[
+          styles.chip,
+          isNarrowWindow && styles.narrowChip,
+          { backgroundColor: isSelected ? theme.foreground : theme.fill },
+        ]}
       >
         {count ? `${label} ${count}` : label}
       </Typography>
@@ -77,6 +83,7 @@ export function ChipBar<Value extends string | number>({
   selectedValue,
   onSelect,
 }: ChipBarProps<Value>) {
+  const isNarrowWindow = useIsNarrowWindow();
   const isMotionReduced = useReducedMotion();
   const scrollViewRef = useRef<ScrollView>(null);
   const [barWidth, setBarWidth] = useState(0);
@@ -100,7 +107,7 @@ export function ChipBar<Value extends string | number>({
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.bar}
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, isNarrowWindow && styles.narrowContent]}
     >
       {options.map(({ value, ...text }) => (
         <Chip
@@ -120,6 +127,7 @@ export function ChipBar<Value extends string | number>({
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: SPACING.gutter, columnGap: SPACING.sm },
+  narrowContent: { columnGap: SPACING.xs },
   group: { flexDirection: 'row', flexWrap: 'wrap' },
   target: {
     minHeight: SIZES.touchTarget,
@@ -136,5 +144,6 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     textAlign: 'center',
   },
+  narrowChip: { paddingHorizontal: SPACING.sm },
   pressed: { opacity: 0.7 },
 });

@@ -33,8 +33,11 @@ export interface ListRowProps extends Pick<AccessibilityProps, 'role' | 'aria-ch
   children?: ReactNode;
 }
 
-/** Each glyph of JetBrains Mono is 0.6 em wide. */
-const TITLE_CHARACTER_WIDTH = 0.6 * TEXT_VARIANTS.bodyMedium.fontSize;
+/** Each glyph of JetBrains Mono is 0.6 em wide, and each CJK glyph 1 em. */
+function getTitleWidth(title: string): number {
+  const cjkCount = title.match(/[\u3000-\u9fff\uff01-\uff60]/g)?.length ?? 0;
+  return (0.6 * (title.length - cjkCount) + cjkCount) * TEXT_VARIANTS.bodyMedium.fontSize;
+}
 
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, icon, leading, value, tone, onPress } = props;
@@ -42,7 +45,7 @@ export function ListRow(props: ListRowProps) {
   const { fontScale } = useWindowDimensions();
   const isSingleColumn = useIsSingleColumn();
   // The value moves under the text if it would make the title wrap.
-  const titleWidth = title.length * TITLE_CHARACTER_WIDTH * fontScale;
+  const titleWidth = getTitleWidth(title) * fontScale;
   return (
     <Pressable
       role={props.role ?? (onPress && 'button')}

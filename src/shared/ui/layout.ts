@@ -6,8 +6,14 @@ import { SIZES } from '../config';
 const MIN_WIDTH_FOR_COLUMNS = 280;
 const MIN_HEIGHT_FOR_FULL_FOOTER = 660;
 
+const MIN_WIDTH_FOR_FULL_SPACING = 360;
+
 export function useIsTablet(): boolean {
   return useWindowDimensions().width >= SIZES.tabletWidth;
+}
+
+export function useIsNarrowWindow(): boolean {
+  return useWindowDimensions().width < MIN_WIDTH_FOR_FULL_SPACING;
 }
 
 /** True if the text is too large for two columns of it to fit side by side. */

@@ -24,8 +24,11 @@ export function CheckRow({
       <ListRow
         leading={<Icon name={icon} tone={tone} />}
         title={t(`readiness.check.${name}.title`)}
-        value={t(`readiness.state.${state}`)}
-        valueTone={tone}
+        titleAccessory={
+          <Typography variant="smallBold" tone={tone}>
+            {t(`readiness.state.${state}`)}
+          </Typography>
+        }
       >
         <Typography variant="meta" tone="secondary">
           {t(`readiness.check.${name}.reason`)}

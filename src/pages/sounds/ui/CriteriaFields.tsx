@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ALARM_TYPES, type AlarmType } from '../../../entities/alarm';
-import { ChipBar, SectionLabel } from '../../../shared/ui';
+import { ChipGroup, SectionLabel } from '../../../shared/ui';
 
 const RANK_OPTIONS = [1, 2, 3, 4, 5].map(value => ({ value, label: String(value) }));
 const RANK_NAMES = ['level', 'priority'] as const;
@@ -13,7 +13,7 @@ export function TypeField(props: { type: AlarmType; onChange(type: AlarmType): v
   return (
     <>
       <SectionLabel label={t('settings.sounds.type')} />
-      <ChipBar
+      <ChipGroup
         options={ALARM_TYPES.map(value => ({ value, label: t(`alarms.type.${value}`) }))}
         selectedValue={props.type}
         onSelect={props.onChange}
@@ -27,7 +27,7 @@ export function RankFields({ ranks, onChange }: { ranks: Ranks; onChange(changes
   return RANK_NAMES.map(name => (
     <View key={name} role="group" aria-label={t(`settings.sounds.${name}`)}>
       <SectionLabel label={t(`settings.sounds.${name}`)} />
-      <ChipBar
+      <ChipGroup
         options={RANK_OPTIONS}
         selectedValue={ranks[name]}
         onSelect={value => onChange({ [name]: value })}

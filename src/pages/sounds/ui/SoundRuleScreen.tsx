@@ -8,7 +8,7 @@ import type { AlarmSoundName } from '../../../shared/device';
 import { useAppDispatch, useDevice } from '../../../shared/store';
 import {
   Button,
-  ChipBar,
+  ChipGroup,
   ChoiceRow,
   ErrorText,
   Gutter,
@@ -116,7 +116,7 @@ export function SoundRuleScreen({ ruleKey }: { ruleKey?: string }) {
     >
       <TypeField type={rule.type} onChange={type => setRule({ ...rule, type })} />
       <SectionLabel label={t('settings.sounds.scope')} />
-      <ChipBar
+      <ChipGroup
         options={SCOPES.map(value => ({ value, label: t(`settings.sounds.${value}`) }))}
         selectedValue={rule.level ? 'exact' : 'wholeType'}
         onSelect={chooseScope}

@@ -17,7 +17,7 @@ import { useAppDispatch } from '../../../shared/store';
 import {
   Button,
   ButtonRow,
-  ChipBar,
+  ChipGroup,
   ErrorText,
   Gutter,
   SectionLabel,
@@ -91,7 +91,7 @@ export function ShelveSheet({ alarm, reason, onReasonChange, onClose }: ShelveSh
         />
       </Gutter>
       <SectionLabel label={t('building.shelving.duration')} />
-      <ChipBar
+      <ChipGroup
         options={SHELVING_DURATIONS_MIN.map(value => ({
           value,
           label: formatDuration(t, value * MINUTE_MS),
