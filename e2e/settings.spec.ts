@@ -37,14 +37,14 @@ test.describe('with a sound file in the site file', () => {
     await openSetting(phone, 'Alarm sounds');
     await expect(phone.getButton('Play reminder.wav')).toBeVisible();
     await phone.press('Add rule');
-    await phone.getTab(/^Nurse/).click();
+    await phone.page.getByRole('radio', { name: 'Nurse call' }).click();
     await importAudioFile(phone, 'package.json');
     await expect(phone.getText('This is not a WAV, MP3 or M4A audio file.')).toBeVisible();
     await importAudioFile(phone, 'assets/sounds/busy.wav');
     await expect(phone.page.getByRole('radio', { name: 'busy.wav' })).toBeChecked();
     await phone.press('Save rule');
     await phone.getRow('Which sound plays?').click();
-    await phone.getTab(/^Nurse/).click();
+    await phone.page.getByRole('radio', { name: 'Nurse call' }).click();
     await expect(phone.getRow('From your rule')).toContainText('busy.wav');
 
     await phone.startApp();

@@ -1,4 +1,4 @@
-import { captureScreen, expect, ROUTINE_CALL } from '../support';
+import { captureDialog, captureScreen, expect, ROUTINE_CALL } from '../support';
 import { addSystem, openServers, test } from '../support/secondSystem';
 
 test('servers', async ({ clinic, installation, openPhone }) => {
@@ -10,8 +10,8 @@ test('servers', async ({ clinic, installation, openPhone }) => {
   await phone.press('Test connection');
   await expect(phone.getText(/Answers in/)).toBeVisible();
   await captureScreen(phone, 'server-editor');
+  await captureDialog(phone, 'server-delete', phone.getRow('Delete server'));
   await phone.press('Back');
-  await captureScreen(phone, 'server-discard');
   await phone.press('Discard');
 
   await addSystem(phone, clinic);
@@ -25,6 +25,8 @@ test('servers', async ({ clinic, installation, openPhone }) => {
   await captureScreen(phone, 'servers-failover');
   await phone.press('Back');
   await installation.raiseAlarm(ROUTINE_CALL);
+  await expect(phone.getRow(ROUTINE_CALL.message)).toBeVisible();
+  await expect(phone.page.getByRole('alert')).not.toBeInViewport();
   await captureScreen(phone, 'inbox-one-system-down');
 
   clinic.isLicenceValid = false;
@@ -37,8 +39,7 @@ test('servers', async ({ clinic, installation, openPhone }) => {
   await captureScreen(phone, 'inbox-offline-and-signed-out');
   await openServers(phone);
   await captureScreen(phone, 'servers-offline');
-  await phone.getRow('Signed in as').click();
-  await captureScreen(phone, 'servers-sign-out');
+  await captureDialog(phone, 'servers-sign-out', phone.getRow('Signed in as'));
 });
 
 test('two systems', async ({ clinic, openPhone }) => {

@@ -1,4 +1,11 @@
-import { captureScreen, expect, ROUTINE_CALL, SAMPLE_ALARMS, test } from '../support';
+import {
+  captureDialog,
+  captureScreen,
+  expect,
+  ROUTINE_CALL,
+  SAMPLE_ALARMS,
+  test,
+} from '../support';
 import { addPastAlarm, importAudioFile, openSetting, SEARCH_LABEL } from '../support/history';
 
 test.use({ siteSections: { soundRules: [{ type: 'lift', sound: 'high' }] } });
@@ -46,7 +53,7 @@ test('sounds', async ({ openPhone }) => {
   await phone.getText(/^This is not a WAV/).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'sound-import-error');
   await importAudioFile(phone, 'assets/sounds/reminder.wav');
-  await phone.getTab('One level and priority').click();
+  await phone.page.getByRole('radio', { name: 'One level and priority' }).click();
   await captureScreen(phone, 'sound-rule');
   await phone.press('Save rule');
   await captureScreen(phone, 'sounds');
@@ -74,8 +81,8 @@ test('display and account', async ({ openPhone }) => {
 
   await phone.getRow('Sign out').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'settings-scrolled');
+  await captureDialog(phone, 'switch-user-confirmation', phone.getRow('Switch user'));
   await phone.getRow('Switch user').click();
-  await captureScreen(phone, 'switch-user-confirmation');
   await phone.press('Continue');
   await captureScreen(phone, 'switch-user');
 });

@@ -1,8 +1,7 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { PinVerifySheet } from '../features/verify-pin';
-import { BannerLayer, ConfirmationProvider, LimitedFontScale } from '../shared/ui';
+import { BannerLayer, ConfirmationProvider, LimitedFontScale, SheetLayer } from '../shared/ui';
 import { useAlarmResponse, useFloodAcknowledgement } from '../widgets/alarm-actions';
 import { BlockedCallSheet, CallBar } from '../widgets/call-status';
 import { OffDutyStrips } from '../widgets/duty-status';
@@ -20,32 +19,32 @@ export function AppShell() {
   const acknowledgeFlood = useFloodAcknowledgement();
   return (
     <NavigationProvider>
-      <GraceAlarmLayer>
-        <IncomingAlarmLayer onRespond={respondToAlarm} onAcknowledgeFlood={acknowledgeFlood}>
-          <ErrorBoundary>
-            <ConfirmationProvider>
-              <BottomSheetModalProvider>
-                <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-                  <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
-                    <LimitedFontScale>
-                      <OffDutyStrips />
-                      <LoneWorkerStrip />
-                      <VoiceActivityStrips />
-                      <CallBar />
-                    </LimitedFontScale>
-                    <RootNavigator />
-                  </SafeAreaView>
-                </KeyboardAvoidingView>
-                <BlockedCallSheet />
-              </BottomSheetModalProvider>
-              <RecordRefusalDialog />
-            </ConfirmationProvider>
-          </ErrorBoundary>
-        </IncomingAlarmLayer>
-      </GraceAlarmLayer>
-      <BottomSheetModalProvider>
+      <SheetLayer>
+        <GraceAlarmLayer>
+          <IncomingAlarmLayer onRespond={respondToAlarm} onAcknowledgeFlood={acknowledgeFlood}>
+            <ErrorBoundary>
+              <ConfirmationProvider>
+                <SheetLayer>
+                  <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+                    <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
+                      <LimitedFontScale>
+                        <OffDutyStrips />
+                        <LoneWorkerStrip />
+                        <VoiceActivityStrips />
+                        <CallBar />
+                      </LimitedFontScale>
+                      <RootNavigator />
+                    </SafeAreaView>
+                  </KeyboardAvoidingView>
+                  <BlockedCallSheet />
+                </SheetLayer>
+                <RecordRefusalDialog />
+              </ConfirmationProvider>
+            </ErrorBoundary>
+          </IncomingAlarmLayer>
+        </GraceAlarmLayer>
         <PinVerifySheet />
-      </BottomSheetModalProvider>
+      </SheetLayer>
       <BannerLayer />
     </NavigationProvider>
   );

@@ -4,6 +4,7 @@ import { ALERT_COLOR, MAX_FONT_SCALE, ON_ALERT_COLOR, SIZES, SPACING, type Theme
 import { blendColors } from '../lib';
 import { useDevice } from '../store';
 import { Icon, type IconName } from './Icon';
+import { useIsSingleColumn } from './layout';
 import { RaisedPressable } from './RaisedPressable';
 import { useTheme } from './theme';
 import { Typography } from './Typography';
@@ -61,6 +62,7 @@ export function Button({
 }: ButtonProps) {
   const { haptics } = useDevice();
   const isInRow = useContext(IsInRowContext);
+  const isSingleColumn = useIsSingleColumn();
   const colors = getButtonColors(useTheme(), isDisabled ? 'disabled' : variant);
   return (
     <RaisedPressable
@@ -78,7 +80,7 @@ export function Button({
       style={isInRow ? styles.rowItem : styles.button}
     >
       {isBusy && <ActivityIndicator color={colors.label} />}
-      {icon && !isBusy && <Icon name={icon} size={20} color={colors.label} />}
+      {icon && !isBusy && !isSingleColumn && <Icon name={icon} size={20} color={colors.label} />}
       <Typography
         variant="bodyBold"
         color={colors.label}

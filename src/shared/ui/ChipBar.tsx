@@ -20,21 +20,23 @@ interface ChipBarProps<Value> {
 }
 
 interface ChipProps extends Omit<ChipOption<unknown>, 'value'>, Pick<ViewProps, 'onLayout'> {
+  role: 'tab' | 'radio';
   isSelected: boolean;
   onPress(): void;
 }
 
 const CHIP_HEIGHT = 36;
 
-function Chip({ label, count, isSelected, onPress, onLayout }: ChipProps) {
+function Chip({ role, label, count, isSelected, onPress, onLayout }: ChipProps) {
   const theme = useTheme();
   const { haptics } = useDevice();
   const isNarrowWindow = useIsNarrowWindow();
   return (
     <Pressable
-      role="tab"
+      role={role}
       onLayout={onLayout}
-      aria-selected={isSelected}
+      aria-selected={role === 'tab' ? isSelected : undefined}
+      aria-checked={role === 'radio' ? isSelected : undefined}
       onPress={() => {
         haptics.play('selection');
         onPress();
@@ -64,10 +66,11 @@ export function ChipGroup<Value extends string | number>({
   onSelect,
 }: ChipBarProps<Value>) {
   return (
-    <View role="tablist" style={[styles.content, styles.group]}>
+    <View role="radiogroup" style={[styles.content, styles.group]}>
       {options.map(({ value, ...text }) => (
         <Chip
           key={value}
+          role="radio"
           {...text}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}
@@ -112,6 +115,7 @@ export function ChipBar<Value extends string | number>({
       {options.map(({ value, ...text }) => (
         <Chip
           key={value}
+          role="tab"
           {...text}
           isSelected={value === selectedValue}
           onPress={() => onSelect(value)}

@@ -10,6 +10,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config';
+import { useSheetRegistration } from './SheetLayer';
 import { useTheme } from './theme';
 import { Title } from './Title';
 import { LimitedFontScale, Typography } from './Typography';
@@ -62,6 +63,7 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
       isMountedRef.current = false;
     };
   }, []);
+  useSheetRegistration();
   useBackButton(true, onClose);
 
   return (

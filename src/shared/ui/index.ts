@@ -18,6 +18,7 @@ export * from './PriorityTag';
 export * from './RaisedPressable';
 export * from './Section';
 export * from './Sheet';
+export { SheetLayer } from './SheetLayer';
 export * from './TextField';
 export * from './theme';
 export * from './ToggleRow';

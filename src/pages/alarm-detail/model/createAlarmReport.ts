@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 import { getAlarmLocation, getAlarmMessage, type Alarm } from '../../../entities/alarm';
 import { formatDate, formatLogTime } from '../../../shared/i18n';
 import { describeEntry, type TimelineRow } from '../../../widgets/timeline';
+import { getAlarmSource } from './getAlarmSource';
 
 export interface ReportContent {
   alarm: Alarm;
@@ -27,14 +28,14 @@ function listTimelineLines({ t, language }: i18n, entries: readonly TimelineRow[
 export function createAlarmReport(translator: i18n, title: string, content: ReportContent): string {
   const { t } = translator;
   const { alarm, entries, isIncomplete } = content;
-  const { type, level, priority, source, createdAt } = alarm;
+  const { type, level, priority, createdAt } = alarm;
   const paragraphs = [
     [title],
     [
       indentText(getAlarmMessage(translator, alarm)),
       indentText(getAlarmLocation(t, alarm)),
       t('history.report.classification', { type: t(`alarms.type.${type}`), level, priority }),
-      t('history.report.source', { source }),
+      t('history.report.source', { source: getAlarmSource(t, alarm) }),
     ],
     listTimelineLines(translator, entries),
     [

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import type { AlarmView } from '../../../entities/alarm';
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
 import { DetailLine, SectionLabel } from '../../../shared/ui';
+import { getAlarmSource } from '../model/getAlarmSource';
 
 export function AlarmFacts({ alarm }: { alarm: AlarmView }) {
   const { t } = useTranslation();
@@ -11,7 +12,7 @@ export function AlarmFacts({ alarm }: { alarm: AlarmView }) {
   );
   const facts = [
     { label: t('alarms.detail.system'), value: systemLabel },
-    { label: t('alarms.detail.source'), value: alarm.source },
+    { label: t('alarms.detail.source'), value: getAlarmSource(t, alarm) },
     { label: t('building.equipment'), value: alarm.details?.plant?.equipment },
     {
       label: t('building.repeats'),
