@@ -4,7 +4,7 @@ import type { ApiSchemas } from '../../src/shared/api';
 import { ROUTINE_CALL } from './alarms';
 import type { Phone } from './Phone';
 
-export const SEARCH_LABEL = 'Search message or place';
+export const SEARCH_LABEL = 'Search alarms';
 
 export async function addPastAlarm(
   installation: Installation,

@@ -5,6 +5,7 @@ import type { ApiSchemas } from '../api';
 const SECONDS_PER_MINUTE = 60;
 const SECONDS_PER_HOUR = 3600;
 const SECONDS_PER_DAY = 86_400;
+const LONG_DATE = { day: 'numeric', month: 'long', year: 'numeric' } as const;
 
 /** Formats a duration in its largest whole unit: `12 s`, `6 min`, `1 h`, `3 d`. */
 export function formatDuration(t: TFunction, durationMs: number): string {
@@ -28,12 +29,11 @@ export function formatLogTime(time: string | number): string {
 }
 
 export function formatDate(language: string, time: string | number): string {
-  return new Date(time).toLocaleDateString(language, {
-    weekday: 'short',
-    day: 'numeric',
-    month: 'long',
-    year: 'numeric',
-  });
+  return new Date(time).toLocaleDateString(language, { ...LONG_DATE, weekday: 'short' });
+}
+
+export function formatDateWithoutWeekday(language: string, time: string | number): string {
+  return new Date(time).toLocaleDateString(language, LONG_DATE);
 }
 
 /** A short date and the time: `10 Jan 14:31`. */
@@ -51,14 +51,7 @@ function formatServerParameters(
     Number(digits).toLocaleString(language, { useGrouping: false, maximumFractionDigits: 10 });
   return {
     ...otherParameters,
-    date:
-      date &&
-      new Date(date).toLocaleDateString(language, {
-        day: 'numeric',
-        month: 'long',
-        year: 'numeric',
-        timeZone: 'UTC',
-      }),
+    date: date && new Date(date).toLocaleDateString(language, { ...LONG_DATE, timeZone: 'UTC' }),
     limit: limit?.toString().replace(/\d+\.\d+/, formatNumber),
   };
 }

@@ -44,6 +44,7 @@ function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmatio
   return (
     <View
       aria-modal
+      onAccessibilityEscape={() => onAnswer(false)}
       style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <View role="alertdialog" aria-label={title} style={[styles.dialog, dialogColors]}>

@@ -64,7 +64,7 @@ export function SegmentedBar({ fraction, color }: { fraction: number; color?: st
 }
 
 const styles = StyleSheet.create({
-  tag: { paddingHorizontal: 6, borderRadius: 4 },
+  tag: { maxWidth: '100%', paddingHorizontal: 6, borderRadius: 4 },
   statusLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm, flexShrink: 1 },
   square: { width: 8, height: 8, borderWidth: 1 },
   statusLabel: { flexShrink: 1 },

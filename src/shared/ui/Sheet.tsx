@@ -89,6 +89,7 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
         <View
           role="dialog"
           aria-modal
+          onAccessibilityEscape={onClose}
           aria-label={title}
           style={[styles.content, { paddingBottom: insets.bottom + SPACING.gutter }]}
         >

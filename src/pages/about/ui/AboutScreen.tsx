@@ -1,10 +1,20 @@
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
+import { Linking, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSystems, type AlarmSystem } from '../../../entities/system';
-import { formatDate } from '../../../shared/i18n';
+import { SPACING } from '../../../shared/config';
+import { formatDateWithoutWeekday } from '../../../shared/i18n';
 import { useClockValue, useDevice } from '../../../shared/store';
-import { Icon, ListRow, Page, SectionLabel } from '../../../shared/ui';
+import {
+  Icon,
+  ListRow,
+  Page,
+  SectionLabel,
+  Tag,
+  Title,
+  Typography,
+  useTheme,
+} from '../../../shared/ui';
 import { CREDITS } from '../model/credits';
 
 function LicenceRow({ profile: { name, licence } }: Pick<AlarmSystem, 'profile'>) {
@@ -13,7 +23,7 @@ function LicenceRow({ profile: { name, licence } }: Pick<AlarmSystem, 'profile'>
   if (!licence) {
     return <ListRow icon="key" title={name} subtitle={t('settings.about.licenceUnavailable')} />;
   }
-  const date = formatDate(i18n.language, licence.expiresAt);
+  const date = formatDateWithoutWeekday(i18n.language, licence.expiresAt);
   return (
     <ListRow
       icon="key"
@@ -27,14 +37,19 @@ function LicenceRow({ profile: { name, licence } }: Pick<AlarmSystem, 'profile'>
 export function AboutScreen() {
   const { t } = useTranslation();
   const { deviceInfo, crashReporter } = useDevice();
+  const theme = useTheme();
   const systems = useSelector(selectSystems);
   return (
     <Page title={t('settings.about.title')} isScrollable>
-      <ListRow
-        leading={<Icon name="megaphone" size={56} tone="danger" />}
-        title={t('common.appName')}
-        subtitle={t('settings.about.version', { version: deviceInfo.getAppVersion() })}
-      />
+      <View style={styles.brand}>
+        <Icon name="megaphone" size={56} tone="danger" />
+        <View style={styles.name}>
+          <Title text={t('common.appName')} size={24} />
+          <Typography variant="small" tone="secondary" selectable>
+            {t('settings.about.version', { version: deviceInfo.getAppVersion() })}
+          </Typography>
+        </View>
+      </View>
       <SectionLabel label={t('settings.about.licence')} />
       {systems.map(({ id, profile }) => (
         <LicenceRow key={id} profile={profile} />
@@ -46,10 +61,27 @@ export function AboutScreen() {
           role="link"
           title={name}
           subtitle={`${t(`settings.about.use.${use}`)} · ${author}`}
-          value={licence ?? t('settings.about.publicDomain')}
+          titleAccessory={
+            <Tag
+              label={licence ?? t('settings.about.publicDomain')}
+              fillColor={theme.fill}
+              textColor={theme.foreground}
+            />
+          }
           onPress={() => Linking.openURL(url).catch(crashReporter.reportError)}
         />
       ))}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  brand: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.lg,
+    paddingHorizontal: SPACING.gutter,
+    paddingTop: SPACING.lg,
+  },
+  name: { flex: 1 },
+});

@@ -7,11 +7,19 @@ import {
   type AlarmView,
 } from '../../../entities/alarm';
 import { getPriorityColors, SPACING } from '../../../shared/config';
-import { Icon, LimitedFontScale, PriorityTag, Typography, useTheme } from '../../../shared/ui';
+import {
+  Icon,
+  LimitedFontScale,
+  PriorityTag,
+  Typography,
+  useIsSingleColumn,
+  useTheme,
+} from '../../../shared/ui';
 
 export function AlarmHeadline({ alarm }: { alarm: AlarmView }) {
   const { t, i18n } = useTranslation();
   const { fill } = getPriorityColors(useTheme(), alarm.priority);
+  const isSingleColumn = useIsSingleColumn();
   const classification = [
     t(`alarms.type.${alarm.type}`),
     alarm.category && t(`alarms.category.${alarm.category}`),
@@ -28,7 +36,7 @@ export function AlarmHeadline({ alarm }: { alarm: AlarmView }) {
             {classification.filter(Boolean).join(' · ')}
           </Typography>
         </LimitedFontScale>
-        <Icon name={getAlarmIcon(alarm)} size={32} />
+        {!isSingleColumn && <Icon name={getAlarmIcon(alarm)} size={32} />}
       </View>
       <Typography role="heading" variant="headline" selectable>
         {getAlarmMessage(i18n, alarm)}

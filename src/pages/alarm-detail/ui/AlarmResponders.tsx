@@ -11,16 +11,15 @@ export function AlarmResponders({ alarm }: { alarm: AlarmView }) {
   const { responders, responderCount, requiredResponderCount: requiredCount } = alarm;
   if (responderCount === 0) return null;
 
-  const isIncomplete = responderCount < requiredCount;
+  const activeLabel =
+    responderCount < requiredCount
+      ? t('alarms.responderProgress', { responderCount, requiredCount })
+      : t('alarms.detail.responding');
   const unlistedCount = responderCount - responders.length;
   return (
     <>
       <SectionLabel
-        label={
-          isIncomplete
-            ? t('alarms.responderProgress', { responderCount, requiredCount })
-            : t('alarms.detail.responding')
-        }
+        label={alarm.state === 'cleared' ? t('alarms.detail.responded') : activeLabel}
       />
       {responders.map(responder => (
         <ListRow

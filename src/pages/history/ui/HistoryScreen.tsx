@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { ALARM_TYPES, type AlarmType } from '../../../entities/alarm';
 import { selectSystems } from '../../../entities/system';
@@ -9,12 +10,12 @@ import {
   type DayRange,
   type RangePreset,
 } from '../../../features/search-history';
+import { SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
 import { useClockValue } from '../../../shared/store';
 import {
   ChipBar,
   EmptyState,
-  Gutter,
   LimitedFontScale,
   LoadingState,
   Notice,
@@ -75,13 +76,13 @@ export function HistoryScreen(listProps: RecordListProps) {
 
   return (
     <Page title={t('history.title')}>
-      <Gutter>
+      <View style={styles.search}>
         <SearchField
           label={t('history.search')}
           value={query}
           onChangeText={text => setQuery(text.slice(0, MAX_QUERY_LENGTH))}
         />
-      </Gutter>
+      </View>
       {systems.length > 1 && (
         <ChipBar
           options={systems.map(({ id, profile }) => ({ value: id, label: profile.name }))}
@@ -122,3 +123,7 @@ export function HistoryScreen(listProps: RecordListProps) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.xs },
+});

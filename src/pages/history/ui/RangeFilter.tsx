@@ -1,22 +1,16 @@
 import { Suspense, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   changeRangeEnd,
   RANGE_PRESETS,
   type DayRange,
   type RangePreset,
 } from '../../../features/search-history';
+import { SPACING } from '../../../shared/config';
 import { formatDate } from '../../../shared/i18n';
 import { useDevice } from '../../../shared/store';
-import {
-  Button,
-  ChipBar,
-  ListRow,
-  PageFooter,
-  Sheet,
-  useTheme,
-  type ChipOption,
-} from '../../../shared/ui';
+import { Button, ChipBar, ListRow, Sheet, useTheme, type ChipOption } from '../../../shared/ui';
 
 interface DateRangeSheetProps {
   initialRange: DayRange;
@@ -70,9 +64,9 @@ function DateRangeSheet({ initialRange, today, onApply, onClose }: DateRangeShee
           />
         </Suspense>
       )}
-      <PageFooter>
+      <View style={styles.action}>
         <Button label={t('history.dates.apply')} onPress={() => onApply(range)} />
-      </PageFooter>
+      </View>
     </Sheet>
   );
 }
@@ -117,3 +111,7 @@ export function RangeFilter({ range, todayMs, onChange }: RangeFilterProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  action: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.md },
+});
