@@ -1,4 +1,5 @@
 export * from './hooks';
+export * from './listEquality';
 export * from './ownedItems';
 export * from './permissions';
 export * from './persistSlice';

@@ -1,7 +1,32 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useSyncExternalStore } from 'react';
+import type { Clock } from '../device';
+import type { Unsubscribe } from '../lib';
 import { useDevice } from './hooks';
 
 const TICK_INTERVAL_MS = 1000;
+
+/** One timer serves all subscribers, so that React commits their changes together. */
+const getTickSubscriber = weakMapMemoize((clock: Clock) => {
+  const listeners = new Set<() => void>();
+  let cancelTimer: Unsubscribe | undefined;
+
+  function scheduleTick() {
+    cancelTimer = clock.setTimer(TICK_INTERVAL_MS - (clock.getNowMs() % TICK_INTERVAL_MS), () => {
+      scheduleTick();
+      listeners.forEach(listener => listener());
+    });
+  }
+
+  return (onTick: () => void): Unsubscribe => {
+    if (listeners.size === 0) scheduleTick();
+    listeners.add(onTick);
+    return () => {
+      listeners.delete(onTick);
+      if (listeners.size === 0) cancelTimer?.();
+    };
+  };
+});
 
 /**
  * Evaluates `computeValue` each second, and renders only when its result changes. `nowMs` is
@@ -11,19 +36,7 @@ export function useClockValue<Value extends string | number | boolean | undefine
   computeValue: (nowMs: number) => Value,
 ): Value {
   const { clock } = useDevice();
-  const subscribeToTicks = useCallback(
-    (onTick: () => void) => {
-      const scheduleTick = () =>
-        clock.setTimer(TICK_INTERVAL_MS - (clock.getNowMs() % TICK_INTERVAL_MS), () => {
-          cancelTick = scheduleTick();
-          onTick();
-        });
-      let cancelTick = scheduleTick();
-      return () => cancelTick();
-    },
-    [clock],
-  );
-  return useSyncExternalStore(subscribeToTicks, () =>
+  return useSyncExternalStore(getTickSubscriber(clock), () =>
     computeValue(Math.floor(clock.getNowMs() / TICK_INTERVAL_MS) * TICK_INTERVAL_MS),
   );
 }

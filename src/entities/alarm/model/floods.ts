@@ -32,25 +32,33 @@ function findBurstMembers<Member extends Alarm>(sourceAlarms: Member[]): Set<Mem
   return new Set(bursts.filter(burst => burst.length >= MIN_FLOOD_ALARM_COUNT).flat());
 }
 
-/** Splits active alarms into one flood per flooding source, and the rest. */
-export function groupAlarmFloods<Member extends Alarm>(
-  alarms: Member[],
-): { floods: AlarmFlood<Member>[]; ungroupedAlarms: Member[] } {
-  const candidates = new Map<string, AlarmFlood<Member>>();
-  for (const alarm of alarms) {
-    if (isSafetyCritical(alarm) || alarm.requiresPin) continue;
-    const { systemId, source } = alarm;
-    const key = `flood:${systemId}:${source}`;
-    const candidate = candidates.get(key) ?? { key, systemId, source, alarms: [] };
-    candidate.alarms.push(alarm);
-    candidates.set(key, candidate);
-  }
+export function canJoinFlood(alarm: Alarm): boolean {
+  return !isSafetyCritical(alarm) && !alarm.requiresPin;
+}
 
-  const floods = [...candidates.values()].flatMap(candidate => {
-    const members = findBurstMembers(candidate.alarms);
-    const floodAlarms = candidate.alarms.filter(alarm => members.has(alarm));
-    return members.size > 0 ? [{ ...candidate, alarms: floodAlarms }] : [];
-  });
-  const groupedAlarms = new Set(floods.flatMap(flood => flood.alarms));
-  return { floods, ungroupedAlarms: alarms.filter(alarm => !groupedAlarms.has(alarm)) };
+/** Groups `alarms` by the value of `field`, and omits the groups that are too small for a flood. */
+function listLargeGroups<Member extends Alarm>(
+  alarms: Member[],
+  field: 'source' | 'systemId',
+): [string, Member[]][] {
+  const groups = new Map<string, Member[]>();
+  for (const alarm of alarms) {
+    const group = groups.get(alarm[field]);
+    if (group) group.push(alarm);
+    else groups.set(alarm[field], [alarm]);
+  }
+  return [...groups].filter(([, group]) => group.length >= MIN_FLOOD_ALARM_COUNT);
+}
+
+/** Returns one flood for each source that floods among the active `alarms`. */
+export function findAlarmFloods<Member extends Alarm>(alarms: Member[]): AlarmFlood<Member>[] {
+  return listLargeGroups(alarms.filter(canJoinFlood), 'systemId').flatMap(
+    ([systemId, systemAlarms]) =>
+      listLargeGroups(systemAlarms, 'source').flatMap(([source, sourceAlarms]) => {
+        const members = findBurstMembers(sourceAlarms);
+        if (members.size === 0) return [];
+        const key = `flood:${systemId}:${source}`;
+        return { key, systemId, source, alarms: sourceAlarms.filter(alarm => members.has(alarm)) };
+      }),
+  );
 }

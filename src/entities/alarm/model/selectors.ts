@@ -1,6 +1,7 @@
 import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import type { ActionFrame, ApiSchemas } from '../../../shared/api';
-import { compareAlarms, overlayPendingActions } from './rules';
+import { createIncrementalSort } from './incrementalSort';
+import { compareAlarms, getAlarmKey, overlayPendingActions } from './rules';
 import type { Alarm, AlarmActionType, AlarmsState, AlarmView } from './types';
 
 type AlarmActionFrame = ApiSchemas['AlarmActionFrame'];
@@ -25,32 +26,48 @@ export function isAlarmActionFrame(frame: ActionFrame): frame is AlarmActionFram
 // Keyed by the identity of the record and the frames, so that an unchanged row keeps its object.
 const getCachedView = weakMapMemoize(overlayPendingActions);
 
-/** The frames on single alarms that an action stands for, by alarm id. */
-const indexAlarmFrames = weakMapMemoize((frame: ActionFrame): Map<string, AlarmActionFrame> => {
-  if (isAlarmActionFrame(frame)) return new Map([[frame.alarmId, frame]]);
-  if (frame.type !== 'ackAll') return new Map();
+/** The frames on single alarms that an action stands for. */
+const listAlarmFrames = weakMapMemoize((frame: ActionFrame): AlarmActionFrame[] => {
+  if (isAlarmActionFrame(frame)) return [frame];
+  if (frame.type !== 'ackAll') return [];
   const { actionId, occurredAt } = frame;
-  return new Map(
-    frame.targets.map(target => [target.alarmId, { type: 'ack', actionId, occurredAt, ...target }]),
-  );
+  return frame.targets.map(target => ({ type: 'ack', actionId, occurredAt, ...target }));
 });
 
-function getAlarmView(alarm: Alarm, pendingActions: QueuedActions): AlarmView {
-  const frames = pendingActions
-    .filter(({ systemId }) => systemId === alarm.systemId)
-    .flatMap(({ frame }) => indexAlarmFrames(frame).get(alarm.id) ?? []);
-  return getCachedView(alarm, ...frames);
+/** The pending frames of each alarm in queue order, by alarm key. */
+const selectPendingFrames = createSelector(
+  [(state: AlarmViewsState) => state.pendingActions],
+  pendingActions => {
+    const framesByKey = new Map<string, AlarmActionFrame[]>();
+    for (const { systemId, frame } of pendingActions) {
+      for (const alarmFrame of listAlarmFrames(frame)) {
+        const key = getAlarmKey({ systemId, id: alarmFrame.alarmId });
+        framesByKey.set(key, [...(framesByKey.get(key) ?? []), alarmFrame]);
+      }
+    }
+    return framesByKey;
+  },
+);
+
+function getAlarmView(alarm: Alarm, framesByKey: Map<string, AlarmActionFrame[]>): AlarmView {
+  const frames = framesByKey.size > 0 && framesByKey.get(getAlarmKey(alarm));
+  return frames ? getCachedView(alarm, ...frames) : getCachedView(alarm);
 }
 
-/** The active alarms of all systems with pending actions applied, by priority and then time. */
-export const selectActiveAlarms = createSelector(
-  [(state: AlarmViewsState) => state.alarms, (state: AlarmViewsState) => state.pendingActions],
-  (alarms, pendingActions) =>
+/** The active alarms with pending actions applied, each system's in the order of their arrival. */
+export const selectActiveAlarmsByArrival = createSelector(
+  [(state: AlarmViewsState) => state.alarms, selectPendingFrames],
+  (alarms, framesByKey) =>
     Object.values(alarms)
       .flatMap(alarmsById => Object.values(alarmsById))
       .filter(alarm => alarm.state !== 'cleared')
-      .map(alarm => getAlarmView(alarm, pendingActions))
-      .sort(compareAlarms),
+      .map(alarm => getAlarmView(alarm, framesByKey)),
+);
+
+/** The active alarms of all systems with pending actions applied, by priority and then time. */
+export const selectActiveAlarms = createSelector(
+  [selectActiveAlarmsByArrival],
+  createIncrementalSort<AlarmView>(compareAlarms),
 );
 
 /** An active or recently cleared alarm with pending actions applied. */
@@ -60,7 +77,7 @@ export function selectAlarm(
   alarmId: string,
 ): AlarmView | undefined {
   const alarm = state.alarms[systemId]?.[alarmId];
-  return alarm && getAlarmView(alarm, state.pendingActions);
+  return alarm && getAlarmView(alarm, selectPendingFrames(state));
 }
 
 export function selectActiveAlarmVersions(

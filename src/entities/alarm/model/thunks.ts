@@ -37,8 +37,8 @@ export function storeAlarms({
     const changes = { systemId, alarms, discardIds: discardIds.filter(id => id in storedAlarms) };
     if (changes.alarms.length === 0 && changes.discardIds.length === 0) return;
 
-    writeAlarmChanges(device.database, userId, changes).catch(device.crashReporter.reportError);
     dispatch(alarmsChanged(changes));
+    writeAlarmChanges(device.database, userId, changes).catch(device.crashReporter.reportError);
   };
 }
 

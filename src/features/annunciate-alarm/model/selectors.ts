@@ -1,8 +1,8 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, weakMapMemoize } from '@reduxjs/toolkit';
 import {
   getAlarmKey,
   isAwaitingResponse,
-  selectActiveAlarms,
+  selectActiveAlarmsByArrival,
   selectFloodByAlarm,
   type Alarm,
   type AlarmViewsState,
@@ -11,6 +11,7 @@ import { selectSettings, type SettingsRootState } from '../../../entities/settin
 import type { SoundRulesState } from '../../../entities/sound-rule';
 import { selectIsOnDuty, type DutyState, type SystemsState } from '../../../entities/system';
 import type { SignalVolume } from '../../../shared/audio';
+import { STABLE_LIST_OPTIONS } from '../../../shared/store';
 import type { Annunciation } from './annunciationSlice';
 
 export type AnnunciationState = AlarmViewsState &
@@ -20,9 +21,14 @@ export type AnnunciationState = AlarmViewsState &
 
 const LOWEST_FULL_SCREEN_PRIORITY = 2;
 
+// Each change looks up the key of every signalled alarm.
+const getCachedSignalKey = weakMapMemoize(
+  (alarm: Alarm) => `${getAlarmKey(alarm)}:${alarm.signalRound}`,
+);
+
 /** A phone signals once for each key. */
 export function getSignalKey(alarm: Alarm): string {
-  return `${getAlarmKey(alarm)}:${alarm.signalRound}`;
+  return getCachedSignalKey(alarm);
 }
 
 export function isFullScreenAlarm(alarm: Alarm): boolean {
@@ -33,36 +39,35 @@ const selectOnDutySystemIds = createSelector(
   [(state: DutyState) => state.systems, (state: DutyState) => state.pendingActions],
   (systems, pendingActions) =>
     systems.items.map(({ id }) => id).filter(id => selectIsOnDuty({ systems, pendingActions }, id)),
-  { memoizeOptions: { resultEqualityCheck: (first, second) => first.join() === second.join() } },
+  STABLE_LIST_OPTIONS,
 );
+
+/** Off duty, the user keeps the alarms that they had, but only personal ones signal. */
+const selectSignalledAlarmsByArrival = createSelector(
+  [selectActiveAlarmsByArrival, selectOnDutySystemIds],
+  (alarms, onDutySystemIds) =>
+    alarms.filter(
+      ({ state, isPersonal, systemId }) =>
+        (state === 'new' || state === 'escalated') &&
+        (isPersonal || onDutySystemIds.includes(systemId)),
+    ),
+  STABLE_LIST_OPTIONS,
+);
+
+function compareSignalOrder(first: Alarm, second: Alarm): number {
+  if (first.priority !== second.priority) return first.priority - second.priority;
+  if (first.createdAt === second.createdAt) return 0;
+  return first.createdAt < second.createdAt ? -1 : 1;
+}
 
 /**
  * Unanswered alarms and information alarms by priority. Unlike in the inbox, the oldest comes first,
  * so that a new alarm of equal priority never replaces the one that is sounding and on screen.
- * Off duty, the user keeps the alarms that they had, but only personal ones signal.
  */
 export const selectSignalledAlarms = createSelector(
-  [selectActiveAlarms, (state: AlarmViewsState) => state.alarms, selectOnDutySystemIds],
-  (alarms, alarmsBySystemId, onDutySystemIds) => {
-    // The alarms of one server transaction share createdAt. The store keeps their arrival order.
-    const storedIds = Object.values(alarmsBySystemId).flatMap(Object.keys);
-    const indexesById = new Map(storedIds.map((id, index) => [id, index]));
-    return alarms
-      .filter(alarm => alarm.state === 'new' || alarm.state === 'escalated')
-      .filter(alarm => alarm.isPersonal || onDutySystemIds.includes(alarm.systemId))
-      .map(alarm => ({
-        alarm,
-        timeMs: Date.parse(alarm.createdAt),
-        index: indexesById.get(alarm.id) ?? 0,
-      }))
-      .sort(
-        (first, second) =>
-          first.alarm.priority - second.alarm.priority ||
-          first.timeMs - second.timeMs ||
-          first.index - second.index,
-      )
-      .map(({ alarm }) => alarm);
-  },
+  [selectSignalledAlarmsByArrival],
+  // The alarms of one server transaction share createdAt, and the stable sort keeps their order.
+  alarms => [...alarms].sort(compareSignalOrder),
 );
 
 /** The signalled alarms with each flood reduced to one member, which sounds and shows for all. */
@@ -70,9 +75,12 @@ export const selectAnnouncedAlarms = createSelector(
   [selectSignalledAlarms, selectFloodByAlarm],
   (alarms, floodByAlarm) => {
     const representatives = new Map<string, Alarm>();
-    for (const alarm of [...alarms.filter(isAwaitingResponse), ...alarms]) {
+    for (const alarm of alarms) {
       const flood = floodByAlarm.get(alarm);
-      if (flood && !representatives.has(flood.key)) representatives.set(flood.key, alarm);
+      if (!flood) continue;
+      const other = representatives.get(flood.key);
+      const isPreferred = !other || (!isAwaitingResponse(other) && isAwaitingResponse(alarm));
+      if (isPreferred) representatives.set(flood.key, alarm);
     }
     return alarms.filter(alarm => {
       const flood = floodByAlarm.get(alarm);

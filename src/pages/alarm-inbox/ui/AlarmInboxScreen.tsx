@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -10,13 +9,14 @@ import { IconButton, LimitedFontScale, Page } from '../../../shared/ui';
 import { ConnectionLine, OfflineBanner } from '../../../widgets/connection-status';
 import { DutyButton } from '../../../widgets/duty-status';
 import { RaiseAlarmButton, RaisedAlarmStatus } from '../../../widgets/raise-alarm';
+import { HeldStateContext, useHeldState } from '../model/heldState';
 import { FilteredAlarms } from './FilteredAlarms';
 
 export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
   const { t } = useTranslation();
   const isGuest = useSelector(selectIsGuest);
   const navigation = useNavigation();
-  const [isRowPressed, setIsRowPressed] = useState(false);
+  const { heldState, setIsHeld } = useHeldState();
 
   return (
     <Page
@@ -45,14 +45,11 @@ export function AlarmInboxScreen({ selectedId, onSelect }: RecordListProps) {
           {!isGuest && <DutyButton />}
         </LimitedFontScale>
       </View>
-      <OfflineBanner isHeld={isRowPressed} />
+      <OfflineBanner isHeld={heldState !== undefined} />
       <RaisedAlarmStatus />
-      <FilteredAlarms
-        selectedId={selectedId}
-        onSelect={onSelect}
-        isRowPressed={isRowPressed}
-        onPressChange={setIsRowPressed}
-      />
+      <HeldStateContext value={heldState}>
+        <FilteredAlarms selectedId={selectedId} onSelect={onSelect} onPressChange={setIsHeld} />
+      </HeldStateContext>
     </Page>
   );
 }

@@ -1,70 +1,57 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import type { AlarmFlood, AlarmView } from '../../../entities/alarm';
+import { useCallback, useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
-import { listInboxItems, type InboxItem } from '../model/inboxItems';
-import { AlarmRow } from './AlarmRow';
-import { FloodRow } from './FloodRow';
+import { haveSameItems } from '../../../shared/store';
+import { useHeldSelector } from '../model/heldState';
+import { createInboxSelectors } from '../model/inboxItems';
+import type { TypeFilter } from '../model/typeFilter';
+import { InboxRow } from './InboxRow';
 
 // By default the list keeps its visible rows in position, which would hide a new top row.
 const CONTENT_POSITION = { disabled: true };
+/** The default on both phones. Without it, the preview would mount rows for twice the distance. */
+const DRAW_DISTANCE = 250;
 
-const getItemKey = (item: InboxItem) => item.key;
-const getItemType = (item: InboxItem) => item.type;
+const getItemKey = (key: string) => key;
 
 function toggleKey(keys: string[], key: string): string[] {
   return keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key];
 }
 
 interface AlarmListProps extends RecordListProps {
-  alarms: AlarmView[];
-  floodByAlarm: Map<AlarmView, AlarmFlood<AlarmView>>;
+  filter: TypeFilter;
   onPressChange(isPressed: boolean): void;
 }
 
-export function AlarmList({
-  alarms,
-  floodByAlarm,
-  selectedId,
-  onSelect,
-  onPressChange,
-}: AlarmListProps) {
+export function AlarmList({ filter, selectedId, onSelect, onPressChange }: AlarmListProps) {
   const [expandedKeys, setExpandedKeys] = useState<string[]>([]);
+  const { selectKeys, selectItem } = useMemo(
+    () => createInboxSelectors(filter, expandedKeys),
+    [filter, expandedKeys],
+  );
+  const itemKeys = useHeldSelector(selectKeys, haveSameItems);
 
   const renderItem = useCallback(
-    ({ item }: { item: InboxItem }) => {
-      if (item.type === 'flood') {
-        const { key, flood, isExpanded } = item;
-        return (
-          <FloodRow
-            flood={flood}
-            isExpanded={isExpanded}
-            onToggle={() => setExpandedKeys(keys => toggleKey(keys, key))}
-            onPressChange={onPressChange}
-          />
-        );
-      }
-      return (
-        <View style={item.isInFlood && styles.floodMember}>
-          <AlarmRow
-            alarm={item.alarm}
-            isSelected={item.alarm.id === selectedId}
-            onSelect={onSelect}
-            onPressChange={onPressChange}
-          />
-        </View>
-      );
-    },
-    [selectedId, onSelect, onPressChange],
+    ({ item }: { item: string }) => (
+      <InboxRow
+        itemKey={item}
+        selectItem={selectItem}
+        selectedId={selectedId}
+        onSelect={onSelect}
+        onToggleFlood={key => setExpandedKeys(keys => toggleKey(keys, key))}
+        onPressChange={onPressChange}
+      />
+    ),
+    [selectItem, selectedId, onSelect, onPressChange],
   );
 
   return (
     <FlashList
-      data={listInboxItems(alarms, floodByAlarm, expandedKeys)}
+      data={itemKeys}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemKey}
-      getItemType={getItemType}
       maintainVisibleContentPosition={CONTENT_POSITION}
       contentContainerStyle={styles.list}
       renderItem={renderItem}
@@ -72,7 +59,4 @@ export function AlarmList({
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingVertical: SPACING.xs },
-  floodMember: { marginLeft: SPACING.gutter },
-});
+const styles = StyleSheet.create({ list: { paddingVertical: SPACING.xs } });
