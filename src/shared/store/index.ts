@@ -4,6 +4,7 @@ export * from './ownedItems';
 export * from './permissions';
 export * from './persistSlice';
 export * from './processes';
+export * from './runInTimeSlices';
 export type * from './types';
 export * from './useClockValue';
 export * from './usePermission';

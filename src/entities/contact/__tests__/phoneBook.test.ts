@@ -23,7 +23,11 @@ const ENTRIES: DirectoryEntry[] = [
 ];
 
 function createPhoneBook(deviceContacts = FICTIONAL_CONTACTS, entries = ENTRIES) {
-  return buildPhoneBook({ site: { revision: '1', entries } }, deviceContacts, PLAN);
+  const directoryBySystemId = { site: { revision: '1', entries } };
+  const steps = buildPhoneBook({ directoryBySystemId, deviceContacts, plan: PLAN });
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
 }
 function createDeviceContact(name: string, ...numbers: string[]): DeviceContact {
   return { id: name + numbers[0], name, numbers: numbers.map(number => ({ label: '', number })) };

@@ -1,13 +1,14 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { systemSignedOut } from '../../../shared/api';
 import type { DeviceContact } from '../../../shared/device';
-import type { ContactsAccess, ContactsState, Directory } from './types';
+import type { ContactsAccess, ContactsState, Directory, IndexedContact } from './types';
 
 const initialState: ContactsState = {
   access: 'unknown',
   deviceContacts: [],
   hasDeviceReadFailed: false,
   directoryBySystemId: {},
+  phoneBook: [],
   onDutyUserIdsBySystemId: {},
   failedSystemIds: [],
   favouriteOverrides: {},
@@ -29,6 +30,9 @@ export const contactsSlice = createSlice({
     },
     directoryLoaded(state, { payload }: PayloadAction<{ systemId: string; directory: Directory }>) {
       state.directoryBySystemId[payload.systemId] = payload.directory;
+    },
+    phoneBookIndexed(state, { payload }: PayloadAction<IndexedContact[]>) {
+      state.phoneBook = payload;
     },
     dutyStatusLoaded(state, { payload }: PayloadAction<{ systemId: string; userIds: string[] }>) {
       state.onDutyUserIdsBySystemId[payload.systemId] = payload.userIds;
@@ -58,4 +62,5 @@ export const {
   directoryRequestFailed,
   dutyStatusLoaded,
   favouritesChanged,
+  phoneBookIndexed,
 } = contactsSlice.actions;

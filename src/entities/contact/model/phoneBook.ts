@@ -111,32 +111,54 @@ function indexContact(
   };
 }
 
-/** Merges, sorts and indexes the directories and the device's contacts that have a number. */
-export function buildPhoneBook(
-  directoryBySystemId: Record<string, Directory>,
-  deviceContacts: DeviceContact[],
-  plan: DialPlan,
-): IndexedContact[] {
-  const directoryContacts = Object.entries(directoryBySystemId).flatMap(([systemId, { entries }]) =>
-    entries.map(entry => fromDirectoryEntry(systemId, entry)),
+export interface PhoneBookSources {
+  directoryBySystemId: Record<string, Directory>;
+  deviceContacts: DeviceContact[];
+  plan: DialPlan;
+}
+
+function* listContacts({ directoryBySystemId, deviceContacts }: PhoneBookSources) {
+  for (const [systemId, { entries }] of Object.entries(directoryBySystemId)) {
+    for (const entry of entries) yield fromDirectoryEntry(systemId, entry);
+  }
+  for (const deviceContact of deviceContacts) yield* fromDeviceContact(deviceContact);
+}
+
+/**
+ * Merges, sorts and indexes the directories and the device's contacts that have a number. It yields
+ * after each contact, so that the caller can let other work run.
+ */
+export function* buildPhoneBook(sources: PhoneBookSources): Generator<void, IndexedContact[]> {
+  const groupByName = new Map<
+    string,
+    { foldedName: string; sortKey: string; namesakes: Contact[] }
+  >();
+  for (const contact of listContacts(sources)) {
+    const foldedName = foldSearchText(contact.name);
+    const group = groupByName.get(foldedName);
+    if (group) group.namesakes.push(contact);
+    else
+      groupByName.set(foldedName, {
+        foldedName,
+        sortKey: getSortKey(foldedName),
+        namesakes: [contact],
+      });
+    yield;
+  }
+
+  const groups = [...groupByName.values()].sort((first, second) =>
+    first.sortKey < second.sortKey ? -1 : 1,
   );
   // Departments and rooms repeat.
   const foldDetail = weakMapMemoize(foldSearchText);
-  const contactsByName = new Map<string, Contact[]>();
-  for (const contact of [...directoryContacts, ...deviceContacts.flatMap(fromDeviceContact)]) {
-    const foldedName = foldSearchText(contact.name);
-    const namesakes = contactsByName.get(foldedName);
-    if (namesakes) namesakes.push(contact);
-    else contactsByName.set(foldedName, [contact]);
+  const phoneBook: IndexedContact[] = [];
+  for (const { foldedName, namesakes } of groups) {
+    for (const contact of mergeDuplicates(namesakes, sources.plan)) {
+      phoneBook.push(indexContact(contact, foldedName, foldDetail));
+      yield;
+    }
   }
-  return [...contactsByName]
-    .map(([foldedName, namesakes]) => ({ foldedName, namesakes, sortKey: getSortKey(foldedName) }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
-    .flatMap(({ foldedName, namesakes }) =>
-      mergeDuplicates(namesakes, plan).map(contact =>
-        indexContact(contact, foldedName, foldDetail),
-      ),
-    );
+  return phoneBook;
 }
 
 /** Finds who has `number`, in any spelling. The system's own directory takes precedence. */

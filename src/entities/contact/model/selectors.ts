@@ -1,23 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { FALLBACK_DIAL_PLAN, type DialPlan } from '../../../shared/dial-plan';
-import { buildPhoneBook } from './phoneBook';
 import { groupIntoSections } from './sections';
 import type { Contact, ContactsRootState } from './types';
 
-export interface PhoneBookState extends ContactsRootState {
-  calls: { lineBySystemId: Record<string, { dialPlan: DialPlan }> };
-}
+export type PhoneBookState = ContactsRootState;
 
 export const selectContactsAccess = (state: ContactsRootState) => state.contacts.access;
 
-export const selectPhoneBook = createSelector(
-  (state: PhoneBookState) => state.contacts.directoryBySystemId,
-  (state: PhoneBookState) => state.contacts.deviceContacts,
-  // The first system's plan decides which numbers of a device contact are duplicates.
-  (state: PhoneBookState) =>
-    Object.values(state.calls.lineBySystemId)[0]?.dialPlan ?? FALLBACK_DIAL_PLAN,
-  buildPhoneBook,
-);
+export const selectPhoneBook = (state: ContactsRootState) => state.contacts.phoneBook;
 
 export const selectContactSections = createSelector(selectPhoneBook, groupIntoSections);
 

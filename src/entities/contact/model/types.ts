@@ -53,6 +53,8 @@ export interface ContactsState {
   deviceContacts: DeviceContact[];
   hasDeviceReadFailed: boolean;
   directoryBySystemId: Record<string, Directory>;
+  /** The index of `deviceContacts` and the directories. It follows a change to them with a delay. */
+  phoneBook: IndexedContact[];
   /** Absent until a request has succeeded, and after one has failed. */
   onDutyUserIdsBySystemId: Record<string, string[]>;
   failedSystemIds: string[];

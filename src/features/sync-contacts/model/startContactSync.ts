@@ -1,3 +1,4 @@
+import { startPhoneBookIndexing } from '../../../entities/contact';
 import { runForEachSystem, systemSignedOut, watchSiteData } from '../../../entities/system';
 import { deleteStoredValue } from '../../../shared/db';
 import { combineUnsubscribes } from '../../../shared/lib';
@@ -26,6 +27,7 @@ export function startContactSync(): ProcessThunk<DirectoryState> {
   return (dispatch, _getState, { device }) => {
     void dispatch(refreshDeviceContacts());
     return combineUnsubscribes(
+      dispatch(startPhoneBookIndexing()),
       dispatch(runForEachSystem(system => syncDirectory(system.id))),
       // The contacts library has no change event; the user edits contacts in another app.
       device.appLifecycle.subscribe(isInForeground => {
