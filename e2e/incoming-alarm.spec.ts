@@ -25,6 +25,33 @@ test('a double tap on the incoming alarm screen answers only the first alarm', a
   expect(await getTimelineEntries(installation, second.id, 'acknowledged')).toHaveLength(0);
 });
 
+test('acknowledging on the incoming alarm screen opens the alarm', async ({
+  installation,
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  await phone.getTab('Settings').click();
+  await installation.raiseAlarm(URGENT_CALL);
+
+  await phone.press('Acknowledge');
+
+  await expect(phone.getButton('Call back')).toBeVisible();
+});
+
+test('acknowledging above another screen offers the alarm in a banner', async ({
+  installation,
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  await phone.press('History');
+  await installation.raiseAlarm(URGENT_CALL);
+
+  await phone.press('Acknowledge');
+  await phone.page.getByRole('alert').filter({ hasText: URGENT_CALL.message }).click();
+
+  await expect(phone.getButton('Call back')).toBeVisible();
+});
+
 test('an incoming alarm keeps the text that the user was typing', async ({
   installation,
   openPhone,

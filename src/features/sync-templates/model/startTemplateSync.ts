@@ -14,7 +14,8 @@ type State = SystemsState & ConnectionsState;
 
 function refreshTemplates(systemId: string): AppThunk<State> {
   return async (dispatch, getState, { api }) => {
-    if (selectSystem(getState(), systemId)?.user.isGuest) return;
+    const system = selectSystem(getState(), systemId);
+    if (!system || system.user.isGuest) return;
     const templates = await api.request(systemId, 'get', '/templates');
     if (selectSystem(getState(), systemId)) dispatch(templatesReceived({ systemId, templates }));
   };

@@ -18,12 +18,14 @@ import {
 } from '../../../features/annunciate-alarm';
 import { useAppDispatch } from '../../../shared/store';
 import { Button, ButtonRow, useBackButton, useIsShortWindow } from '../../../shared/ui';
+import { showAcknowledgedAlarm } from '../model/showAcknowledgedAlarm';
 import { useAlarmBanners } from '../model/useAlarmBanners';
 import { useIsArmed } from '../model/useIsArmed';
 import { AlarmFrame } from './AlarmFrame';
 import { EscalationCountdown } from './EscalationCountdown';
 
-export type RespondToAlarm = (alarm: AlarmView, type: 'ack' | 'reject') => Promise<unknown>;
+/** Resolves to whether the response was saved. */
+export type RespondToAlarm = (alarm: AlarmView, type: 'ack' | 'reject') => Promise<boolean>;
 
 interface IncomingAlarmProps {
   alarm: AlarmView;
@@ -46,6 +48,10 @@ function IncomingAlarm({ alarm, queueLength, onRespond, onAcknowledgeFlood }: In
   // The keyboard would cover the buttons. The field underneath stays mounted and keeps its text.
   useEffect(() => Keyboard.dismiss(), []);
   useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+
+  async function acknowledgeAlarm() {
+    if (await onRespond(alarm, 'ack')) dispatch(showAcknowledgedAlarm(alarm));
+  }
 
   if (flood) {
     const title = t('building.flood.title', { count: flood.alarms.length, source: flood.source });
@@ -76,7 +82,7 @@ function IncomingAlarm({ alarm, queueLength, onRespond, onAcknowledgeFlood }: In
         label={t('alarms.action.acknowledge')}
         isTall={isTall}
         isDisabled={isDisabled}
-        onPress={() => onRespond(alarm, 'ack')}
+        onPress={acknowledgeAlarm}
       />
       <ButtonRow>
         <Button
