@@ -72,13 +72,15 @@ async function startPreview(installation: Installation, plant: SimulatedPlant): 
       },
     ],
   });
+  // Vite watches a file outside its root singly, and misses its replacement by git or an editor.
+  server.watcher.add([join(__dirname, '../src'), join(__dirname, 'fakes')]);
   await server.listen();
 }
 
 function startMetro() {
   const options = ['--dev-client', '--offline', '--port', String(PORTS.metro)];
   return spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...options], {
-    env: { ...process.env, EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1' },
+    env: { ...process.env, EXPO_NO_TELEMETRY: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
 }
@@ -117,6 +119,7 @@ async function main(): Promise<void> {
   process.on('SIGINT', () => stopProcesses(0)).on('SIGTERM', () => stopProcesses(0));
 
   try {
+    console.log('Building the server and preparing the database…');
     await buildServer();
     // It exits when this process does.
     const plant = await SimulatedPlant.start(installation);

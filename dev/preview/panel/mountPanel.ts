@@ -41,8 +41,8 @@ export async function mountPanel(rootElement: HTMLElement): Promise<void> {
   if (!phoneWindow) throw new Error('The phone frame has no window');
   const sections = [
     createSignInSection(phoneWindow),
-    ...createPhoneSections(phoneWindow),
     ...(await fetchServerSections()),
+    ...createPhoneSections(phoneWindow),
   ];
   panel.append(...sections.map(section => renderSection(section, output)));
 }

@@ -36,7 +36,6 @@ export function createPhoneSections(phoneWindow: Window): PanelSection[] {
       controls: {
         'Quiet tone': () => getDevice().microphone.setToneAmplitude(0.001),
         'Loud tone': () => getDevice().microphone.setToneAmplitude(0.1),
-        'Deny access': () => getDevice().permissions.setStatus('microphone', 'blocked'),
       },
     },
   ];

@@ -23,8 +23,8 @@ function submitSignInForm(phoneWindow: Window, values: (string | undefined)[]): 
 
 export function createSignInSection(phoneWindow: Window): PanelSection {
   const [login] = credentials.users;
-  const userControls = credentials.users.map(({ name, username, pin }) => [
-    name,
+  const userControls = credentials.users.map(({ name, department, username, pin }) => [
+    `${name}, ${department}`,
     () => submitSignInForm(phoneWindow, [PRIMARY_ADDRESS, username, pin]),
   ]);
   return {
