@@ -30,10 +30,14 @@ export const SAMPLE_TASKS = {
   },
 } satisfies Record<string, SampleTask>;
 
-/** Offers a task to Ward 3, as a task system would. */
-export function createTask(installation: Installation, { dueInMin, ...task }: SampleTask) {
+/** Offers a task to a group, as a task system would. */
+export function createTask(
+  installation: Installation,
+  { dueInMin, ...task }: SampleTask,
+  groupName = 'Ward 3',
+) {
   const dueAt = dueInMin ? new Date(Date.now() + dueInMin * 60_000).toISOString() : undefined;
   return installation.request<ApiSchemas['Task']>('POST', '/tasks', {
-    body: { ...task, dueAt, source: 'Service desk', groupNames: ['Ward 3'] },
+    body: { ...task, dueAt, source: 'Service desk', groupNames: [groupName] },
   });
 }

@@ -17,6 +17,18 @@ const STEPS_BY_TASK: [keyof typeof SAMPLE_TASKS, Step[]][] = [
   ['transport', []],
 ];
 
+const PORTER_TASK = {
+  title: 'Bring a bed to recovery',
+  description: 'Take a clean bed from the bed store.',
+  location: 'Theatre 2 · Recovery',
+};
+
+const FACILITIES_TASK = {
+  title: 'Fix a leaking tap',
+  description: 'The tap of the hand basin drips.',
+  location: 'Ward 3 · Room 110',
+};
+
 export async function seedTasks({ installation, getColleague }: SeedContext): Promise<void> {
   for (const [name, steps] of STEPS_BY_TASK) {
     const { id: taskId } = await createTask(installation, SAMPLE_TASKS[name]);
@@ -24,6 +36,8 @@ export async function seedTasks({ installation, getColleague }: SeedContext): Pr
       await getColleague(username).sendAction({ type: 'task.transition', taskId, state, comment });
     }
   }
+  await createTask(installation, PORTER_TASK, 'Porters');
+  await createTask(installation, FACILITIES_TASK, 'Facilities');
   const { id: parentId } = await createTask(installation, SAMPLE_TASKS.fridge);
   const text = 'Spare seals are in the workshop, shelf 4.';
   await getColleague('b.okafor').sendAction({
