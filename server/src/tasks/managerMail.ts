@@ -1,6 +1,11 @@
 import type { Mail } from '../mail/outbox.js';
 import type { TaskRecord } from './taskRecord.js';
 
+/** "2027-01-10 19:51 UTC". The server does not know the site's time zone. */
+function formatMailTime(isoTime: string): string {
+  return `${isoTime.slice(0, 10)} ${isoTime.slice(11, 16)} UTC`;
+}
+
 export function composeManagerMail(
   siteName: string,
   task: TaskRecord,
@@ -16,8 +21,8 @@ export function composeManagerMail(
       `Location: ${task.location}`,
       `Comment: ${comment.trim()}`,
       `Photos so far: ${task.photoCount}`,
-      `Created: ${task.createdAt} by ${task.source}`,
-      `Closed: ${task.closedAt}`,
+      `Created: ${formatMailTime(task.createdAt)} by ${task.source}`,
+      `Closed: ${formatMailTime(task.closedAt ?? task.updatedAt)}`,
       `Task ID: ${task.id}`,
       '',
       task.description,
