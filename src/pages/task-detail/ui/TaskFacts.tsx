@@ -18,11 +18,13 @@ function LinkedAlarmRow({ systemId, alarmId }: { systemId: string; alarmId: stri
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const alarm = useSelector((state: AlarmViewsState) => selectAlarm(state, systemId, alarmId));
+  // A task often goes to people who did not receive its alarm, and who cannot read it.
+  if (!alarm) return null;
   return (
     <ListRow
-      icon={alarm ? getAlarmIcon(alarm) : 'alarmBell'}
+      icon={getAlarmIcon(alarm)}
       title={t('tasks.detail.linkedAlarm')}
-      subtitle={alarm && getAlarmMessage(i18n, alarm)}
+      subtitle={getAlarmMessage(i18n, alarm)}
       hasChevron
       onPress={() => navigation.navigate('AlarmDetail', { systemId, id: alarmId })}
     />
