@@ -1,5 +1,5 @@
 import { createI18n, loadTranslations } from '../../../shared/i18n';
-import { getAlarmLocation } from '../lib/presentation';
+import { getAlarmLocation, getAlarmTypeName } from '../lib/presentation';
 
 async function getGermanLocation(location: string, fix: object) {
   const translator = await createI18n();
@@ -18,4 +18,13 @@ it("returns the server's location for a fix without a room", async () => {
   const location = await getGermanLocation('47.39985, 8.49919', { lat: 47.39985, lng: 8.49919 });
 
   expect(location).toBe('47.39985, 8.49919');
+});
+
+it.each([
+  ['babyPhoneNoise', 'Baby phone'],
+  ['testAlarm', 'Other'],
+])('names an alarm of type other with the text %s "%s"', async (key, expectedName) => {
+  const { t } = await createI18n();
+
+  expect(getAlarmTypeName(t, { type: 'other', messageText: { key } })).toBe(expectedName);
 });

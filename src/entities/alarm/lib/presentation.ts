@@ -46,8 +46,23 @@ export const ALARM_CATEGORIES: ApiSchemas['AlarmCategory'][] = [
   'technical',
 ];
 
-export function getAlarmIcon({ type, category }: Pick<AlarmRecord, 'type' | 'category'>): IconName {
-  return category ? CATEGORY_ICONS[category] : TYPE_ICONS[type];
+/** The protocol has no type for the baby phone, so its alarms have the type `other`. */
+export function isBabyPhoneAlarm({ messageText }: Pick<AlarmRecord, 'messageText'>): boolean {
+  return messageText?.key.startsWith('babyPhone') ?? false;
+}
+
+export function getAlarmIcon(
+  alarm: Pick<AlarmRecord, 'type' | 'category' | 'messageText'>,
+): IconName {
+  if (isBabyPhoneAlarm(alarm)) return 'sleepingChild';
+  return alarm.category ? CATEGORY_ICONS[alarm.category] : TYPE_ICONS[alarm.type];
+}
+
+export function getAlarmTypeName(
+  t: TFunction,
+  alarm: Pick<AlarmRecord, 'type' | 'messageText'>,
+): string {
+  return isBabyPhoneAlarm(alarm) ? t('babyPhone.title') : t(`alarms.type.${alarm.type}`);
 }
 
 export function getAlarmMessage(

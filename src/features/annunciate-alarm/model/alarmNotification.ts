@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import {
   getAlarmKey,
   getAlarmLocation,
+  getAlarmTypeName,
   isAwaitingResponse,
   type Alarm,
   type AlarmFlood,
@@ -55,7 +56,7 @@ export function buildAlarmNotification(
   return {
     id: getNotificationId(alarm),
     channel: 'alarm',
-    title: `${t(`alarms.type.${alarm.type}`)} · ${t('alarms.priority', { priority })}`,
+    title: `${getAlarmTypeName(t, alarm)} · ${t('alarms.priority', { priority })}`,
     body: [location, systemLabel].filter(Boolean).join(' · ') || t('annunciation.noLocation'),
     route: { name: 'AlarmDetail', params: { systemId, id } },
     data: { systemId, alarmId: id, signalRound: String(alarm.signalRound) },

@@ -1,5 +1,10 @@
 import type { i18n } from 'i18next';
-import { getAlarmLocation, isAwaitingResponse, type AlarmView } from '../../../entities/alarm';
+import {
+  getAlarmLocation,
+  getAlarmTypeName,
+  isAwaitingResponse,
+  type AlarmView,
+} from '../../../entities/alarm';
 import { selectSettings } from '../../../entities/settings';
 import { selectAlarmSound } from '../../../entities/sound-rule';
 import type { Signal } from '../../../shared/audio';
@@ -24,9 +29,7 @@ function buildSignal(state: AnnunciationState, alarm: AlarmView, { t, language }
   const { loudspeaker } = selectSettings(state);
   const { sound, fileUri } = selectAlarmSound(state, alarm);
   // The message is never spoken, because it can name a patient.
-  const text = [t(`alarms.type.${alarm.type}`), getAlarmLocation(t, alarm)]
-    .filter(Boolean)
-    .join('. ');
+  const text = [getAlarmTypeName(t, alarm), getAlarmLocation(t, alarm)].filter(Boolean).join('. ');
   return {
     priority: alarm.priority,
     sound,

@@ -4,6 +4,7 @@ import {
   getAlarmIcon,
   getAlarmLocation,
   getAlarmMessage,
+  getAlarmTypeName,
   type AlarmView,
 } from '../../../entities/alarm';
 import { getPriorityColors, SPACING } from '../../../shared/config';
@@ -21,7 +22,7 @@ export function AlarmHeadline({ alarm }: { alarm: AlarmView }) {
   const { fill } = getPriorityColors(useTheme(), alarm.priority);
   const isSingleColumn = useIsSingleColumn();
   const classification = [
-    t(`alarms.type.${alarm.type}`),
+    getAlarmTypeName(t, alarm),
     alarm.category && t(`alarms.category.${alarm.category}`),
     t('alarms.level', { level: alarm.level }),
   ];

@@ -1,4 +1,9 @@
-import { getAlarmLocation, getAlarmMessage, type AlarmView } from '../../../entities/alarm';
+import {
+  getAlarmLocation,
+  getAlarmMessage,
+  isBabyPhoneAlarm,
+  type AlarmView,
+} from '../../../entities/alarm';
 import { routeRequested, selectCurrentRouteName } from '../../../shared/navigation';
 import type { AppThunk } from '../../../shared/store';
 import { showBanner } from '../../../shared/ui';
@@ -11,8 +16,8 @@ const INTERRUPTIBLE_ROUTE_NAMES = ['Alarms', 'Tasks', 'Call', 'Settings'];
 /** Opens the alarm's detail, or offers it in a banner if that would interrupt the user. */
 export function showAcknowledgedAlarm(alarm: AlarmView): AppThunk<State, void> {
   return (dispatch, getState, { i18n }) => {
-    // The conference opens instead.
-    if (alarm.type === 'fire') return;
+    // A fire alarm opens its conference, and a baby phone alarm clears at once.
+    if (alarm.type === 'fire' || isBabyPhoneAlarm(alarm)) return;
 
     const params = { systemId: alarm.systemId, id: alarm.id };
     const openDetail = () => dispatch(routeRequested({ name: 'AlarmDetail', params }));

@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
-import { getAlarmIcon, getAlarmLocation, type AlarmView } from '../../../entities/alarm';
+import {
+  getAlarmIcon,
+  getAlarmLocation,
+  getAlarmTypeName,
+  type AlarmView,
+} from '../../../entities/alarm';
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
 import { createPriorityTheme, SIZES, SPACING } from '../../../shared/config';
 import {
@@ -40,7 +45,7 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
   );
   const isCompact = height / fontScale < COMPACT_HEIGHT;
   const isSingleColumn = useIsSingleColumn();
-  const typeName = t(`alarms.type.${alarm.type}`);
+  const typeName = getAlarmTypeName(t, alarm);
 
   return (
     <ThemeContext value={theme}>

@@ -5,6 +5,7 @@ import { shallowEqual, useSelector } from 'react-redux';
 import {
   getAlarmLocation,
   getAlarmMessage,
+  getAlarmTypeName,
   selectFloodByAlarm,
   type AlarmFlood,
   type AlarmView,
@@ -42,7 +43,7 @@ function IncomingAlarm({ alarm, queueLength, onRespond, onAcknowledgeFlood }: In
   const message = getAlarmMessage(i18n, alarm);
   const location = getAlarmLocation(t, alarm);
   const flood = useSelector(selectFloodByAlarm).get(alarm);
-  const announcement = [t(`alarms.type.${alarm.type}`), message, location].join('. ');
+  const announcement = [getAlarmTypeName(t, alarm), message, location].join('. ');
 
   useBackButton(true, () => dispatch(dismissIncomingAlarms()));
   // The keyboard would cover the buttons. The field underneath stays mounted and keeps its text.
