@@ -53,6 +53,7 @@ test('video and flood', async ({ plant, openPhone }) => {
   await plant.runCommand('Camera off');
   await phone.press('Leave full screen');
   await expect(phone.getButton('Try again')).toBeVisible({ timeout: 60_000 });
+  await phone.getButton('Try again').scrollIntoViewIfNeeded();
   await captureScreen(phone, 'video-error');
   await phone.page.evaluate(state => window.klaxa.device.network.setState(state), CELLULAR_STATE);
   await captureScreen(phone, 'video-mobile-data');

@@ -132,7 +132,7 @@ const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0 },
   content: { paddingHorizontal: SPACING.gutter, columnGap: SPACING.sm },
   narrowContent: { columnGap: SPACING.xs },
-  group: { flexDirection: 'row', flexWrap: 'wrap' },
+  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
   target: {
     minHeight: SIZES.touchTarget,
     minWidth: SIZES.touchTarget,

@@ -83,16 +83,16 @@ export function AlarmDetailScreen(record: RecordReference) {
       <OfflineBanner />
       <AlarmHeadline alarm={alarm} />
       <AlarmProgress alarm={alarm} />
-      <PhotoGallery target={photoTarget} />
       {alarm.videoUrl && (
         <LiveVideoSection url={alarm.videoUrl} location={alarm.location} isPast={isReadOnly} />
       )}
+      <PhotoGallery target={photoTarget} />
       {alarm.details?.plant && <PlantDetails alarm={alarm} plant={alarm.details.plant} />}
       <AlarmEmergency alarm={alarm} />
       <AlarmMap alarm={alarm} />
       <AlarmFacts alarm={alarm} />
-      <AlarmResponders alarm={alarm} />
       <ShelveRow alarm={alarm} />
+      <AlarmResponders alarm={alarm} />
       <AlarmTasks alarm={alarm} />
       <Timeline entries={timelineRows} status={timelineStatus} />
     </Page>

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { selectActiveAlarms } from '../../../entities/alarm';
 import type { RecordListProps } from '../../../shared/navigation';
-import { EmptyState, Notice } from '../../../shared/ui';
+import { EmptyState, LimitedFontScale, Notice } from '../../../shared/ui';
 import { useHeldSelector } from '../model/heldState';
 import {
   selectFilteredAlarms,
@@ -30,11 +30,13 @@ export function FilteredAlarms(listProps: FilteredAlarmsProps) {
     <>
       <TypeFilterBar filter={filter} onChange={setFilter} />
       {hiddenCount > 0 && (
-        <Notice
-          icon="filter"
-          title={t('alarms.inbox.hiddenUnanswered', { count: hiddenCount })}
-          onPress={showAllAlarms}
-        />
+        <LimitedFontScale>
+          <Notice
+            icon="filter"
+            title={t('alarms.inbox.hiddenUnanswered', { count: hiddenCount })}
+            onPress={showAllAlarms}
+          />
+        </LimitedFontScale>
       )}
       {hasMatches ? (
         <AlarmList filter={filter} {...listProps} />

@@ -58,10 +58,10 @@ export function FloodRow({ flood, isExpanded, onToggle, onPressChange }: FloodRo
           contentColor={isUnanswered ? colors.onFill : undefined}
         />
         <View style={rowStyles.text}>
-          <Typography variant={isUnanswered ? 'bodyBold' : 'bodyMedium'} numberOfLines={3}>
+          <Typography variant={isUnanswered ? 'bodyBold' : 'bodyMedium'} numberOfLines={4}>
             {t('building.flood.title', { count: alarms.length, source })}
           </Typography>
-          <Typography variant="small" tone="secondary" numberOfLines={1}>
+          <Typography variant="small" tone="secondary" numberOfLines={3}>
             {[systemLabel, getAlarmMessage(i18n, mostUrgentAlarm)].filter(Boolean).join(' · ')}
           </Typography>
           <View style={rowStyles.statusLine}>

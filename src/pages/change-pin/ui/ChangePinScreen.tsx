@@ -23,7 +23,7 @@ export function ChangePinScreen({ systemId }: { systemId: string }) {
     showBanner({ icon: 'check', title: t('settings.changePin.done') });
     navigation.goBack();
   });
-  const wait = formatDuration(t, (problem?.retryAfterSec ?? 1) * 1000);
+  const retryDelayText = formatDuration(t, (problem?.retryAfterSec ?? 1) * 1000);
   const describeError = (type: string) =>
     t(type === 'custom' ? 'settings.changePin.mismatch' : 'signIn.fieldError.pin');
 
@@ -34,7 +34,9 @@ export function ChangePinScreen({ systemId }: { systemId: string }) {
       footer={
         <>
           {problem && (
-            <ErrorText message={t(`settings.changePin.failure.${problem.status}`, { wait })} />
+            <ErrorText
+              message={t(`settings.changePin.failure.${problem.status}`, { wait: retryDelayText })}
+            />
           )}
           <Button
             label={t('settings.changePin.title')}

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING, THEMES } from '../../../shared/config';
 import type { StackRoutes } from '../../../shared/navigation';
-import { IconButton, ThemeContext, Typography } from '../../../shared/ui';
+import { IconButton, LimitedFontScale, ThemeContext, Typography } from '../../../shared/ui';
 import { LiveVideo } from '../../../widgets/live-video';
 
 /** A screen and not the player's own full-screen mode, which would hide an incoming alarm. */
@@ -16,9 +16,11 @@ export function LiveVideoScreen({ url, location }: StackRoutes['LiveVideo']) {
     <ThemeContext value={THEMES.dark}>
       <View style={[styles.fill, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
-          <Typography role="heading" variant="bodyBold" numberOfLines={2} style={styles.fill}>
-            {location || t('building.video.title')}
-          </Typography>
+          <LimitedFontScale>
+            <Typography role="heading" variant="bodyBold" numberOfLines={2} style={styles.fill}>
+              {location || t('building.video.title')}
+            </Typography>
+          </LimitedFontScale>
           <IconButton
             icon="close"
             label={t('building.video.exitFullScreen')}
