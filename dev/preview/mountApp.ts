@@ -2,6 +2,7 @@ import { AppRegistry } from 'react-native';
 import { APP_COMPONENT_NAME, registerApp } from '../../src/app';
 import type { Runtime } from '../../src/app/runtime';
 import { getLanguageTag, loadTranslations, type Language } from '../../src/shared/i18n';
+import { selectJsAnimationDriver } from './animationDriver';
 import { createPreviewDevice, type PreviewDevice } from './createPreviewDevice';
 import { createFontScaleSetter } from './fontScale';
 import { showLockScreen } from './showLockScreen';
@@ -21,6 +22,7 @@ declare global {
 }
 
 export async function mountApp(rootTag: HTMLElement): Promise<void> {
+  selectJsAnimationDriver();
   const device = await createPreviewDevice();
   const runtime = await registerApp(device);
   window.klaxa = {
