@@ -13,6 +13,8 @@ import type { ApiSchemas } from '../../../shared/api';
 import type { ChipOption } from '../../../shared/ui';
 
 export type TypeFilter = AlarmType | ApiSchemas['AlarmCategory'] | 'all';
+/** A filter that matches no alarm is absent. */
+export type AlarmCounts = Partial<Record<TypeFilter, number>>;
 
 function matchesFilter({ type, category }: AlarmView, filter: TypeFilter): boolean {
   return filter === 'all' || filter === type || filter === category;
@@ -32,9 +34,8 @@ export function listFilterChoices(t: TFunction): ChipOption<TypeFilter>[] {
   ];
 }
 
-/** A filter that matches no alarm is absent. */
 export const selectAlarmCountByFilter = createSelector([selectActiveAlarms], alarms => {
-  const counts: Partial<Record<TypeFilter, number>> = { all: alarms.length };
+  const counts: AlarmCounts = { all: alarms.length };
   for (const { type, category } of alarms) {
     counts[type] = (counts[type] ?? 0) + 1;
     if (category) counts[category] = (counts[category] ?? 0) + 1;
