@@ -45,7 +45,9 @@ export function RaiseAlarmScreen() {
   const requestConfirmation = useConfirmation();
   const guardSave = useSaveGuard();
   const templates = useAlarmTemplates();
-  const [selectedKey, setSelectedKey] = useState<string>();
+  const [selectedKey, setSelectedKey] = useState(
+    templates.length === 1 ? templates[0]?.key : undefined,
+  );
   const [locationText, setLocationText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
   const selection = templates.find(({ key }) => key === selectedKey);
