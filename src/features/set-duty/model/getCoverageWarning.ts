@@ -1,4 +1,9 @@
-import { selectIsOnline, type ConnectionsState } from '../../../entities/system';
+import {
+  selectIsOnline,
+  selectSystem,
+  type ConnectionsState,
+  type SystemsState,
+} from '../../../entities/system';
 import { ApiError } from '../../../shared/api';
 import type { AppThunk } from '../../../shared/store';
 
@@ -11,9 +16,10 @@ const COVERAGE_TIMEOUT_MS = 2000;
  */
 export function getCoverageWarning(
   systemId: string,
-): AppThunk<ConnectionsState, Promise<string | undefined>> {
+): AppThunk<ConnectionsState & SystemsState, Promise<string | undefined>> {
   return async (_dispatch, getState, { api, i18n }) => {
-    if (!selectIsOnline(getState(), systemId)) return undefined;
+    const isGuest = selectSystem(getState(), systemId)?.user.isGuest;
+    if (isGuest || !selectIsOnline(getState(), systemId)) return undefined;
     try {
       const options = { timeoutMs: COVERAGE_TIMEOUT_MS };
       const { soleGroupNames } = await api.request(systemId, 'get', '/duty-coverage', options);
