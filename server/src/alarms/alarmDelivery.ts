@@ -1,30 +1,11 @@
-import { z } from 'zod';
-import { defineTopic } from '../realtime/topics.js';
 import { encodeFrame, type ConnectionRegistry } from '../realtime/connections.js';
 import type { ServerContext } from '../serverModule.js';
-import { isCovered, type AlarmRecord } from './alarmRecord.js';
+import { alarmTopic, type AlarmNotice } from './alarmNotice.js';
 import { findAlarmDeliveries, type AlarmDelivery } from './alarmRepository.js';
 import { createRecipientView, type OwnResponse } from './alarmView.js';
 
 /** Updates that start or stop no signal are sent at most once per alarm in this interval. */
 const COALESCING_INTERVAL_MS = 250;
-
-/** `knownCount` recipients, at the start of the list, had the alarm before the change. */
-const noticeSchema = z.tuple([z.string(), z.int(), z.boolean()]);
-type AlarmNotice = [alarmId: string, knownCount: number, isUrgent: boolean];
-
-export const alarmTopic = defineTopic<AlarmNotice[]>('alarm', z.array(noticeSchema));
-
-export function createAlarmNotice(alarm: AlarmRecord, original?: AlarmRecord): AlarmNotice {
-  const isUrgent =
-    !original ||
-    alarm.recipientIds.length !== original.recipientIds.length ||
-    alarm.signalRound !== original.signalRound ||
-    alarm.stepIndex !== original.stepIndex ||
-    alarm.clearedAt !== original.clearedAt ||
-    isCovered(alarm) !== isCovered(original);
-  return [alarm.id, original?.recipientIds.length ?? 0, isUrgent];
-}
 
 function sendAlarm(
   connections: ConnectionRegistry,
@@ -61,32 +42,43 @@ function sendAlarm(
 
 /** Sends committed alarm changes to this server's sockets. Returns a function that stops it. */
 export function startAlarmDelivery({ bus, connections, deliveryDb }: ServerContext): () => void {
-  const deferredIds = new Set<string>();
+  const deferredNotices = new Map<string, AlarmNotice>();
   let timer: NodeJS.Timeout | undefined;
 
-  async function deliverAlarms(knownCounts: Map<string, number>): Promise<void> {
-    if (knownCounts.size === 0 || connections.isEmpty) return;
-    for (const delivery of await findAlarmDeliveries(deliveryDb, [...knownCounts.keys()])) {
-      sendAlarm(connections, delivery, knownCounts.get(delivery.snapshot.id) ?? 0);
+  async function deliverAlarms(notices: Map<string, AlarmNotice>): Promise<void> {
+    if (connections.isEmpty) return;
+    const deliveries = [...notices.values()].flatMap(notice => notice.delivery ?? []);
+    const unreadIds = [...notices.values()].flatMap(notice => (notice.delivery ? [] : notice.id));
+    if (unreadIds.length > 0)
+      deliveries.push(...(await findAlarmDeliveries(deliveryDb, unreadIds)));
+    deliveries.sort((first, second) => first.snapshot.priority - second.snapshot.priority);
+    for (const delivery of deliveries) {
+      sendAlarm(connections, delivery, notices.get(delivery.snapshot.id)?.knownCount ?? 0);
     }
   }
 
   function deliverDeferredAlarms(): void {
-    const knownCounts = new Map([...deferredIds].map(id => [id, Infinity]));
-    deferredIds.clear();
+    const notices = new Map(deferredNotices);
+    deferredNotices.clear();
     timer = undefined;
-    deliverAlarms(knownCounts).catch((error: unknown) => bus.reportFailure(error));
+    deliverAlarms(notices).catch((error: unknown) => bus.reportFailure(error));
   }
 
-  bus.subscribe(alarmTopic, async noticeLists => {
-    const knownCounts = new Map<string, number>();
-    for (const [id, knownCount, isUrgent] of noticeLists.flat()) {
-      if (isUrgent) knownCounts.set(id, Math.min(knownCount, knownCounts.get(id) ?? Infinity));
-      else deferredIds.add(id);
+  bus.subscribe(alarmTopic, async notices => {
+    const urgentNotices = new Map<string, AlarmNotice>();
+    for (const notice of notices) {
+      const { id } = notice;
+      if (!notice.isUrgent) {
+        deferredNotices.set(id, notice);
+        continue;
+      }
+      const knownCount = Math.min(notice.knownCount, urgentNotices.get(id)?.knownCount ?? Infinity);
+      urgentNotices.set(id, { ...notice, knownCount });
+      deferredNotices.delete(id);
     }
-    for (const id of knownCounts.keys()) deferredIds.delete(id);
-    if (deferredIds.size > 0) timer ??= setTimeout(deliverDeferredAlarms, COALESCING_INTERVAL_MS);
-    await deliverAlarms(knownCounts);
+    if (deferredNotices.size > 0)
+      timer ??= setTimeout(deliverDeferredAlarms, COALESCING_INTERVAL_MS);
+    await deliverAlarms(urgentNotices);
   });
 
   return () => clearTimeout(timer);

@@ -8,6 +8,7 @@ import {
 import { createBatcher } from '../lib/batcher.js';
 import type { ServerContext } from '../serverModule.js';
 import type { AlarmRecord, NewAlarm } from './alarmRecord.js';
+import { createInitialSnapshot } from './alarmRepository.js';
 import { findAlarmView, createAlarmView, getAlarmView } from './alarmView.js';
 
 export interface IntakeRequest {
@@ -130,8 +131,6 @@ export function createAlarmIntake({
   return async request => {
     const record = (await submitToBatch(request))?.get(request);
     if (!record) return runTransaction(db, transaction => acceptSingle(transaction, request));
-    const { recipientIds, ...fields } = record;
-    const snapshot = { ...fields, recipientCount: recipientIds.length, responders: [] };
-    return { alarm: createAlarmView(snapshot), isNew: true };
+    return { alarm: createAlarmView(createInitialSnapshot(record)), isNew: true };
   };
 }

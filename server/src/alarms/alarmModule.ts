@@ -9,10 +9,14 @@ import { createAlarmSync } from './alarmSync.js';
 import { createBulkAcknowledgementHandler } from './bulkAcknowledgement.js';
 import { insertReceipts, type Receipt } from './receipts.js';
 
+const RECEIPT_PAUSE_MS = 50;
+
 export function createAlarmModule(context: ServerContext): ServerModule {
   const { db } = context;
-  const storeReceipts = createBatcher((receiptLists: Receipt[][]) =>
-    runTransaction(db, transaction => insertReceipts(transaction, receiptLists.flat())),
+  const storeReceipts = createBatcher(
+    (receiptLists: Receipt[][]) =>
+      runTransaction(db, transaction => insertReceipts(transaction, receiptLists.flat())),
+    { pauseMs: RECEIPT_PAUSE_MS },
   );
 
   return {

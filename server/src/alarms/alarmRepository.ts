@@ -78,18 +78,22 @@ export interface AlarmSnapshot extends Omit<AlarmRecord, 'recipientIds'> {
   responders: Schemas['UserSummary'][];
 }
 
+/** The snapshot of a new alarm, which has no responders yet. */
+export function createInitialSnapshot({ recipientIds, ...fields }: AlarmRecord): AlarmSnapshot {
+  return Object.assign(fields, { recipientCount: recipientIds.length, responders: [] });
+}
+
 const COLUMN_BY_PROPERTY = new Map(COLUMN_ENTRIES);
 
 function serialiseRows(records: AlarmRecord[]): string {
-  const rows = records.map(record => ({
-    search_text: getSearchText(record),
-    ...Object.fromEntries(
-      Object.entries(record).flatMap(([property, value]: [string, unknown]) => {
-        const column = COLUMN_BY_PROPERTY.get(property);
-        return column ? [[column, value]] : [];
-      }),
-    ),
-  }));
+  const rows = records.map(record => {
+    const row: Record<string, unknown> = { search_text: getSearchText(record) };
+    for (const [property, value] of Object.entries(record)) {
+      const column = COLUMN_BY_PROPERTY.get(property);
+      if (column) row[column] = value;
+    }
+    return row;
+  });
   return serialiseJson(rows);
 }
 

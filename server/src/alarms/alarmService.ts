@@ -4,10 +4,10 @@ import type { Transaction } from '../db/database.js';
 import { clearAlarm, reopenAlarm, startPolicy, type Origin } from '../escalation/escalation.js';
 import { loadRoster } from '../escalation/roster.js';
 import { selectPolicy } from '../escalation/routing.js';
-import { publishMessage } from '../realtime/topics.js';
+import { publishMessages } from '../realtime/topics.js';
 import type { SiteStore } from '../site/siteStore.js';
 import { addConferenceRoom } from '../voice/conferenceRoom.js';
-import { alarmTopic, createAlarmNotice } from './alarmDelivery.js';
+import { alarmTopic, createAlarmNotice } from './alarmNotice.js';
 import type {
   AlarmChange,
   AlarmContent,
@@ -31,9 +31,22 @@ export type AlarmListener = (transaction: Transaction, event: AlarmEvent) => Pro
 export type AlarmUpdate = Partial<Omit<AlarmContent, 'type' | 'priority' | 'source'>>;
 
 function createRecord(input: NewAlarm, policy: EscalationPolicy, now: Date): AlarmRecord {
-  const { requiresPin, groupNames, recipientIds, excludedUserIds = [], ...content } = input;
   return {
-    ...content,
+    type: input.type,
+    category: input.category,
+    level: input.level,
+    priority: input.priority,
+    message: input.message,
+    messageText: input.messageText,
+    location: input.location,
+    source: input.source,
+    lat: input.lat,
+    lng: input.lng,
+    bedTerminal: input.bedTerminal,
+    conferenceRoom: input.conferenceRoom,
+    videoUrl: input.videoUrl,
+    details: input.details,
+    dedupeKey: input.dedupeKey,
     id: randomUUID(),
     version: 1,
     policy,
@@ -46,7 +59,7 @@ function createRecord(input: NewAlarm, policy: EscalationPolicy, now: Date): Ala
     requiredResponderCount: policy.requiredResponderCount,
     groupNames: [],
     recipientIds: [],
-    excludedUserIds,
+    excludedUserIds: input.excludedUserIds ?? [],
     acknowledgedIds: [],
     rejectedIds: [],
     createdAt: now.toISOString(),
@@ -198,7 +211,7 @@ export class AlarmService {
   ): Promise<void> {
     if (changes.length === 0) return;
     await insertTimelineEntries(transaction, changes);
-    await publishMessage(
+    await publishMessages(
       transaction,
       alarmTopic,
       changes.map(({ alarm }) => createAlarmNotice(alarm, originals.get(alarm.id))),

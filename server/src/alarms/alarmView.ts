@@ -30,22 +30,32 @@ function getEscalation(alarm: AlarmSnapshot): Alarm['escalation'] {
 
 /** The alarm as every recipient with this response sees it. */
 export function createRecipientView(alarm: AlarmSnapshot, ownResponse: OwnResponse): Alarm {
-  const {
-    policy,
-    acknowledgedIds,
-    dedupeKey,
-    stepIndex,
-    isEscalated,
-    firstValidRound,
-    policyRepeatCount,
-    groupNames,
-    excludedUserIds,
-    rejectedIds,
-    deadlineAt,
-    ...publicFields
-  } = alarm;
+  const { policy, acknowledgedIds } = alarm;
   return {
-    ...publicFields,
+    id: alarm.id,
+    version: alarm.version,
+    type: alarm.type,
+    category: alarm.category,
+    level: alarm.level,
+    priority: alarm.priority,
+    message: alarm.message,
+    messageText: alarm.messageText,
+    location: alarm.location,
+    source: alarm.source,
+    lat: alarm.lat,
+    lng: alarm.lng,
+    bedTerminal: alarm.bedTerminal,
+    conferenceRoom: alarm.conferenceRoom,
+    videoUrl: alarm.videoUrl,
+    details: alarm.details,
+    signalRound: alarm.signalRound,
+    repeatCount: alarm.repeatCount,
+    requiredResponderCount: alarm.requiredResponderCount,
+    recipientCount: alarm.recipientCount,
+    responders: alarm.responders,
+    createdAt: alarm.createdAt,
+    ackAt: alarm.ackAt,
+    clearedAt: alarm.clearedAt,
     state: getRecipientState(alarm, ownResponse),
     ownResponse,
     requiresPin: policy.requiresPin,

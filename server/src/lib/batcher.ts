@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 const MAX_BATCH_SIZE = 500;
 
 interface Submission<Item, Result> {
@@ -9,9 +11,11 @@ interface Submission<Item, Result> {
 /**
  * Group commit. One batch per key is in flight; items submitted meanwhile form the next batch,
  * so an idle server adds no latency. Every submitter receives the result of its whole batch.
+ * `pauseMs` after each batch makes the batches fewer and larger, for work that is not urgent.
  */
 export function createBatcher<Item, Result>(
   processBatch: (items: Item[], key: string) => Promise<Result>,
+  { pauseMs = 0 } = {},
 ): (item: Item, key?: string) => Promise<Result> {
   const queues = new Map<string, Submission<Item, Result>[]>();
 
@@ -27,6 +31,7 @@ export function createBatcher<Item, Result>(
       } catch (error) {
         for (const submission of batch) submission.reject(error);
       }
+      if (pauseMs > 0 && queue.length < MAX_BATCH_SIZE) await sleep(pauseMs);
     }
     queues.delete(key);
   }

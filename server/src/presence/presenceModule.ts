@@ -10,8 +10,10 @@ import type { ServerContext, ServerModule } from '../serverModule.js';
 import { setDuty } from './duty.js';
 import { markSilentUsersUnreachable, markUsersReachable, recordUptime } from './presence.js';
 
+const HEARTBEAT_PAUSE_MS = 50;
+
 export function createPresenceModule({ db, alarms }: ServerContext): ServerModule {
-  const recordPresence = createBatcher((sessions: Session[]) =>
+  const storePresence = (sessions: Session[]) =>
     runTransaction(db, async transaction => {
       await markUsersReachable(
         transaction,
@@ -21,8 +23,9 @@ export function createPresenceModule({ db, alarms }: ServerContext): ServerModul
         transaction,
         sessions.map(session => session.id),
       );
-    }),
-  );
+    });
+  const recordHandshake = createBatcher(storePresence);
+  const recordHeartbeat = createBatcher(storePresence, { pauseMs: HEARTBEAT_PAUSE_MS });
 
   async function handleSilentUsers(transaction: Transaction): Promise<void> {
     const silentIds = await markSilentUsersUnreachable(transaction);
@@ -44,7 +47,7 @@ export function createPresenceModule({ db, alarms }: ServerContext): ServerModul
 
   return {
     frameHandlers: [
-      defineFrame('AppHeartbeatFrame', (_frame, { session }) => recordPresence(session)),
+      defineFrame('AppHeartbeatFrame', (_frame, { session }) => recordHeartbeat(session)),
       defineAction(db, 'DutyFrame', {
         apply: (transaction, frame, { userId }) =>
           setDuty(transaction, alarms, userId, frame.isOnDuty),
@@ -55,7 +58,7 @@ export function createPresenceModule({ db, alarms }: ServerContext): ServerModul
     ],
     // Part of the synchronisation, so that a user whose app shows "online" is already reachable.
     async getSyncRecords({ session }) {
-      await recordPresence(session);
+      await recordHandshake(session);
       return {};
     },
     start: () => runTransaction(db, recordUptime),

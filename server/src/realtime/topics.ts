@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { Schemas } from '../api/types.js';
 import type { Queryable } from '../db/database.js';
+import { serialiseJson } from '../lib/text.js';
 
 export const BUS_CHANNEL = 'klaxa';
 /** PostgreSQL limits a NOTIFY payload to 8,000 bytes. */
@@ -20,17 +21,36 @@ export function defineTopic<Payload>(name: string, schema: z.ZodType<Payload>): 
  * Sends a message to the topic's subscribers on every server, this one included. In a
  * transaction, it is sent on commit and never after a rollback.
  */
-export async function publishMessage<Payload>(
+export function publishMessage<Payload>(
   db: Queryable,
   topic: Topic<Payload>,
   payload: Payload,
 ): Promise<void> {
-  const message = JSON.stringify({ topic: topic.name, payload });
-  if (Buffer.byteLength(message) <= MAX_NOTIFY_BYTES) {
-    await db.query('SELECT pg_notify($1, $2)', [BUS_CHANNEL, message]);
-    return;
+  return publishMessages(db, topic, [payload]);
+}
+
+/** Like `publishMessage` for each payload, in one statement. Oversized payloads are sent last. */
+export async function publishMessages<Payload>(
+  db: Queryable,
+  topic: Topic<Payload>,
+  payloads: Payload[],
+): Promise<void> {
+  const messages: string[] = [];
+  const oversizedPayloads: Payload[] = [];
+  for (const payload of payloads) {
+    const message = serialiseJson({ topic: topic.name, payload });
+    if (Buffer.byteLength(message) <= MAX_NOTIFY_BYTES) messages.push(message);
+    else oversizedPayloads.push(payload);
   }
-  await publishStoredMessage(db, topic, payload);
+  if (messages.length > 0) {
+    await db.query({
+      name: 'publish_messages',
+      // JSON.stringify escapes every line feed inside a message.
+      text: `SELECT count(pg_notify($1, message)) FROM string_to_table($2, E'\\n') AS message`,
+      values: [BUS_CHANNEL, messages.join('\n')],
+    });
+  }
+  for (const payload of oversizedPayloads) await publishStoredMessage(db, topic, payload);
 }
 
 /** Stores the payload in a row, and sends the row's id. */
@@ -47,7 +67,7 @@ export async function publishStoredMessage<Payload>(
       BUS_CHANNEL,
       JSON.stringify({ topic: topic.name, storedId }),
       storedId,
-      JSON.stringify(payload),
+      serialiseJson(payload),
     ],
   );
 }
