@@ -26,11 +26,12 @@ import { createVoiceModule } from './voice/voiceModule.js';
 import { createWebhookModule } from './webhooks/webhookModule.js';
 
 export const moduleFactories: ServerModuleFactory[] = [
+  // First, because Express yields to the event loop after each router that does not match.
+  createAlarmModule,
   createRealtimeModule,
   createAuthModule,
   createPresenceModule,
   createLicenceModule,
-  createAlarmModule,
   createHistoryModule,
   createSoundModule,
   createEscalationModule,

@@ -1,5 +1,5 @@
 import type { PolicyStep } from '../alarms/alarmRecord.js';
-import { queryOne, type Queryable } from '../db/database.js';
+import { queryRows, type Queryable } from '../db/database.js';
 import { getUnique } from '../lib/collections.js';
 
 /** Who could receive the alarms of a transaction. */
@@ -10,39 +10,42 @@ export interface Roster {
   isReachable(userId: string): boolean;
 }
 
+/** Users who are on duty in the same groups and equally reachable. A user is in one cohort. */
+interface Cohort {
+  /** Empty for users who are off duty. */
+  groupNames: string[];
+  isReachable: boolean;
+  userIds: string[];
+}
+
 export async function loadRoster(db: Queryable, steps: PolicyStep[]): Promise<Roster> {
-  const row = await queryOne<{
-    groups: [name: string, memberIds: string[]][];
-    namedIds: string[];
-    unreachableIds: string[];
-  }>(db, {
+  const cohorts = await queryRows<Cohort>(db, {
     name: 'load_roster',
-    text: `WITH members AS (
-             SELECT id, group_names, is_on_duty, is_reachable
+    text: `SELECT to_json(duty_group_names) AS "groupNames", is_reachable AS "isReachable",
+             json_agg(id) AS "userIds"
+           FROM (
+             SELECT id, is_reachable IS TRUE AS is_reachable,
+               CASE WHEN is_on_duty THEN group_names ELSE '{}' END AS duty_group_names
              FROM users LEFT JOIN user_presence ON user_id = id
              WHERE disabled_at IS NULL AND (is_on_duty AND group_names && $1 OR id = ANY ($2))
-           )
-           SELECT
-             to_json(ARRAY(
-               SELECT json_build_array(name, json_agg(id)) FROM members, unnest(group_names) AS name
-               WHERE is_on_duty AND name = ANY ($1) GROUP BY name)) AS groups,
-             to_json(ARRAY(SELECT id FROM members WHERE id = ANY ($2))) AS "namedIds",
-             to_json(ARRAY(SELECT id FROM members WHERE is_reachable IS NOT TRUE))
-               AS "unreachableIds"`,
+           ) AS members
+           GROUP BY duty_group_names, is_reachable`,
     values: [
       getUnique(steps.flatMap(step => step.groupNames)),
       getUnique(steps.flatMap(step => step.userIds ?? [])),
     ],
   });
-  const memberIdsByGroup = new Map(row.groups);
-  const namedIds = new Set(row.namedIds);
-  const unreachableIds = new Set(row.unreachableIds);
+  const unreachableIds = new Set(
+    cohorts.flatMap(cohort => (cohort.isReachable ? [] : cohort.userIds)),
+  );
   return {
-    getMemberIds: ({ groupNames, userIds = [] }) =>
-      getUnique([
-        ...groupNames.flatMap(name => memberIdsByGroup.get(name) ?? []),
-        ...userIds.filter(userId => namedIds.has(userId)),
-      ]),
+    getMemberIds({ groupNames, userIds }) {
+      const namedIds = new Set(userIds);
+      return cohorts.flatMap(cohort => {
+        if (cohort.groupNames.some(name => groupNames.includes(name))) return cohort.userIds;
+        return namedIds.size > 0 ? cohort.userIds.filter(userId => namedIds.has(userId)) : [];
+      });
+    },
     isReachable: userId => !unreachableIds.has(userId),
   };
 }

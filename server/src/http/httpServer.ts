@@ -1,9 +1,11 @@
 import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
-import { createServer, type IncomingMessage, type RequestListener, type Server } from 'node:http';
+import { createServer, type IncomingMessage, type Server } from 'node:http';
 import { createServer as createTlsServer, Server as TlsServer } from 'node:https';
 import { createSecureContext, type SecureContextOptions } from 'node:tls';
+import type { Express } from 'express';
 import { attributeToSettings, type Config } from '../config.js';
+import { createMessageClasses } from './messageClasses.js';
 
 const SHUTDOWN_TIMEOUT_MS = 5000;
 /** Longer than the 60 s of common proxies, so that a request never meets a closing socket. */
@@ -30,19 +32,20 @@ export async function readTlsOptions(config: Config): Promise<SecureContextOptio
 export function createHttpServer(
   config: Config,
   tlsOptions: SecureContextOptions | undefined,
-  handleRequest: RequestListener,
+  app: Express,
 ): Server {
-  const options = { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS, ...tlsOptions };
+  const options = {
+    keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS,
+    ...createMessageClasses(app),
+    ...tlsOptions,
+  };
   const server: Server = tlsOptions ? createTlsServer(options) : createServer(options);
   // Not an Express mount path: the OpenAPI validator matches the request's original URL.
   function removeBasePath(request: IncomingMessage): void {
     const { url = '' } = request;
     if (url.startsWith(`${config.BASE_PATH}/`)) request.url = url.slice(config.BASE_PATH.length);
   }
-  return server
-    .on('upgrade', removeBasePath)
-    .on('request', removeBasePath)
-    .on('request', handleRequest);
+  return server.on('upgrade', removeBasePath).on('request', removeBasePath).on('request', app);
 }
 
 /** Resolves with the server's base URL. */

@@ -1,6 +1,7 @@
 import { startSignallingPhone, type SignallingPhone } from '../../../../test/startSignallingPhone';
 import { waitUntil } from '../../../../test/waitUntil';
 import { MAX_NOTIFICATION_COUNT } from '../model/createAlarmNotifier';
+import { RECEIPT_INTERVAL_MS } from '../model/createReceiptSender';
 
 let phone: SignallingPhone;
 beforeEach(async () => {
@@ -83,6 +84,20 @@ it('sends a receipt for a signalled alarm', async () => {
   );
 
   expect(phone.system.primary.receivedFrames).toContainEqual({ type: 'receipt', alarmIds: [id] });
+});
+
+it('combines the receipts that follow within the interval into one frame', async () => {
+  const listReceipts = () =>
+    phone.system.primary.receivedFrames.filter(frame => frame.type === 'receipt');
+  const alarms = [await phone.raiseAlarm(), await phone.raiseAlarm(), await phone.raiseAlarm()];
+
+  await phone.advance(RECEIPT_INTERVAL_MS);
+  await waitUntil(() => listReceipts().length >= 2);
+
+  expect(listReceipts().map(frame => frame.alarmIds)).toEqual([
+    [alarms[0].id],
+    [alarms[1].id, alarms[2].id],
+  ]);
 });
 
 it('after 100 low-priority alarms, a fire alarm shows and sounds', async () => {

@@ -1,9 +1,10 @@
-import { isAwaitingResponse, sendReceipts, type AlarmView } from '../../../entities/alarm';
-import { selectSystems, systemSynchronised } from '../../../entities/system';
+import { isAwaitingResponse, type AlarmView } from '../../../entities/alarm';
+import { systemSynchronised } from '../../../entities/system';
 import { combineUnsubscribes } from '../../../shared/lib';
 import { watchAction, watchState, type ProcessThunk } from '../../../shared/store';
 import { alarmsArrived } from './annunciationSlice';
 import { createAlarmNotifier } from './createAlarmNotifier';
+import { createReceiptSender } from './createReceiptSender';
 import {
   getSignalKey,
   selectAnnouncedAlarms,
@@ -17,17 +18,13 @@ export function startAnnunciation(): ProcessThunk<AnnunciationState> {
   return (dispatch, getState) => {
     const stopSound = dispatch(startAlarmSound());
     const notifier = dispatch(createAlarmNotifier());
+    const receiptSender = dispatch(createReceiptSender());
     // A stored information alarm has already sounded. A stored unanswered alarm must sound again.
     let signalledKeys = new Set(
       selectSignalledAlarms(getState())
         .filter(alarm => !isAwaitingResponse(alarm))
         .map(getSignalKey),
     );
-
-    function sendSystemReceipts(systemId: string, alarms: AlarmView[]) {
-      const alarmIds = alarms.filter(alarm => alarm.systemId === systemId).map(alarm => alarm.id);
-      dispatch(sendReceipts(systemId, alarmIds));
-    }
 
     function handleAlarms(alarms: AlarmView[]) {
       const arrivedAlarms = alarms.filter(alarm => !signalledKeys.has(getSignalKey(alarm)));
@@ -36,8 +33,7 @@ export function startAnnunciation(): ProcessThunk<AnnunciationState> {
       const announcedArrivals = arrivedAlarms.filter(alarm => announcedAlarms.has(alarm));
       notifier.update(announcedArrivals);
       if (announcedArrivals.length > 0) dispatch(alarmsArrived(announcedArrivals));
-      if (arrivedAlarms.length === 0) return;
-      for (const system of selectSystems(getState())) sendSystemReceipts(system.id, arrivedAlarms);
+      receiptSender.send(arrivedAlarms);
     }
 
     handleAlarms(selectSignalledAlarms(getState()));
@@ -46,9 +42,12 @@ export function startAnnunciation(): ProcessThunk<AnnunciationState> {
       // A receipt has no confirmation, so one that a dying socket lost is sent again.
       dispatch(
         watchAction(systemSynchronised, ({ payload }) =>
-          sendSystemReceipts(payload.systemId, selectSignalledAlarms(getState())),
+          receiptSender.send(
+            selectSignalledAlarms(getState()).filter(alarm => alarm.systemId === payload.systemId),
+          ),
         ),
       ),
+      receiptSender.stop,
       notifier.stop,
       stopSound,
     );
