@@ -22,6 +22,38 @@ describe('delivery', () => {
     expect(alarm.ownResponse).toBeUndefined();
   });
 
+  it.each([
+    ['fits into a notification', 'Smoke in "Lab 2"\nKeep \\ out\u0000'],
+    ['exceeds the NOTIFY limit', '火'.repeat(2000)],
+  ])('sends a new alarm that %s as it is stored', async (_size, message) => {
+    const system = await createTestSystem();
+    const user = await system.addConnectedUser(
+      { groupNames: ['ward'] },
+      await system.startServer(),
+    );
+    const plant = { instructions: Array(3).fill(message.slice(0, 500)) };
+
+    const { id } = await system.raiseAlarm({ message, plant, lat: 47.3769, lng: 8.5417 });
+    const { alarm } = await user.client.waitForFrame('alarm.new');
+
+    const { timeline, ...storedAlarm } = (await system.request(user.token).get(`/alarms/${id}`))
+      .body;
+    expect(alarm).toEqual(storedAlarm);
+  });
+
+  it('sends an alarm that is raised and cleared in one transaction as cleared', async () => {
+    const system = await createTestSystem();
+    const { client } = await system.addConnectedUser({ groupNames: ['ward'] });
+    const { alarms } = system.server.context;
+
+    await runTransaction(system.db, async transaction => {
+      const { alarm } = await alarms.raise(transaction, { ...testAlarmInput, source: 'Test' });
+      await alarms.clear(transaction, alarm.id);
+    });
+
+    expect((await client.waitForFrame('alarm.cleared')).alarm.version).toBe(2);
+  });
+
   it('sends nothing to a user outside the groups', async () => {
     const system = await createTestSystem();
     await system.addConnectedUser({ groupNames: ['ward'] });

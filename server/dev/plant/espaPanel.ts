@@ -30,7 +30,7 @@ export function encodeCallBlock({
 
 /** A nurse call system or fire panel behind a serial-to-TCP converter, as ESPA control station 1. */
 export async function startEspaPanel() {
-  const server = createServer();
+  const server = createServer({ noDelay: true });
   const listener = await listenOnLoopback(server);
 
   async function waitForLine(): Promise<Socket> {
