@@ -98,6 +98,16 @@ it('has a file for each font that the theme uses', () => {
   expect(fontNames).toEqual(expect.arrayContaining(Object.values(FONTS)));
 });
 
+it('names a scene delegate that AppDelegate.swift defines', () => {
+  const { UISceneConfigurations } = infoPlist.UIApplicationSceneManifest;
+  const [{ UISceneDelegateClassName }] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  const className = UISceneDelegateClassName.replace('$(PRODUCT_MODULE_NAME).', '');
+
+  expect(readProjectFile('ios/Klaxa/AppDelegate.swift')).toContain(
+    `class ${className}: ExpoAppSceneDelegate`,
+  );
+});
+
 it('declares the background modes for alarms and lone worker monitoring', () => {
   expect(infoPlist.UIBackgroundModes).toEqual(expect.arrayContaining(['audio', 'location']));
 });
@@ -129,7 +139,7 @@ it('adds only the critical alerts entitlement with KLAXA_CRITICAL_ALERTS', () =>
 
 it('excludes the database and photo directories from backup before JS starts', () => {
   const source = readProjectFile('ios/Klaxa/AppDelegate.swift');
-  expect(source).toMatch(/^ +excludeDataFromBackup\(\)$[^]*startReactNative/m);
+  expect(source).toMatch(/^ +excludeDataFromBackup\(\)$[^]*ExpoReactNativeFactory\(/m);
   expect(source).toMatch(
     /\[\.libraryDirectory, \.documentDirectory\][^]*isExcludedFromBackup = true/,
   );
