@@ -16,8 +16,8 @@ export async function findTaskView(
   taskId: string,
   userId?: string,
 ): Promise<Schemas['Task'] | undefined> {
-  const found = await findTask(db, taskId, userId);
-  return found && createTaskView(found.task, found.reader);
+  const snapshot = await findTask(db, taskId, userId);
+  return snapshot && createTaskView(snapshot.task, snapshot.reader);
 }
 
 export async function getTaskView(
@@ -59,11 +59,11 @@ export async function changeTask(
   applyRule: (change: TaskChange, reader?: TaskReader) => Promise<void> | void,
 ): Promise<void> {
   await lockTask(transaction, taskId);
-  const found = await findTask(transaction, taskId, userId);
-  if (!found) throw new Problem(404, 'taskNotFound', `No task has the id ${taskId}`);
+  const snapshot = await findTask(transaction, taskId, userId);
+  if (!snapshot) throw new Problem(404, 'taskNotFound', `No task has the id ${taskId}`);
 
-  const change: TaskChange = { task: found.task, entries: [], now: transaction.now };
-  await applyRule(change, found.reader);
+  const change: TaskChange = { task: snapshot.task, entries: [], now: transaction.now };
+  await applyRule(change, snapshot.reader);
   await updateTask(transaction, change.task);
   await insertTaskEntries(transaction, taskId, change.entries);
   await publishMessage(transaction, taskTopic, { taskId: change.task.id, isNew: false });
