@@ -64,6 +64,7 @@ test('inbox and alarm detail', async ({ installation, openPhone }) => {
   await captureScreen(phone, 'pin-wrong');
   await phone.enterPin('80');
   await captureScreen(phone, 'alarm-pending-sync');
+  await captureScreen(phone, 'alarm-timeline', phone.getText(/^Timeline$/));
   await phone.press('Back');
   await captureScreen(phone, 'inbox-offline');
 });

@@ -24,8 +24,7 @@ test('plant details and shelving', async ({ installation, plant, openPhone }) =>
   await phone.getRow('Vaccine fridge').click();
   await waitForBannerToClose(phone);
   await captureScreen(phone, 'plant-value');
-  await phone.getRow('Shelve this point').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'plant-value-scrolled');
+  await captureScreen(phone, 'plant-value-scrolled', phone.getRow('Shelve this point'));
   await phone.getRow('Shelve this point').click();
   await phone.getField('Reason').fill('Door seal is being replaced');
   await captureScreen(phone, 'shelve-sheet');
@@ -53,10 +52,9 @@ test('video and flood', async ({ plant, openPhone }) => {
   await plant.runCommand('Camera off');
   await phone.press('Leave full screen');
   await expect(phone.getButton('Try again')).toBeVisible({ timeout: 60_000 });
-  await phone.getButton('Try again').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'video-error');
+  await captureScreen(phone, 'video-error', phone.getButton('Try again'));
   await phone.page.evaluate(state => window.klaxa.device.network.setState(state), CELLULAR_STATE);
-  await captureScreen(phone, 'video-mobile-data');
+  await captureScreen(phone, 'video-mobile-data', phone.getButton('Play live video'));
   await phone.press('Back');
 
   await plant.runCommand('Filter blocked');

@@ -39,6 +39,7 @@ test('servers', async ({ clinic, installation, openPhone }) => {
   await captureScreen(phone, 'inbox-offline-and-signed-out');
   await openServers(phone);
   await captureScreen(phone, 'servers-offline');
+  await captureScreen(phone, 'servers-pending', phone.getText('Connection log'));
   await captureDialog(phone, 'servers-sign-out', phone.getRow('Signed in as'));
 });
 

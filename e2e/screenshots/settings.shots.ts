@@ -50,11 +50,11 @@ test('sounds', async ({ openPhone }) => {
   await openSetting(phone, 'Alarm sounds');
   await phone.press('Add rule');
   await importAudioFile(phone, 'package.json');
-  await phone.getText(/^This is not a WAV/).scrollIntoViewIfNeeded();
+  await phone.getText(/^This is not a WAV/).waitFor();
   await captureScreen(phone, 'sound-import-error');
   await importAudioFile(phone, 'assets/sounds/reminder.wav');
   await phone.page.getByRole('radio', { name: 'One level and priority' }).click();
-  await captureScreen(phone, 'sound-rule');
+  await captureScreen(phone, 'sound-rule', phone.getRow('Import audio file'));
   await phone.press('Save rule');
   await captureScreen(phone, 'sounds');
   await phone.getRow('Which sound plays?').click();
@@ -79,8 +79,7 @@ test('display and account', async ({ openPhone }) => {
   await captureScreen(phone, 'theme');
   await phone.page.mouse.click(20, 20);
 
-  await phone.getRow('Sign out').scrollIntoViewIfNeeded();
-  await captureScreen(phone, 'settings-scrolled');
+  await captureScreen(phone, 'settings-scrolled', phone.getRow('Sign out'));
   await captureDialog(phone, 'switch-user-confirmation', phone.getRow('Switch user'));
   await phone.getRow('Switch user').click();
   await phone.press('Continue');

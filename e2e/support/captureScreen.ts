@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import type { ElementHandle, Locator, Page } from '@playwright/test';
 import { rm, writeFile } from 'node:fs/promises';
 import { LANGUAGES, type Language } from '../../src/shared/i18n/languages';
 import { findLayoutFaults } from './findLayoutFaults';
@@ -42,11 +42,12 @@ async function applyVariant(page: Page, variant: string) {
   });
 }
 
-async function saveScreenshot(page: Page, variant: string, name: string) {
+async function saveScreenshot(page: Page, variant: string, name: string, target?: ElementHandle) {
   const pathPrefix = `screenshots/${variant}/${name}`;
   await page.mouse.move(0, 0);
   await applyVariant(page, variant);
   await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await target?.evaluate((element: Element) => element.scrollIntoView({ block: 'center' }));
   await page.screenshot({ path: `${pathPrefix}.png` });
   const faults = await page.evaluate(findLayoutFaults);
   if (faults.length > 0) await writeFile(`${pathPrefix}.txt`, `${faults.join('\n')}\n`);
@@ -56,10 +57,12 @@ async function saveScreenshot(page: Page, variant: string, name: string) {
 /**
  * Saves the current screen as screenshots/<variant>/<name>.png, in each size and colour scheme,
  * and its layout faults, if any, as <name>.txt. `VARIANTS=small-light-de,small-dark-200` selects others.
+ * `target` is scrolled into view in each variant.
  */
-export async function captureScreen({ page }: Phone, name: string) {
+export async function captureScreen({ page }: Phone, name: string, target?: Locator) {
   const viewport = page.viewportSize();
-  for (const variant of VARIANTS) await saveScreenshot(page, variant, name);
+  const targetElement = await target?.elementHandle();
+  for (const variant of VARIANTS) await saveScreenshot(page, variant, name, targetElement);
   await setTextOptions(page, DEFAULT_TEXT_OPTIONS);
   await page.setViewportSize(viewport);
 }

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
+import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +34,7 @@ function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmatio
   const { t } = useTranslation();
   const theme = useTheme();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
   useBackButton(true, () => onAnswer(false));
 
   const dialogColors = {
@@ -49,7 +50,9 @@ function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmatio
     >
       <View role="alertdialog" aria-label={title} style={[styles.dialog, dialogColors]}>
         <ScrollView
+          ref={scrollViewRef}
           persistentScrollbar
+          onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
           style={styles.text}
           contentContainerStyle={styles.textContent}
         >

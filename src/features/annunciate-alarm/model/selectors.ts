@@ -93,6 +93,11 @@ export const selectFullScreenAlarms = createSelector([selectSignalledAlarms], al
   alarms.filter(isFullScreenAlarm),
 );
 
+/** The queue of the lock screen, where a flood counts once. */
+export const selectLockScreenAlarms = createSelector([selectAnnouncedAlarms], alarms =>
+  alarms.filter(isFullScreenAlarm),
+);
+
 /** The queue of the incoming alarm screen. */
 export const selectIncomingAlarms = createSelector(
   [selectAnnouncedAlarms, (state: AnnunciationState) => state.annunciation.dismissedKeys],

@@ -11,7 +11,6 @@ import {
   ChipGroup,
   ChoiceRow,
   ErrorText,
-  Gutter,
   IconButton,
   ListRow,
   Page,
@@ -104,6 +103,9 @@ export function SoundRuleScreen({ ruleKey }: { ruleKey?: string }) {
       }
       footer={
         <>
+          {importFailure && (
+            <ErrorText message={t(`settings.sounds.importFailure.${importFailure}`)} />
+          )}
           {hasSaveFailed && <ErrorText message={t('settings.sounds.saveFailed')} />}
           {isReplacing && (
             <Typography variant="small" tone="warning">
@@ -131,11 +133,6 @@ export function SoundRuleScreen({ ruleKey }: { ruleKey?: string }) {
         subtitle={t('settings.sounds.importHint')}
         onPress={importSound}
       />
-      {importFailure && (
-        <Gutter>
-          <ErrorText message={t(`settings.sounds.importFailure.${importFailure}`)} />
-        </Gutter>
-      )}
       {ownSound.file && (
         <ChoiceRow
           icon="music"

@@ -32,6 +32,8 @@ interface AlarmFrameProps {
 
 /** Below this window height, divided by the font scale, the icon shrinks to leave room for the message. */
 const COMPACT_HEIGHT = 740;
+/** In a compact window, a longer message and location would push the location out of view. */
+const MAX_COMPACT_TEXT_LENGTH = 64;
 
 /** Fills the screen with an alarm's priority colour, type and location. */
 export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrameProps) {
@@ -45,6 +47,8 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
   );
   const isCompact = height / fontScale < COMPACT_HEIGHT;
   const isSingleColumn = useIsSingleColumn();
+  const isCrowded = isCompact && `${message ?? ''}${location}`.length > MAX_COMPACT_TEXT_LENGTH;
+  const emphasis = isCrowded ? 'bodyBold' : 'headline';
   const typeName = getAlarmTypeName(t, alarm);
 
   return (
@@ -67,18 +71,18 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
               </Typography>
             )}
           </View>
-          <ScrollView contentContainerStyle={[styles.column, styles.summary]}>
-            {!isSingleColumn && (
+          <ScrollView persistentScrollbar contentContainerStyle={[styles.column, styles.summary]}>
+            {!isSingleColumn && !isCrowded && (
               <PulsingIcon icon={getAlarmIcon(alarm)} size={isCompact ? 64 : 148} />
             )}
             <Title text={typeName.toUpperCase()} size={isCompact ? 22 : 32} isCentered />
             {message ? (
-              <Typography variant="headline" isCentered numberOfLines={isCompact ? 3 : 4}>
+              <Typography variant={emphasis} isCentered numberOfLines={isSingleColumn ? 3 : 4}>
                 {message}
               </Typography>
             ) : null}
             {location ? (
-              <Typography variant={message ? 'bodyMedium' : 'headline'} isCentered>
+              <Typography variant={message ? 'bodyMedium' : emphasis} isCentered>
                 {location}
               </Typography>
             ) : null}

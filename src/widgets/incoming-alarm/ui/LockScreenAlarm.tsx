@@ -6,7 +6,7 @@ import {
   getSignalKey,
   isAnsweredInApp,
   openAlarmDetail,
-  selectFullScreenAlarms,
+  selectLockScreenAlarms,
 } from '../../../features/annunciate-alarm';
 import { acknowledgeFlood } from '../../../features/respond-to-alarm';
 import { useAppDispatch, useDevice } from '../../../shared/store';
@@ -20,7 +20,7 @@ export function LockScreenAlarm({ onRespond }: { onRespond: RespondToAlarm }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { lockScreen, haptics, crashReporter } = useDevice();
-  const alarms = useSelector(selectFullScreenAlarms);
+  const alarms = useSelector(selectLockScreenAlarms);
   const [alarm] = alarms;
   const floodByAlarm = useSelector(selectFloodByAlarm);
   const flood = alarm && floodByAlarm.get(alarm);
@@ -47,7 +47,7 @@ export function LockScreenAlarm({ onRespond }: { onRespond: RespondToAlarm }) {
   return (
     <AlarmFrame
       key={getSignalKey(alarm)}
-      alarm={alarm}
+      alarm={flood ? { ...alarm, location: '' } : alarm}
       queueLength={alarms.length}
       message={
         flood && t('building.flood.title', { count: flood.alarms.length, source: flood.source })
@@ -55,7 +55,9 @@ export function LockScreenAlarm({ onRespond }: { onRespond: RespondToAlarm }) {
     >
       <SlideToConfirm
         label={t('annunciation.slideToAcknowledge')}
-        accessibilityLabel={t('alarms.action.acknowledge')}
+        accessibilityLabel={t(
+          flood ? 'building.flood.acknowledgeAll' : 'alarms.action.acknowledge',
+        )}
         onConfirm={() => acknowledgeAlarm(alarm)}
       />
       <Button variant="outline" label={t('annunciation.open')} onPress={() => openApp(alarm)} />
