@@ -4,7 +4,7 @@ import {
   type VoiceParticipant,
   type VoiceStatus,
 } from '../../../entities/voice-room';
-import { Disc, Gutter, Icon, ListRow, Typography, useTheme } from '../../../shared/ui';
+import { Gutter, Icon, ListRow, RowDisc, Typography, useTheme } from '../../../shared/ui';
 
 function ParticipantRow(props: { participant: VoiceParticipant; status: VoiceStatus }) {
   const { participant, status } = props;
@@ -18,7 +18,7 @@ function ParticipantRow(props: { participant: VoiceParticipant; status: VoiceSta
   return (
     <ListRow
       leading={
-        <Disc
+        <RowDisc
           name={participant.user.name}
           fillColor={isHighlighted ? theme.foreground : undefined}
           contentColor={isHighlighted ? theme.background : undefined}

@@ -19,16 +19,17 @@ export function ConferenceSummary({ session: { target, status } }: { session: Vo
     nowMs => room && formatTimer(nowMs - Date.parse(room.createdAt), 2),
   );
   return (
-    <Gutter>
+    <Gutter gap={SPACING.xs}>
       <View style={styles.row}>
         {priority !== undefined && <PriorityTag priority={priority} />}
-        <Typography variant="small" style={styles.location}>
-          {[t('alarms.type.fire'), target.title].filter(Boolean).join(' · ')}
+        <Typography variant="metaBold" style={styles.type}>
+          {t('alarms.type.fire')}
         </Typography>
-        <Typography variant="small" tone="secondary">
+        <Typography role="timer" variant="small" tone="secondary">
           {duration}
         </Typography>
       </View>
+      {target.title ? <Typography variant="bodyMedium">{target.title}</Typography> : null}
       {room?.bridgeExtension !== undefined &&
         (bridge === 'connected' ? (
           <StatusLine tone="success" label={t('voice.conference.bridgeConnected')} />
@@ -40,6 +41,6 @@ export function ConferenceSummary({ session: { target, status } }: { session: Vo
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'flex-start', gap: SPACING.sm },
-  location: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  type: { flex: 1, textTransform: 'uppercase' },
 });

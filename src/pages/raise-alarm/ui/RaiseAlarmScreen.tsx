@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import { getAlarmIcon } from '../../../entities/alarm';
 import { enqueueAction } from '../../../entities/pending-action';
@@ -50,6 +50,7 @@ export function RaiseAlarmScreen() {
   );
   const [locationText, setLocationText] = useState('');
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const scrollViewRef = useRef<ScrollView>(null);
   const selection = templates.find(({ key }) => key === selectedKey);
   const location = locationText.trim();
   const isOnline = useSelector((state: ConnectionsState) =>
@@ -58,7 +59,8 @@ export function RaiseAlarmScreen() {
 
   async function raiseAlarm() {
     setIsSubmitted(true);
-    if (!selection || location === '') return;
+    // A long list of templates would hide both errors, which follow it.
+    if (!selection || location === '') return scrollViewRef.current?.scrollToEnd();
     const isConfirmed = await requestConfirmation({
       title: `${selection.message}\n${location}`,
       message: t(isOnline ? 'tasks.raise.confirmMessage' : 'tasks.raise.confirmOffline'),
@@ -74,6 +76,7 @@ export function RaiseAlarmScreen() {
     <Page
       title={t('tasks.raise.title')}
       isScrollable
+      scrollViewRef={scrollViewRef}
       footer={
         <Button
           variant="alert"
@@ -85,27 +88,29 @@ export function RaiseAlarmScreen() {
     >
       <OfflineBanner />
       <SectionLabel label={t('tasks.raise.what')} />
-      {templates.map(template => {
-        const isChecked = template.key === selectedKey;
-        const colors = isChecked ? getPriorityColors(theme, template.priority) : undefined;
-        return (
-          <ChoiceRow
-            key={template.key}
-            leading={
-              <RowDisc
-                icon={getAlarmIcon(template)}
-                fillColor={colors?.fill}
-                contentColor={colors?.onFill}
-              />
-            }
-            title={template.message}
-            subtitle={template.systemLabel}
-            isChecked={isChecked}
-            isSelected={isChecked}
-            onPress={() => setSelectedKey(template.key)}
-          />
-        );
-      })}
+      <View role="radiogroup" aria-label={t('tasks.raise.what')}>
+        {templates.map(template => {
+          const isChecked = template.key === selectedKey;
+          const colors = isChecked ? getPriorityColors(theme, template.priority) : undefined;
+          return (
+            <ChoiceRow
+              key={template.key}
+              leading={
+                <RowDisc
+                  icon={getAlarmIcon(template)}
+                  fillColor={colors?.fill}
+                  contentColor={colors?.onFill}
+                />
+              }
+              title={template.message}
+              subtitle={template.systemLabel}
+              isChecked={isChecked}
+              isSelected={isChecked}
+              onPress={() => setSelectedKey(template.key)}
+            />
+          );
+        })}
+      </View>
       <Gutter>
         {isSubmitted && !selection && <ErrorText message={t('tasks.raise.templateRequired')} />}
         <View style={styles.location}>

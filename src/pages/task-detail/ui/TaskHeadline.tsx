@@ -16,7 +16,7 @@ function DueTime({ systemId, dueAt }: { systemId: string; dueAt: string }) {
   const text = useServerClockValue(systemId, nowMs => describeDueTime(t, dueAt, nowMs));
   const tone = useServerClockValue(systemId, nowMs => getDueTone(dueAt, nowMs));
   return (
-    <Typography variant="metaBold" tone={tone} style={styles.dueTime}>
+    <Typography variant="metaBold" tone={tone}>
       {text}
     </Typography>
   );
@@ -30,13 +30,15 @@ export function TaskHeadline({ task }: { task: TaskView }) {
   return (
     <>
       <Gutter gap={SPACING.xs}>
-        <View style={styles.statusLine}>
-          <Tag label={describeTaskState(t, task)} />
-          {task.isPendingSync && (
-            <Typography variant="meta" tone="secondary">
-              {t('common.pendingSync')}
-            </Typography>
-          )}
+        <View style={[styles.wrappingRow, styles.statusLine]}>
+          <View style={styles.wrappingRow}>
+            <Tag label={describeTaskState(t, task)} />
+            {task.isPendingSync && (
+              <Typography variant="meta" tone="secondary">
+                {t('common.pendingSync')}
+              </Typography>
+            )}
+          </View>
           {task.dueAt && !isReadOnly && <DueTime systemId={task.systemId} dueAt={task.dueAt} />}
         </View>
         <Typography role="heading" variant="headline" selectable>
@@ -61,13 +63,13 @@ export function TaskHeadline({ task }: { task: TaskView }) {
 }
 
 const styles = StyleSheet.create({
-  statusLine: {
+  wrappingRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
-    marginVertical: SPACING.sm,
+    flexShrink: 1,
   },
-  dueTime: { marginLeft: 'auto' },
+  statusLine: { justifyContent: 'space-between', marginVertical: SPACING.sm },
   description: { marginTop: SPACING.sm },
 });

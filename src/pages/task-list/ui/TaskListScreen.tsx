@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
+import { selectLaunchDrafts, type DraftsState } from '../../../entities/draft';
 import { selectTasksByTab, TASK_TABS, type TaskTab } from '../../../entities/task';
 import { SIZES, SPACING } from '../../../shared/config';
 import type { RecordListProps } from '../../../shared/navigation';
@@ -24,6 +25,8 @@ export function TaskListScreen({ selectedId, onSelect }: RecordListProps) {
   const [selectedTab, setSelectedTab] = useState<TaskTab>('open');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const tasks = tasksByTab[selectedTab];
+  const draftCount = useSelector((state: DraftsState) => selectLaunchDrafts(state).length);
+  const hasDrafts = selectedTab === 'open' && draftCount > 0;
   const tabOptions = TASK_TABS.map(tab => ({
     value: tab,
     label: t(`tasks.tab.${tab}`),
@@ -34,15 +37,14 @@ export function TaskListScreen({ selectedId, onSelect }: RecordListProps) {
     <Page title={t('tasks.list.title')}>
       <OfflineBanner />
       <ChipBar options={tabOptions} selectedValue={selectedTab} onSelect={setSelectedTab} />
-      {tasks.length === 0 ? (
-        <>
-          {selectedTab === 'open' && <LaunchDrafts />}
+      {tasks.length === 0 && !hasDrafts ? (
+        <View style={styles.emptyList}>
           <EmptyState
             icon="wrench"
             title={t('tasks.list.empty')}
             description={t(`tasks.list.emptyDescription.${selectedTab}`)}
           />
-        </>
+        </View>
       ) : (
         <FlashList
           key={selectedTab}
@@ -50,7 +52,7 @@ export function TaskListScreen({ selectedId, onSelect }: RecordListProps) {
           keyExtractor={task => `${task.systemId}:${task.id}`}
           maintainVisibleContentPosition={CONTENT_POSITION}
           contentContainerStyle={styles.list}
-          ListHeaderComponent={selectedTab === 'open' ? LaunchDrafts : undefined}
+          ListHeaderComponent={hasDrafts ? LaunchDrafts : undefined}
           renderItem={({ item }) => (
             <TaskRow task={item} isSelected={item.id === selectedId} onSelect={onSelect} />
           )}
@@ -77,6 +79,7 @@ export function TaskListScreen({ selectedId, onSelect }: RecordListProps) {
 
 const styles = StyleSheet.create({
   list: { paddingTop: SPACING.xs, paddingBottom: SIZES.button + SPACING.xxl },
+  emptyList: { flex: 1, paddingBottom: SIZES.button + SPACING.lg },
   launchButton: {
     position: 'absolute',
     right: SPACING.gutter,

@@ -94,6 +94,7 @@ export function JoinedChannel({ session }: { session: VoiceSessionState }) {
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    alignItems: 'center',
     paddingTop: SPACING.sm,
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.sm,
