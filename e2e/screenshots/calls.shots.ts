@@ -24,8 +24,9 @@ test('phone book and keypad', async ({ openPhone, connectColleague }) => {
   await captureScreen(phone, 'call-keypad');
   await phone.getField('Phone number').fill('112');
   await captureScreen(phone, 'call-keypad-emergency');
-  await openCallSection(phone, 'Phone book');
   await phone.setOffline(true);
+  await phone.page.evaluate(() => window.klaxa.device.pbx.setStatus('unreachable'));
+  await openCallSection(phone, 'Phone book');
   await captureScreen(phone, 'call-phone-book-offline');
 });
 

@@ -16,6 +16,7 @@ import {
   LoadingState,
   SearchField,
   SectionLabel,
+  useIsSingleColumn,
   useIsTablet,
 } from '../../../shared/ui';
 import { listContacts, listSections, type PhoneBookItem } from '../model/listItems';
@@ -62,6 +63,8 @@ export function PhoneBookSection({ selectedId, onSelect }: PhoneBookSectionProps
   const [query, setQuery] = useState('');
   const searchQuery = useDeferredValue(query.trim());
   const isSearching = searchQuery !== '';
+  // Large text needs the index's width for the names.
+  const hasRoomForIndex = !useIsSingleColumn();
   const phoneBook = useSelector(selectPhoneBook);
   const sections = useSelector(selectContactSections);
   const favourites = useSelector(selectFavourites);
@@ -119,7 +122,7 @@ export function PhoneBookSection({ selectedId, onSelect }: PhoneBookSectionProps
             )
           }
         />
-        {!isSearching && items.length >= MIN_INDEXED_ITEM_COUNT && (
+        {hasRoomForIndex && !isSearching && items.length >= MIN_INDEXED_ITEM_COUNT && (
           <LetterIndex labels={indexLabels} onSelect={scrollToSection} />
         )}
       </View>

@@ -42,7 +42,7 @@ function ReadingRows({ reading }: { reading: ApiSchemas['BabyReading'] }) {
   const { batteryPercent: percent, isCharging, thresholdDb } = reading;
   const batteryKey = isCharging ? 'batteryCharging' : 'batteryLevel';
   return (
-    <View>
+    <>
       {percent !== undefined && (
         <ListRow
           icon="battery"
@@ -55,16 +55,14 @@ function ReadingRows({ reading }: { reading: ApiSchemas['BabyReading'] }) {
         title={t('babyPhone.threshold')}
         value={t('babyPhone.thresholdValue', { level: thresholdDb })}
       />
-    </View>
+    </>
   );
 }
 
-function ParentActions({ parent, canListenIn }: { parent: ParentState; canListenIn: boolean }) {
+function UnpairRow() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const requestConfirmation = useConfirmation();
-  const session = useSelector((state: VoiceState) => selectVoiceSession(state, 'babyPhone'));
-  const unpair = () => dispatch(unpairFromListener());
 
   async function confirmUnpair() {
     const isConfirmed = await requestConfirmation({
@@ -73,11 +71,28 @@ function ParentActions({ parent, canListenIn }: { parent: ParentState; canListen
       confirmLabel: t('babyPhone.parent.unpair'),
       isDestructive: true,
     });
-    if (isConfirmed) await unpair();
+    if (isConfirmed) await dispatch(unpairFromListener());
   }
 
+  return (
+    <ListRow
+      icon="close"
+      tone="danger"
+      title={t('babyPhone.parent.unpair')}
+      onPress={confirmUnpair}
+    />
+  );
+}
+
+function ParentActions({ parent, canListenIn }: { parent: ParentState; canListenIn: boolean }) {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const session = useSelector((state: VoiceState) => selectVoiceSession(state, 'babyPhone'));
+
   if (parent.monitor.state === 'stopped') {
-    return <Button label={t('babyPhone.parent.done')} onPress={unpair} />;
+    return (
+      <Button label={t('babyPhone.parent.done')} onPress={() => dispatch(unpairFromListener())} />
+    );
   }
   return (
     <>
@@ -95,7 +110,6 @@ function ParentActions({ parent, canListenIn }: { parent: ParentState; canListen
           onPress={() => dispatch(listenIn(parent))}
         />
       )}
-      <Button variant="danger" label={t('babyPhone.parent.unpair')} onPress={confirmUnpair} />
     </>
   );
 }
@@ -103,7 +117,7 @@ function ParentActions({ parent, canListenIn }: { parent: ParentState; canListen
 export function ParentMode({ parent }: { parent: ParentState }) {
   const { t } = useTranslation();
   const problem = useSelector(selectParentProblem);
-  const { reading, location } = parent.monitor;
+  const { reading, location, state } = parent.monitor;
   return (
     <ModeLayout footer={<ParentActions parent={parent} canListenIn={!problem} />}>
       {problem ? (
@@ -123,7 +137,10 @@ export function ParentMode({ parent }: { parent: ParentState }) {
         thresholdDb={reading?.thresholdDb}
         location={location}
       />
-      {reading && !problem && <ReadingRows reading={reading} />}
+      <View>
+        {reading && !problem && <ReadingRows reading={reading} />}
+        {state !== 'stopped' && <UnpairRow />}
+      </View>
     </ModeLayout>
   );
 }
