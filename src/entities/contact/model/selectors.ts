@@ -2,8 +2,6 @@ import { createSelector } from '@reduxjs/toolkit';
 import { groupIntoSections } from './sections';
 import type { Contact, ContactsRootState } from './types';
 
-export type PhoneBookState = ContactsRootState;
-
 export const selectContactsAccess = (state: ContactsRootState) => state.contacts.access;
 
 export const selectPhoneBook = (state: ContactsRootState) => state.contacts.phoneBook;
@@ -20,7 +18,7 @@ export function selectIsFavourite(state: ContactsRootState, contact: Contact): b
 
 export const selectFavourites = createSelector(
   selectPhoneBook,
-  (state: PhoneBookState) => state.contacts.favouriteOverrides,
+  (state: ContactsRootState) => state.contacts.favouriteOverrides,
   (phoneBook, overrides) =>
     phoneBook.map(({ contact }) => contact).filter(contact => isFavourite(contact, overrides)),
 );
@@ -48,7 +46,7 @@ export function selectHasDirectory(state: ContactsRootState): boolean {
 
 export const selectContact = createSelector(
   selectPhoneBook,
-  (_state: PhoneBookState, contactId: string | undefined) => contactId,
+  (_state: ContactsRootState, contactId: string | undefined) => contactId,
   (phoneBook, contactId) =>
     contactId ? phoneBook.find(({ contact }) => contact.id === contactId)?.contact : undefined,
 );

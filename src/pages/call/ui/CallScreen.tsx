@@ -7,7 +7,7 @@ import { selectUnseenMissedCount } from '../../../entities/call';
 import {
   selectContact,
   selectContactsAccess,
-  type PhoneBookState,
+  type ContactsRootState,
 } from '../../../entities/contact';
 import { SIZES } from '../../../shared/config';
 import type { CallSection, TabRoutes } from '../../../shared/navigation';
@@ -35,7 +35,7 @@ export function CallScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
   const hasSidePane = useIsTablet() && !isAccessDenied;
   const missedCount = useSelector(selectUnseenMissedCount);
   const [contactId, setContactId] = useState<string>();
-  const contact = useSelector((state: PhoneBookState) => selectContact(state, contactId));
+  const contact = useSelector((state: ContactsRootState) => selectContact(state, contactId));
   const keypadState = useKeypadState();
   usePhoneBookRefresh();
 
