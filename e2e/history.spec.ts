@@ -38,7 +38,8 @@ test('History filters by text, type and date, also offline after a restart', asy
 test('History loads older pages while the user scrolls', async ({ installation, openPhone }) => {
   const phone = await openPhone('m.keller');
   await addPastAlarm(installation, { message: 'Oldest alarm' }, 1);
-  await Promise.all(Array.from({ length: 52 }, () => addPastAlarm(installation, { priority: 5 })));
+  // One at a time, because each opens a database connection and PostgreSQL allows 100.
+  for (let index = 0; index < 52; index++) await addPastAlarm(installation, { priority: 5 });
   await phone.press('History');
   await phone.getRow('Not answered').first().hover();
 
