@@ -51,6 +51,10 @@ function selectIsInRoom(state: VoiceState, target: RoomTarget): boolean {
   );
 }
 
+export function selectIsInConference(state: VoiceState, alarm: ConferenceAlarm): boolean {
+  return selectIsInRoom(state, createTarget(alarm));
+}
+
 /** Joins the room unless the user is in it already, and opens the Conference screen. */
 export function openConference(target: RoomTarget): AppThunk<VoiceState, void> {
   return (dispatch, getState) => {
