@@ -48,6 +48,7 @@ test('calls', async ({ installation, openPhone }) => {
   await phone.press('Call back');
   await expectCallStatus(phone, 'Connected');
   await getCallControl(phone, 'Speaker').click();
+  await expect(phone.getText(`P3 · ${ROUTINE_CALL.location}`)).toBeHidden();
   await captureScreen(phone, 'call-connected');
   await getCallControl(phone, 'Keypad').click();
   for (const digit of '12#') await phone.press(digit);
@@ -74,5 +75,6 @@ test('calls', async ({ installation, openPhone }) => {
     permissions.setStatus('contacts', 'blocked');
     appLifecycle.setForeground(true);
   });
+  await phone.getField('Phone number').clear();
   await captureScreen(phone, 'call-contacts-denied');
 });

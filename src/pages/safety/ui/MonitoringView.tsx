@@ -5,6 +5,7 @@ import { useSelector } from 'react-redux';
 import {
   checkIn,
   getWallClockTimes,
+  selectIsWorkerOffline,
   selectMonitoringStatus,
   selectTimer,
   selectWorkerSettings,
@@ -31,10 +32,31 @@ import { MonitoringNotices } from './MonitoringNotices';
 import { IntervalRow, SystemRow } from './MonitoringOptions';
 import { WorkerPosition } from './WorkerPosition';
 
+function CheckInStatus({ timer }: { timer: CheckInTimer }) {
+  const { t } = useTranslation();
+  const time = formatTime(getWallClockTimes(timer, useDevice().clock).checkedInAtMs);
+  const isOffline = useSelector(selectIsWorkerOffline);
+  // In a short window, the offline notice is out of view.
+  if (useIsShortWindow() && isOffline) {
+    return <StatusLine tone="danger" label={t('loneWorker.offline.title')} />;
+  }
+  return (
+    <StatusLine
+      tone={timer.isHeldByServer ? 'success' : 'warning'}
+      isHollow={!timer.isHeldByServer}
+      label={t(
+        timer.isHeldByServer
+          ? 'loneWorker.lastCheckIn.confirmed'
+          : 'loneWorker.lastCheckIn.unconfirmed',
+        { time },
+      )}
+    />
+  );
+}
+
 function TimerBlock({ timer }: { timer: CheckInTimer }) {
   const { t } = useTranslation();
   const theme = useTheme();
-  const time = formatTime(getWallClockTimes(timer, useDevice().clock).checkedInAtMs);
   const runAction = useWorkerAction();
   return (
     <View style={styles.block}>
@@ -50,16 +72,7 @@ function TimerBlock({ timer }: { timer: CheckInTimer }) {
       </View>
       <View style={styles.checkIn}>
         <Button icon="check" label={t('loneWorker.checkIn')} onPress={() => runAction(checkIn())} />
-        <StatusLine
-          tone={timer.isHeldByServer ? 'success' : 'warning'}
-          isHollow={!timer.isHeldByServer}
-          label={t(
-            timer.isHeldByServer
-              ? 'loneWorker.lastCheckIn.confirmed'
-              : 'loneWorker.lastCheckIn.unconfirmed',
-            { time },
-          )}
-        />
+        <CheckInStatus timer={timer} />
       </View>
     </View>
   );
