@@ -39,7 +39,7 @@ test('conference and talk', async ({ installation, openPhone }) => {
   await mia.getTab('Alarms').click();
   await mia.getRow(SAMPLE_ALARMS.fire.message).click();
   await captureScreen(mia, 'conference-strip');
-  await mia.press('Join conference');
+  await mia.press('Conference');
   await mia.setOffline(true);
   await captureScreen(mia, 'conference-offline');
 });
