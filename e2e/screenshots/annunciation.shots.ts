@@ -58,6 +58,7 @@ test('settings and readiness', async ({ openPhone }) => {
   await phone.press('Raise the volume');
   await phone.press('Send me a test alarm');
   await expect(phone.getText(/^Test alarm arrived/)).toBeVisible();
+  await expect(phone.getText(/^Test alarm\./)).toBeInViewport();
   await expect(phone.getText(/^Test alarm\./)).not.toBeInViewport();
   await captureScreen(phone, 'readiness-passed');
 });

@@ -30,7 +30,7 @@ function Banner({ title, description, ...discProps }: BannerProps) {
       <View role="alert" style={[styles.banner, colors]}>
         <RowDisc {...discProps} />
         <View style={styles.text}>
-          <Typography variant="bodyBold" numberOfLines={2}>
+          <Typography variant="bodyBold" numberOfLines={3}>
             {title}
           </Typography>
           {description ? (

@@ -32,8 +32,8 @@ interface AlarmFrameProps {
 
 /** Below this window height, divided by the font scale, the icon shrinks to leave room for the message. */
 const COMPACT_HEIGHT = 740;
-/** In a compact window, a longer message and location would push the location out of view. */
-const MAX_COMPACT_TEXT_LENGTH = 64;
+/** A longer message and location need the icon's height, to keep the location in view. */
+const MAX_SHORT_TEXT_LENGTH = 64;
 
 /** Fills the screen with an alarm's priority colour, type and location. */
 export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrameProps) {
@@ -47,7 +47,8 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
   );
   const isCompact = height / fontScale < COMPACT_HEIGHT;
   const isSingleColumn = useIsSingleColumn();
-  const isCrowded = isCompact && `${message ?? ''}${location}`.length > MAX_COMPACT_TEXT_LENGTH;
+  const isTextLong = `${message ?? ''}${location}`.length > MAX_SHORT_TEXT_LENGTH;
+  const isCrowded = isCompact && isTextLong;
   const emphasis = isCrowded ? 'bodyBold' : 'headline';
   const typeName = getAlarmTypeName(t, alarm);
 
@@ -73,7 +74,7 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
           </View>
           <ScrollView persistentScrollbar contentContainerStyle={[styles.column, styles.summary]}>
             {!isSingleColumn && !isCrowded && (
-              <PulsingIcon icon={getAlarmIcon(alarm)} size={isCompact ? 64 : 148} />
+              <PulsingIcon icon={getAlarmIcon(alarm)} size={isCompact || isTextLong ? 64 : 148} />
             )}
             <Title text={typeName.toUpperCase()} size={isCompact ? 22 : 32} isCentered />
             {message ? (
