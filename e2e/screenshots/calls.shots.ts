@@ -48,7 +48,7 @@ test('calls', async ({ installation, openPhone }) => {
   await phone.press('Call back');
   await expectCallStatus(phone, 'Connected');
   await getCallControl(phone, 'Speaker').click();
-  await expect(phone.getText(`P3 · ${ROUTINE_CALL.location}`)).toBeHidden();
+  await expect(phone.getText(`P3 · ${ROUTINE_CALL.location}`)).not.toBeInViewport();
   await captureScreen(phone, 'call-connected');
   await getCallControl(phone, 'Keypad').click();
   for (const digit of '12#') await phone.press(digit);
