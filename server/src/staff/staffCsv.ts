@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { newUserSchema } from '../auth/users.js';
 import { cleanCell } from '../csv/cells.js';
+import { getFullName } from '../csv/fullName.js';
 import type { CsvFormat } from '../csv/types.js';
+import { getUnique } from '../lib/collections.js';
 import type { Site } from '../site/siteSchema.js';
 import { findGroupName } from '../site/siteStore.js';
-import { createNumberCellSchema } from '../telephony/directoryCsv.js';
+import { createNumberCellSchema } from '../telephony/numberCell.js';
 
 const PIN_ERROR =
   'must have 4 to 6 digits. If the spreadsheet has removed leading zeros, format the column as text and enter it again';
@@ -37,7 +39,7 @@ function createGroupsCellSchema(site: Site) {
       if (!groupName) context.addIssue({ code: 'custom', message });
       return groupName ?? [];
     });
-    return [...new Set(groupNames)];
+    return getUnique(groupNames);
   });
 }
 
@@ -68,15 +70,9 @@ export function createStaffFormat(site: Site) {
     rowSchema: cellsSchema
       .transform(({ firstName, lastName, ...row }) => ({
         ...row,
-        name: getFullName(row.name, firstName, lastName),
+        name: getFullName({ name: row.name, firstName, lastName }),
       }))
       .refine(row => row.name !== '', { path: ['name'], error: 'the name is empty' }),
   };
   return format;
-}
-
-/** Beside a first name column, some lists use "Name" for the last name. */
-function getFullName(name?: string, firstName?: string, lastName?: string): string {
-  if (name && (lastName || !firstName || name.includes(firstName))) return name;
-  return [firstName, lastName ?? name].filter(Boolean).join(' ');
 }

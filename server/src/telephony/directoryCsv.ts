@@ -1,12 +1,12 @@
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { z } from 'zod';
 import { booleanCellSchema, toKeyword } from '../csv/cells.js';
+import { getFullName } from '../csv/fullName.js';
 import type { CsvFormat } from '../csv/types.js';
 import { nameSchema } from '../site/sections/common.js';
 import type { DirectoryInput } from '../site/sections/directory.js';
 import type { Site } from '../site/siteSchema.js';
 import { getEmergencyNumbers } from './dialPlan.js';
-import { phoneNumberSchema, removeSeparators } from './phoneNumbers.js';
+import { createNumberCellSchema } from './numberCell.js';
 
 const COLUMNS = {
   name: { headings: ['name', 'full name', 'display name', 'Bezeichnung', 'nom'] },
@@ -42,39 +42,6 @@ const kindCellSchema = z.string().transform((text, context) => {
   return z.NEVER;
 });
 
-/** Names the damage if a spreadsheet has treated the phone number `text` as a quantity. */
-function findSpreadsheetDamage(
-  text: string,
-  { telephony: { dialPlan } }: Site,
-): string | undefined {
-  if (/^\d([.,]\d+)?E\+?\d+$/i.test(text)) return 'the spreadsheet has rounded the number';
-  if (/^\d{1,3}(,\d{3})+$/.test(text)) return 'the comma can be a thousands separator or a pause';
-  if (text.length <= dialPlan.maxExtensionLength || !/^[1-9]\d+$/.test(text)) return undefined;
-  const phoneNumber = parsePhoneNumberFromString(text, dialPlan.country);
-  const isComplete = phoneNumber?.isPossible() && !phoneNumber.formatNational().startsWith('0');
-  return isComplete ? undefined : 'it is longer than maxExtensionLength and has no leading 0 or +';
-}
-
-export function createNumberCellSchema(site: Site) {
-  return (
-    z
-      .string()
-      // 4100.0 and 4100,00 are what a numeric column makes of an extension.
-      .transform(text => text.replace(/^(\d+)[.,]0{1,2}$/, '$1'))
-      .superRefine((text, context) => {
-        const damage = findSpreadsheetDamage(text, site);
-        const message = `${damage}; format the column as text and enter the number again`;
-        if (damage) context.addIssue({ code: 'custom', message });
-      })
-      .pipe(phoneNumberSchema)
-      .transform(number => {
-        const digits = removeSeparators(number);
-        return digits.length <= site.telephony.dialPlan.maxExtensionLength ? digits : number;
-      })
-      .optional()
-  );
-}
-
 export function createDirectoryFormat(site: Site): CsvFormat<keyof typeof COLUMNS, DirectoryInput> {
   const numberCellSchema = createNumberCellSchema(site);
   const emergencyNumbers = getEmergencyNumbers(site);
@@ -93,11 +60,7 @@ export function createDirectoryFormat(site: Site): CsvFormat<keyof typeof COLUMN
     })
     .transform((row, context): DirectoryInput => {
       const { firstName, lastName, department, room } = row;
-      // Beside a first name, German and French lists use "Name" and "Nom" for the last name.
-      const isFullName = row.name && (!firstName || lastName || row.name.includes(firstName));
-      const name = isFullName
-        ? row.name
-        : [firstName, lastName ?? row.name].filter(Boolean).join(' ');
+      const name = getFullName(row);
       const numbers = [...new Set([row.extension, row.phone, row.mobile])].filter(
         number => number !== undefined,
       );
@@ -114,7 +77,7 @@ export function createDirectoryFormat(site: Site): CsvFormat<keyof typeof COLUMN
         );
       }
       return {
-        name: name ?? '',
+        name,
         kind,
         numbers,
         department,
