@@ -55,7 +55,8 @@ function applyTransition(
   if (!listAllowedActions(task).some(action => TARGET_STATES[action] === state)) return task;
   const changedTask = { ...task, state, updatedAt: occurredAt };
   if (state === 'accepted') {
-    return { ...changedTask, holder: { id: user.id, name: user.name }, isHeldByUser: true };
+    const holder = { id: user.id, name: user.name };
+    return { ...changedTask, holder, isHeldByUser: true, isRejectedByAll: false };
   }
   if (state === 'open') {
     const offerRound = task.offerRound + 1;
