@@ -10,10 +10,10 @@ import { createEventQueue } from './eventQueue.js';
 import { verifyLease } from './lease.js';
 import { sendDueMessages } from './outbox.js';
 import type { SupervisedDevice } from './sourceEvent.js';
-import { createAliveEvent } from './supervision.js';
+import { createHeartbeatEvent } from './supervision.js';
 
-/** Signs of life are stored at most this many times per silence timeout. */
-const ALIVE_WRITES_PER_TIMEOUT = 10;
+/** Heartbeats are stored at most this many times per silence timeout. */
+const HEARTBEAT_WRITES_PER_TIMEOUT = 10;
 
 const writeBackSchema = z.object({
   reference: z.record(z.string(), z.union([z.string(), z.number(), z.boolean()])),
@@ -43,7 +43,7 @@ export async function startConnectorSession(
   const source = config.name;
   const logger = context.logger.child({ connector: source });
   const driver = createDriver(config);
-  const aliveReportedAtMs = new Map<SupervisedDevice, number>();
+  const lastHeartbeatAtMs = new Map<SupervisedDevice, number>();
   let isStopped = false;
 
   const reportEvent = createEventQueue(async event => {
@@ -54,24 +54,24 @@ export async function startConnectorSession(
     });
   });
 
-  function reportAlive(deviceKey: string): void {
+  function recordHeartbeat(deviceKey: string): void {
     const device = driver.supervisedDevices.find(({ key }) => key === deviceKey);
     if (!device) return;
-    const minIntervalMs = (device.silenceTimeoutSec * 1000) / ALIVE_WRITES_PER_TIMEOUT;
-    if (performance.now() - (aliveReportedAtMs.get(device) ?? -Infinity) < minIntervalMs) return;
-    aliveReportedAtMs.set(device, performance.now());
-    reportEvent(createAliveEvent(config, device)).catch((error: unknown) => {
-      aliveReportedAtMs.delete(device);
-      logger.warn({ err: error, device: device.name }, 'Sign of life was not stored');
+    const minIntervalMs = (device.silenceTimeoutSec * 1000) / HEARTBEAT_WRITES_PER_TIMEOUT;
+    if (performance.now() - (lastHeartbeatAtMs.get(device) ?? -Infinity) < minIntervalMs) return;
+    lastHeartbeatAtMs.set(device, performance.now());
+    reportEvent(createHeartbeatEvent(config, device)).catch((error: unknown) => {
+      lastHeartbeatAtMs.delete(device);
+      logger.warn({ err: error, device: device.name }, 'Heartbeat was not stored');
     });
   }
 
-  // Every device gets its full timeout from now, because nobody was listening until now.
+  // Each silence timeout restarts, because no server was receiving heartbeats until now.
   for (const device of driver.supervisedDevices) {
-    await reportEvent({ ...createAliveEvent(config, device), condition: 'unchanged' });
+    await reportEvent({ ...createHeartbeatEvent(config, device), condition: 'unchanged' });
   }
   const listAbnormalPoints = () => findAbnormalPoints(db, source);
-  const connector = driver.start({ logger, reportEvent, reportAlive, listAbnormalPoints });
+  const connector = driver.start({ logger, reportEvent, recordHeartbeat, listAbnormalPoints });
 
   const { acknowledgeReport } = connector;
   const target = getWriteBackTarget(source);

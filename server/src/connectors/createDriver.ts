@@ -3,7 +3,8 @@ import { createBacnetDriver } from './bacnet/driver.js';
 import { createEspaDriver } from './espa/driver.js';
 import { createModbusDriver } from './modbus/driver.js';
 import { createMqttDriver } from './mqtt/driver.js';
-import { supervisePeer, type ConnectorDriver } from './sourceEvent.js';
+import type { ConnectorDriver } from './sourceEvent.js';
+import { listSupervisedPeers } from './supervision.js';
 
 export function createDriver(config: ConnectorConfig): ConnectorDriver {
   switch (config.protocol) {
@@ -18,7 +19,7 @@ export function createDriver(config: ConnectorConfig): ConnectorDriver {
     case 'alertmanager':
       // Its events arrive over HTTP, so only its supervision needs starting.
       return {
-        supervisedDevices: supervisePeer(config),
+        supervisedDevices: listSupervisedPeers(config),
         hasPoint: () => true,
         start: () => ({ stop: () => Promise.resolve() }),
       };

@@ -15,7 +15,7 @@ interface PointQueue {
   items: QueuedEvent[];
 }
 
-/** Signs of life come first, so that a flood cannot make its own source look silent. */
+/** Heartbeats come first, so that a backlog of events cannot cause a silence timeout. */
 function getRank({ silenceTimeoutSec, description }: SourceEvent): number {
   return silenceTimeoutSec ? 0 : (description?.priority ?? DEFAULT_PRIORITY);
 }

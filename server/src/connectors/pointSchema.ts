@@ -73,20 +73,6 @@ export function validateLimits(point: PointSettings, context: z.RefinementCtx): 
   });
 }
 
-export function requireUnique<Item>(fieldName: string, getValue: (item: Item) => string | number) {
-  return (items: Item[], context: z.RefinementCtx): void => {
-    const seenValues = new Set<string | number>();
-    items.forEach((item, index) => {
-      const value = getValue(item);
-      if (seenValues.has(value)) {
-        const message = `${fieldName} must be unique, received "${value}" twice`;
-        context.addIssue({ code: 'custom', path: [index, fieldName], message });
-      }
-      seenValues.add(value);
-    });
-  };
-}
-
 export function validatePollInterval(
   { pollIntervalSec, silenceTimeoutSec }: { pollIntervalSec: number; silenceTimeoutSec: number },
   context: z.RefinementCtx,

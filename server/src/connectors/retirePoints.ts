@@ -1,6 +1,6 @@
 import { runTransaction, type Database } from '../db/database.js';
 import type { Point } from '../points/point.js';
-import { findUnsettledPoints, lockPointById } from '../points/pointRepository.js';
+import { findActivePoints, lockPointById } from '../points/pointRepository.js';
 import type { PointService } from '../points/pointService.js';
 import type { ConnectorConfig } from '../site/sections/connectors.js';
 import { createDriver } from './createDriver.js';
@@ -21,7 +21,7 @@ export async function retireUnconfiguredPoints(
   configs: ConnectorConfig[],
 ): Promise<void> {
   const drivers = new Map(configs.map(config => [config.name, createDriver(config)]));
-  for (const candidate of await findUnsettledPoints(db)) {
+  for (const candidate of await findActivePoints(db)) {
     if (isConfigured(candidate, drivers.get(candidate.source))) continue;
     await runTransaction(db, async transaction => {
       const point = await lockPointById(transaction, candidate.id);

@@ -42,8 +42,8 @@ export interface EventSink {
   logger: Logger;
   /** Resolves after the commit. A connector confirms a message to its source only then. */
   reportEvent(event: SourceEvent): Promise<void>;
-  /** Records a sign of life of a device from `listSupervisedDevices`. */
-  reportAlive(deviceKey: string): void;
+  /** Records a heartbeat of a device from `ConnectorDriver.supervisedDevices`. */
+  recordHeartbeat(deviceKey: string): void;
   listAbnormalPoints(): Promise<AbnormalPoint[]>;
 }
 
@@ -59,21 +59,10 @@ export interface SupervisedDevice {
   silenceTimeoutSec: number;
 }
 
-/** The device key of a connector that talks to a single peer. */
-export const PEER_DEVICE_KEY = 'peer';
-
 export interface ConnectorDriver {
   supervisedDevices: SupervisedDevice[];
   /** False for a point that the site file no longer configures; its alarm is then cleared. */
   hasPoint(pointKey: string): boolean;
   /** Called on the server that holds the connector's lease. */
   start(sink: EventSink): RunningConnector;
-}
-
-export function supervisePeer(config: {
-  name: string;
-  silenceTimeoutSec?: number;
-}): SupervisedDevice[] {
-  const { name, silenceTimeoutSec } = config;
-  return silenceTimeoutSec ? [{ key: PEER_DEVICE_KEY, name, silenceTimeoutSec }] : [];
 }

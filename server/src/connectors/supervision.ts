@@ -2,6 +2,17 @@ import type { SourceEvent, SupervisedDevice } from './sourceEvent.js';
 
 const SUPERVISION_KEY_PREFIX = '$connection/';
 
+/** The device key of a connector that talks to a single peer. */
+export const PEER_DEVICE_KEY = 'peer';
+
+export function listSupervisedPeers(config: {
+  name: string;
+  silenceTimeoutSec?: number;
+}): SupervisedDevice[] {
+  const { name, silenceTimeoutSec } = config;
+  return silenceTimeoutSec ? [{ key: PEER_DEVICE_KEY, name, silenceTimeoutSec }] : [];
+}
+
 export function getSupervisionPointKey(device: SupervisedDevice): string {
   return SUPERVISION_KEY_PREFIX + device.key;
 }
@@ -11,7 +22,7 @@ export function isSupervisionPointKey(pointKey: string): boolean {
 }
 
 /** Clears the device's silence alarm and restarts its deadline. */
-export function createAliveEvent(
+export function createHeartbeatEvent(
   { silencePriority }: { silencePriority: number },
   device: SupervisedDevice,
 ): SourceEvent {

@@ -1,15 +1,13 @@
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
-import { revokeSessions } from '../auth/sessions.js';
 import { hashPin, insertUser } from '../auth/users.js';
-import { queryRows, runTransaction, type Database, type Transaction } from '../db/database.js';
-import type { ServerContext, ServerModule } from '../serverModule.js';
+import { runTransaction, type Database } from '../db/database.js';
 
-const MAX_STAY_HOURS = 90 * 24;
+const MAX_LIFETIME_HOURS = 90 * 24;
 
 export const newGuestSchema = z.object({
   name: z.string().trim().min(1).max(200),
-  hours: z.coerce.number().int().min(1).max(MAX_STAY_HOURS),
+  hours: z.coerce.number().int().min(1).max(MAX_LIFETIME_HOURS),
 });
 
 export interface GuestCredentials {
@@ -39,20 +37,4 @@ export async function createGuest(
     ]);
     return { username, pin, expiresAt };
   });
-}
-
-async function disableExpiredGuests(transaction: Transaction): Promise<void> {
-  const guests = await queryRows<{ id: string }>(
-    transaction,
-    `UPDATE users SET disabled_at = now(), is_on_duty = false WHERE id IN (
-       SELECT id FROM users WHERE guest_expires_at <= now() AND disabled_at IS NULL
-       FOR NO KEY UPDATE SKIP LOCKED)
-     RETURNING id`,
-  );
-  for (const { id } of guests) await revokeSessions(transaction, id);
-}
-
-export function createGuestModule({ db }: ServerContext): ServerModule {
-  const run = () => runTransaction(db, disableExpiredGuests);
-  return { deadlineJobs: [{ name: 'disable expired guests', intervalMs: 1000, run }] };
 }

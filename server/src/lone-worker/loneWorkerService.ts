@@ -1,7 +1,7 @@
 import { findAlarmSnapshot, lockAlarm } from '../alarms/alarmRepository.js';
 import type { AlarmService } from '../alarms/alarmService.js';
 import type { Schemas } from '../api/types.js';
-import { findUserProfiles } from '../auth/users.js';
+import { getUserProfile } from '../auth/users.js';
 import type { Transaction } from '../db/database.js';
 import { Problem } from '../http/problem.js';
 import type { SiteStore } from '../site/siteStore.js';
@@ -198,9 +198,7 @@ export class LoneWorkerService {
     trigger: Trigger,
     report: Schemas['WorkerReport'],
   ): Promise<string> {
-    const [profile] = await findUserProfiles(transaction, [trigger.userId]);
-    if (!profile) throw new Error(`No user has userId ${trigger.userId}`);
-    const { id, name, extension } = profile;
+    const { id, name, extension } = await getUserProfile(transaction, trigger.userId);
     const cause = getCause(trigger);
     const input = composeEmergency(cause, { id, name, extension }, report);
     const { alarm, isNew } = await this.alarms.raise(transaction, input);

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import type { AbnormalPoint, SourceEvent } from '../connectors/sourceEvent.js';
 import { queryRows, type Queryable, type Transaction } from '../db/database.js';
 import { sanitiseText, serialiseJson } from '../lib/text.js';
-import type { Point } from './point.js';
+import { DEFAULT_PRIORITY, type Point } from './point.js';
 
 const MAX_KEY_LENGTH = 500;
 const DEADLINE = 'least(alarm_update_due_at, transition_due_at, silence_due_at, shelved_until)';
@@ -57,7 +57,7 @@ export async function lockPointById(
 
 export async function lockDuePoint(transaction: Transaction): Promise<Point | undefined> {
   const clauses = `WHERE ${DEADLINE} <= now()
-    ORDER BY coalesce((description ->> 'priority')::int, 3), ${DEADLINE}
+    ORDER BY coalesce((description ->> 'priority')::int, ${DEFAULT_PRIORITY}), ${DEADLINE}
     LIMIT 1 FOR NO KEY UPDATE SKIP LOCKED`;
   return (await selectPoints(transaction, clauses, []))[0];
 }
@@ -68,7 +68,7 @@ export async function findAlarmPoint(db: Queryable, alarmId: string): Promise<Po
 }
 
 /** The points that have an alarm or can still raise one without a new event. */
-export function findUnsettledPoints(db: Queryable): Promise<Point[]> {
+export function findActivePoints(db: Queryable): Promise<Point[]> {
   return selectPoints(db, `WHERE condition <> 'normal' OR silence_due_at IS NOT NULL`, []);
 }
 

@@ -1,8 +1,6 @@
 import { queryOne, type Queryable } from '../db/database.js';
-import type { ServerContext, ServerModule } from '../serverModule.js';
 import type { Site } from '../site/siteSchema.js';
 
-const RETENTION_INTERVAL_MS = 3_600_000;
 const BATCH_SIZE = 200;
 /** SQL for the end of the retention period. It is NULL, and matches no row, if `days` is null. */
 const CUTOFF = 'now() - make_interval(days => $1)';
@@ -92,9 +90,4 @@ export async function deleteExpiredRecords(
     let rowCount = BATCH_SIZE;
     while (rowCount === BATCH_SIZE && !signal?.aborted) rowCount = await deleteBatch();
   }
-}
-
-export function createRetentionModule({ db, site }: ServerContext): ServerModule {
-  const run = (signal: AbortSignal) => deleteExpiredRecords(db, site.current.retention, signal);
-  return { deadlineJobs: [{ name: 'retention', intervalMs: RETENTION_INTERVAL_MS, run }] };
 }

@@ -11,7 +11,7 @@ import {
 } from '../../telephony/directory.js';
 import { createDirectoryFormat } from '../../telephony/directoryCsv.js';
 import { createEncodingOption, readImportFile, type CsvOptions } from '../csvImport.js';
-import { useDatabase } from '../support.js';
+import { useDatabase, useTransaction } from '../support.js';
 
 function printEntries(entries: Omit<Schemas['DirectoryEntry'], 'id'>[]): void {
   for (const { name, kind, numbers, department, room, isFavourite } of entries) {
@@ -53,9 +53,7 @@ export function createDirectoryCommand(): Command {
     .command('clear')
     .description('Remove the imported entries; users and the site file keep theirs')
     .action(async () => {
-      await useDatabase(db =>
-        runTransaction(db, transaction => replaceImportedEntries(transaction, '[]')),
-      );
+      await useTransaction(transaction => replaceImportedEntries(transaction, '[]'));
       console.log('Removed the imported directory entries');
     });
   command

@@ -3,7 +3,6 @@ import { join } from 'node:path';
 import { Command } from 'commander';
 import { z } from 'zod';
 import { licenceConfigSchema, parseEnvironment } from '../../config.js';
-import { runTransaction } from '../../db/database.js';
 import { LicenceMonitor, storeLicence } from '../../licence/licenceMonitor.js';
 import {
   generateLicenceKeys,
@@ -13,7 +12,7 @@ import {
   verifyLicence,
 } from '../../licence/licenceToken.js';
 import { listDevices } from '../../staff/devices.js';
-import { useDatabase } from '../support.js';
+import { useDatabase, useTransaction } from '../support.js';
 
 const issueOptionsSchema = z.object({
   privateKey: z.string(),
@@ -70,14 +69,12 @@ async function installLicence(file: string, { force }: { force?: boolean }): Pro
   const licence = await verifyLicence(token, await readConfiguredPublicKey());
   if (!licence) throw new Error(`${file} is not a licence signed for LICENCE_PUBLIC_KEY_FILE`);
   const expiry = licence.expiresAt.toISOString();
-  await useDatabase(db =>
-    runTransaction(db, async transaction => {
-      if (!force && !isLicenceValid(licence, transaction.now)) {
-        throw new Error(`${file} expired at ${expiry}. --force installs it and signs everyone out`);
-      }
-      await storeLicence(transaction, token);
-    }),
-  );
+  await useTransaction(async transaction => {
+    if (!force && !isLicenceValid(licence, transaction.now)) {
+      throw new Error(`${file} expired at ${expiry}. --force installs it and signs everyone out`);
+    }
+    await storeLicence(transaction, token);
+  });
   console.log(
     `Installed the licence of ${licence.organisation}: ${licence.deviceLimit} devices, expires ${expiry}`,
   );

@@ -1,7 +1,6 @@
 import { Command } from 'commander';
 import { throwRowErrors } from '../../csv/rowErrors.js';
 import type { CsvFormat, CsvRow } from '../../csv/types.js';
-import { runTransaction } from '../../db/database.js';
 import {
   deleteSipAccount,
   sipAccountInputSchema,
@@ -9,7 +8,7 @@ import {
   type SipAccountInput,
 } from '../../telephony/sipAccounts.js';
 import { createEncodingOption, readImportFile, type CsvOptions } from '../csvImport.js';
-import { readStandardInput, useDatabase } from '../support.js';
+import { readStandardInput, useTransaction } from '../support.js';
 
 const SIP_ACCOUNT_FORMAT: CsvFormat<keyof SipAccountInput, SipAccountInput> = {
   columns: {
@@ -23,7 +22,7 @@ const SIP_ACCOUNT_FORMAT: CsvFormat<keyof SipAccountInput, SipAccountInput> = {
 };
 
 function storeRows(rows: CsvRow<SipAccountInput>[]) {
-  return useDatabase(db => runTransaction(db, transaction => storeSipAccounts(transaction, rows)));
+  return useTransaction(transaction => storeSipAccounts(transaction, rows));
 }
 
 async function setAccount(username: string, options: Partial<SipAccountInput>): Promise<void> {
@@ -61,9 +60,7 @@ export function createSipAccountCommand(): Command {
     .command('remove <username>')
     .description("Remove a user's account")
     .action(async (username: string) => {
-      await useDatabase(db =>
-        runTransaction(db, transaction => deleteSipAccount(transaction, username)),
-      );
+      await useTransaction(transaction => deleteSipAccount(transaction, username));
       console.log(`Removed the SIP account of ${username}`);
     });
   return command;

@@ -8,8 +8,8 @@ import { DEFAULT_PRIORITY } from '../../points/point.js';
 import type { PointService } from '../../points/pointService.js';
 import type { ServerContext } from '../../serverModule.js';
 import type { Site } from '../../site/siteSchema.js';
-import { supervisePeer, type SourceEvent } from '../sourceEvent.js';
-import { createAliveEvent } from '../supervision.js';
+import type { SourceEvent } from '../sourceEvent.js';
+import { createHeartbeatEvent, listSupervisedPeers } from '../supervision.js';
 import type { AlertmanagerConfig } from './schema.js';
 import { toSourceEvent } from './toSourceEvent.js';
 
@@ -38,7 +38,9 @@ export function createAlertmanagerRouter(
         .filter(alert => alert.labels.alertname !== config.heartbeatAlertName)
         .map(alert => toSourceEvent(config, alert))
         .sort((left, right) => getPriority(left) - getPriority(right));
-      events.push(...supervisePeer(config).map(device => createAliveEvent(config, device)));
+      events.push(
+        ...listSupervisedPeers(config).map(device => createHeartbeatEvent(config, device)),
+      );
 
       for (const event of events) {
         await runTransaction(db, transaction =>

@@ -13,7 +13,7 @@ export const alertmanagerSchema = z.strictObject({
     .default({ critical: 2, error: 3, warning: 4, info: 5 }),
   /** The first of these labels that an alert has is its location. */
   locationLabels: z.array(z.string()).default(['location', 'host', 'instance']),
-  /** An alert that always fires. It raises no alarm, and only counts as a sign of life. */
+  /** An alert that always fires. It raises no alarm, and only counts as a heartbeat. */
   heartbeatAlertName: z.string().default('Watchdog'),
   silenceTimeoutSec: silenceTimeoutSchema.optional(),
 });

@@ -35,7 +35,7 @@ function startConnector(config: BacnetConfig, sink: EventSink): RunningConnector
     config,
     logger: sink.logger,
     async onNotification(device, notification) {
-      sink.reportAlive(String(device.instance));
+      sink.recordHeartbeat(String(device.instance));
       if (notification.notifyType === NotifyType.ACK_NOTIFICATION) return;
       if (notification.eventType === IGNORED_EVENT_TYPE) return;
       const event = toSourceEvent(config, device, notification);
@@ -47,12 +47,12 @@ function startConnector(config: BacnetConfig, sink: EventSink): RunningConnector
   async function sendRequest(device: BacnetDevice, service: number, body: Buffer) {
     try {
       const response = await endpoint.sendRequest(device, service, body);
-      sink.reportAlive(String(device.instance));
+      sink.recordHeartbeat(String(device.instance));
       return response;
     } catch (error) {
       if (!(error instanceof BacnetRefusalError)) throw error;
-      // A refusal is final, and also shows that the device is alive.
-      sink.reportAlive(String(device.instance));
+      // A refusal is final, and also shows that the device is reachable.
+      sink.recordHeartbeat(String(device.instance));
       sink.logger.warn({ err: error, device: device.name, service }, 'BACnet request was refused');
       return undefined;
     }

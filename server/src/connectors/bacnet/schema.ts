@@ -1,12 +1,12 @@
 import { ObjectType } from '@bacnet-js/client';
 import { z } from 'zod';
+import { requireUnique } from '../../site/sections/common.js';
 import {
   connectorShape,
   pointNameSchema,
   pointSettingsShape,
   pollIntervalSchema,
   portSchema,
-  requireUnique,
   silenceTimeoutSchema,
   validatePollInterval,
 } from '../pointSchema.js';

@@ -1,12 +1,7 @@
 import { connect, type Socket } from 'node:net';
-import {
-  PEER_DEVICE_KEY,
-  supervisePeer,
-  type ConnectorDriver,
-  type EventSink,
-  type RunningConnector,
-} from '../sourceEvent.js';
+import type { ConnectorDriver, EventSink, RunningConnector } from '../sourceEvent.js';
 import { startPolling } from '../startPolling.js';
+import { listSupervisedPeers, PEER_DEVICE_KEY } from '../supervision.js';
 import { ACK, createEspaParser, EOT, NAK, type EspaCall, type EspaMessage } from './parser.js';
 import type { EspaConfig } from './schema.js';
 import { toSourceEvent } from './toSourceEvent.js';
@@ -14,7 +9,7 @@ import { toSourceEvent } from './toSourceEvent.js';
 const RECONNECT_DELAY_MS = 1000;
 const CONNECT_TIMEOUT_MS = 5000;
 const KEEPALIVE_DELAY_MS = 10_000;
-const ALIVE_INTERVAL_MS = 1000;
+const HEARTBEAT_INTERVAL_MS = 1000;
 const TRANSMISSION_ERROR_REPLY = Buffer.of(0x31, NAK);
 const BUSY_REPLY = Buffer.of(0x32, NAK);
 
@@ -75,7 +70,7 @@ async function serveLine(config: EspaConfig, sink: EventSink, socket: Socket): P
   const chunks: AsyncIterable<Buffer> = socket;
   for await (const chunk of chunks) {
     for (const message of parseChunk(chunk)) {
-      if (message.kind !== 'corruptBlock') sink.reportAlive(PEER_DEVICE_KEY);
+      if (message.kind !== 'corruptBlock') sink.recordHeartbeat(PEER_DEVICE_KEY);
       const reply = await createReply(message);
       if (reply) socket.write(reply);
     }
@@ -107,14 +102,14 @@ function startConnector(config: EspaConfig, sink: EventSink): RunningConnector {
     poll: connectAndServe,
     logger: sink.logger,
   });
-  const aliveTimer = setInterval(() => {
+  const heartbeatTimer = setInterval(() => {
     const isConnected = currentSocket?.readyState === 'open';
-    if (isConnected && config.supervision === 'connection') sink.reportAlive(PEER_DEVICE_KEY);
-  }, ALIVE_INTERVAL_MS);
+    if (isConnected && config.supervision === 'connection') sink.recordHeartbeat(PEER_DEVICE_KEY);
+  }, HEARTBEAT_INTERVAL_MS);
 
   return {
     async stop() {
-      clearInterval(aliveTimer);
+      clearInterval(heartbeatTimer);
       const stopped = poller.stop();
       currentSocket?.destroy();
       await stopped;
@@ -124,7 +119,7 @@ function startConnector(config: EspaConfig, sink: EventSink): RunningConnector {
 
 export function createEspaDriver(config: EspaConfig): ConnectorDriver {
   return {
-    supervisedDevices: supervisePeer(config),
+    supervisedDevices: listSupervisedPeers(config),
     hasPoint: () => true,
     start: sink => startConnector(config, sink),
   };

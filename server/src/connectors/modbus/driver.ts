@@ -1,14 +1,9 @@
 import { once } from 'node:events';
 import { Socket } from 'node:net';
 import modbus from 'jsmodbus';
-import {
-  PEER_DEVICE_KEY,
-  supervisePeer,
-  type ConnectorDriver,
-  type EventSink,
-  type RunningConnector,
-} from '../sourceEvent.js';
+import type { ConnectorDriver, EventSink, RunningConnector } from '../sourceEvent.js';
 import { startPolling } from '../startPolling.js';
+import { listSupervisedPeers, PEER_DEVICE_KEY } from '../supervision.js';
 import {
   createReadRange,
   decodeRawValue,
@@ -94,7 +89,7 @@ function startConnector(config: ModbusConfig, sink: EventSink): RunningConnector
     try {
       const client = await connectClient();
       for (const range of ranges) (await readRange(client, range)).forEach(reportReading);
-      sink.reportAlive(PEER_DEVICE_KEY);
+      sink.recordHeartbeat(PEER_DEVICE_KEY);
     } catch (error) {
       // A late or malformed response would leave the stream out of step with the requests.
       connection?.socket.destroy();
@@ -114,7 +109,7 @@ function startConnector(config: ModbusConfig, sink: EventSink): RunningConnector
 
 export function createModbusDriver(config: ModbusConfig): ConnectorDriver {
   return {
-    supervisedDevices: supervisePeer(config),
+    supervisedDevices: listSupervisedPeers(config),
     hasPoint: pointKey => config.points.some(point => point.name === pointKey),
     start: sink => startConnector(config, sink),
   };

@@ -1,11 +1,11 @@
 import { z } from 'zod';
+import { requireUnique } from '../../site/sections/common.js';
 import {
   connectorShape,
   pointNameSchema,
   pointSettingsShape,
   pollIntervalSchema,
   portSchema,
-  requireUnique,
   silenceTimeoutSchema,
   validateLimits,
   validatePollInterval,

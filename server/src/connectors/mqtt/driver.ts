@@ -1,17 +1,12 @@
 import { connect, type IPublishPacket } from 'mqtt';
-import {
-  PEER_DEVICE_KEY,
-  supervisePeer,
-  type ConnectorDriver,
-  type EventSink,
-  type RunningConnector,
-} from '../sourceEvent.js';
+import type { ConnectorDriver, EventSink, RunningConnector } from '../sourceEvent.js';
+import { listSupervisedPeers, PEER_DEVICE_KEY } from '../supervision.js';
 import type { MqttConfig, MqttPoint } from './schema.js';
 import { getPointKeyPrefix, toSourceEvent } from './toSourceEvent.js';
 
 const KEEPALIVE_SEC = 10;
 const RECONNECT_DELAY_MS = 2000;
-const ALIVE_INTERVAL_MS = 1000;
+const HEARTBEAT_INTERVAL_MS = 1000;
 
 function openSession(
   config: MqttConfig,
@@ -41,8 +36,8 @@ function openSession(
     for (const point of points) {
       const event = toSourceEvent(point, message);
       if (!event) continue;
-      // A retained message can be of any age, so it is no sign of life.
-      if (point.silenceTimeoutSec && !retain) sink.reportAlive(getPointKeyPrefix(point));
+      // A retained message can be of any age, so it is not a heartbeat.
+      if (point.silenceTimeoutSec && !retain) sink.recordHeartbeat(getPointKeyPrefix(point));
       await sink.reportEvent(event);
     }
   }
@@ -85,13 +80,13 @@ function startConnector(config: MqttConfig, sink: EventSink): RunningConnector {
   ]
     .filter(options => options.points.length > 0)
     .map(options => openSession(config, sink, options));
-  const aliveTimer = setInterval(() => {
-    if (sessions.every(session => session.isSubscribed())) sink.reportAlive(PEER_DEVICE_KEY);
-  }, ALIVE_INTERVAL_MS);
+  const heartbeatTimer = setInterval(() => {
+    if (sessions.every(session => session.isSubscribed())) sink.recordHeartbeat(PEER_DEVICE_KEY);
+  }, HEARTBEAT_INTERVAL_MS);
 
   return {
     async stop() {
-      clearInterval(aliveTimer);
+      clearInterval(heartbeatTimer);
       await Promise.all(sessions.map(session => session.close()));
     },
   };
@@ -103,7 +98,7 @@ export function createMqttDriver(config: MqttConfig): ConnectorDriver {
     return silenceTimeoutSec ? [{ key: getPointKeyPrefix(point), name, silenceTimeoutSec }] : [];
   });
   return {
-    supervisedDevices: [...supervisePeer(config), ...supervisedPoints],
+    supervisedDevices: [...listSupervisedPeers(config), ...supervisedPoints],
     hasPoint: pointKey =>
       config.points.some(point => pointKey.startsWith(getPointKeyPrefix(point))),
     start: sink => startConnector(config, sink),

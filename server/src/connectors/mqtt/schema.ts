@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { requireUnique } from '../../site/sections/common.js';
 import {
   connectorShape,
   pointNameSchema,
   pointSettingsShape,
-  requireUnique,
   silenceTimeoutSchema,
   validateLimits,
 } from '../pointSchema.js';

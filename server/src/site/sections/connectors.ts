@@ -4,7 +4,7 @@ import { bacnetSchema } from '../../connectors/bacnet/schema.js';
 import { espaSchema } from '../../connectors/espa/schema.js';
 import { modbusSchema } from '../../connectors/modbus/schema.js';
 import { mqttSchema } from '../../connectors/mqtt/schema.js';
-import { requireUnique } from '../../connectors/pointSchema.js';
+import { requireUnique } from './common.js';
 
 const connectorSchema = z.discriminatedUnion('protocol', [
   alertmanagerSchema,

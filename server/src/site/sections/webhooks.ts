@@ -1,6 +1,5 @@
 import { z } from 'zod';
-import { requireUnique } from '../../connectors/pointSchema.js';
-import { nameSchema } from './common.js';
+import { nameSchema, requireUnique } from './common.js';
 import { alarmTypeSchema } from './routing.js';
 
 const WEBHOOK_EVENTS = ['acknowledged', 'escalated', 'cleared'] as const;
