@@ -7,14 +7,14 @@ import { buildSiteTiles } from './map-tiles/buildSiteTiles';
 const USAGE =
   'Usage: npm run generate:site-tiles -- <file.geojson> [--bounds=west,south,east,north] [--max-zoom=17] [--attribution=text] [--output=directory]';
 
-const longitude = z.coerce.number<string>().min(-180).max(180);
-const latitude = z.coerce.number<string>().min(-90).max(90);
+const longitudeSchema = z.coerce.number<string>().min(-180).max(180);
+const latitudeSchema = z.coerce.number<string>().min(-90).max(90);
 const argumentSchema = z.object({
   'max-zoom': z.coerce.number().int().min(12).max(19).default(17),
   bounds: z
     .string()
     .transform(text => text.split(','))
-    .pipe(z.tuple([longitude, latitude, longitude, latitude]))
+    .pipe(z.tuple([longitudeSchema, latitudeSchema, longitudeSchema, latitudeSchema]))
     .optional(),
   attribution: z.string().default('© OpenStreetMap contributors'),
   output: z.string().default(join(__dirname, '../assets/map/site')),

@@ -18,27 +18,27 @@ const MIN_ZOOM = 12;
 const MAX_TILE_COUNT = 20_000;
 
 const RANGE_ERROR = 'Coordinates must be WGS 84 degrees, as [longitude, latitude]';
-const position = z
+const positionSchema = z
   .array(z.number())
   .min(2)
   .refine(([lng = 0, lat = 0]) => Math.abs(lng) <= 180 && Math.abs(lat) <= 90, RANGE_ERROR);
-const path = z.array(position);
-const geometry = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('Point'), coordinates: position }),
-  z.object({ type: z.literal('MultiPoint'), coordinates: path }),
-  z.object({ type: z.literal('LineString'), coordinates: path }),
-  z.object({ type: z.literal('MultiLineString'), coordinates: z.array(path) }),
-  z.object({ type: z.literal('Polygon'), coordinates: z.array(path) }),
-  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(path)) }),
+const pathSchema = z.array(positionSchema);
+const geometrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Point'), coordinates: positionSchema }),
+  z.object({ type: z.literal('MultiPoint'), coordinates: pathSchema }),
+  z.object({ type: z.literal('LineString'), coordinates: pathSchema }),
+  z.object({ type: z.literal('MultiLineString'), coordinates: z.array(pathSchema) }),
+  z.object({ type: z.literal('Polygon'), coordinates: z.array(pathSchema) }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(pathSchema)) }),
 ]);
-const geometryCollection = z.object({
+const geometryCollectionSchema = z.object({
   type: z.literal('GeometryCollection'),
-  geometries: z.array(geometry),
+  geometries: z.array(geometrySchema),
 });
-const featureCollection = z.object({
+const featureCollectionSchema = z.object({
   features: z.array(
     z.object({
-      geometry: z.discriminatedUnion('type', [geometry, geometryCollection]).nullable(),
+      geometry: z.discriminatedUnion('type', [geometrySchema, geometryCollectionSchema]).nullable(),
       properties: z.record(z.string(), z.unknown()).nullish(),
     }),
   ),
@@ -47,7 +47,7 @@ const featureCollection = z.object({
 async function readFeatures(inputPath: string) {
   const text = (await readFile(inputPath, 'utf8')).trim();
   if (!text.startsWith('{')) throw new Error(`${inputPath} is not GeoJSON; see docs/maps.md`);
-  const result = featureCollection.safeParse(JSON.parse(text));
+  const result = featureCollectionSchema.safeParse(JSON.parse(text));
   if (result.success) return result.data.features;
   const [issue] = result.error.issues;
   throw new Error(

@@ -1,12 +1,11 @@
 import { queryJsonRows } from '../../../shared/db';
 import type { SqlDatabase } from '../../../shared/device';
+import type { OwnedItem } from '../../../shared/store';
 import type { PendingAction } from './types';
-
-export type QueueOwner = Pick<PendingAction, 'systemId' | 'userId'>;
 
 export function readPendingActions(
   database: SqlDatabase,
-  { systemId, userId }: QueueOwner,
+  { systemId, userId }: OwnedItem,
 ): Promise<PendingAction[]> {
   const sql =
     'SELECT json FROM pending_actions WHERE system_id = ? AND user_id = ? ORDER BY sequence';
@@ -29,7 +28,7 @@ export function deletePendingAction(database: SqlDatabase, actionId: string): Pr
 
 export function deletePendingActions(
   database: SqlDatabase,
-  { systemId, userId }: QueueOwner,
+  { systemId, userId }: OwnedItem,
 ): Promise<void> {
   const sql = 'DELETE FROM pending_actions WHERE system_id = ? AND user_id = ?';
   return database.executeBatch([{ sql, parameters: [systemId, userId] }]);

@@ -1,11 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { ActionFrame } from '../../../shared/api';
-import type { AppThunk } from '../../../shared/store';
-import {
-  insertPendingAction,
-  readPendingActions,
-  type QueueOwner,
-} from './pendingActionRepository';
+import type { AppThunk, OwnedItem } from '../../../shared/store';
+import { insertPendingAction, readPendingActions } from './pendingActionRepository';
 import { actionsQueued, isUrgentAction } from './pendingActionsSlice';
 import type { ActionInput } from './types';
 
@@ -43,7 +39,7 @@ export function enqueueAction(
   };
 }
 
-export function loadPendingActions(owner: QueueOwner): AppThunk {
+export function loadPendingActions(owner: OwnedItem): AppThunk {
   return async (dispatch, _getState, { device }) => {
     dispatch(actionsQueued(await readPendingActions(device.database, owner)));
   };
