@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { AlarmView } from '../../../entities/alarm';
 import { canShelveAlarm } from '../../../features/shelve-point';
+import { SPACING } from '../../../shared/config';
 import { useDetailState } from '../../../shared/navigation';
 import { ListRow } from '../../../shared/ui';
 import { ShelveSheet } from './ShelveSheet';
@@ -12,13 +14,15 @@ export function ShelveRow({ alarm }: { alarm: AlarmView }) {
   return (
     <>
       {canShelveAlarm(alarm) && (
-        <ListRow
-          icon="archive"
-          title={t('building.shelving.shelveRow')}
-          subtitle={t('building.shelving.shelveRowDescription')}
-          hasChevron
-          onPress={() => setIsSheetOpen(true)}
-        />
+        <View style={styles.row}>
+          <ListRow
+            icon="archive"
+            title={t('building.shelving.shelveRow')}
+            subtitle={t('building.shelving.shelveRowDescription')}
+            hasChevron
+            onPress={() => setIsSheetOpen(true)}
+          />
+        </View>
       )}
       {isSheetOpen && (
         <ShelveSheet
@@ -31,3 +35,5 @@ export function ShelveRow({ alarm }: { alarm: AlarmView }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ row: { marginTop: SPACING.md } });
