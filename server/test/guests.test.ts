@@ -1,6 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { createSchemaParser } from '../src/api/apiDocument.js';
+import { runTransaction } from '../src/db/database.js';
 import { createGuest, newGuestSchema } from '../src/guests/guests.js';
+import { getAccount, setAccountDisabled } from '../src/staff/accounts.js';
 import { createTestSystem } from './support/testSystem.js';
 
 const parseSignIn = createSchemaParser('SignInSuccess');
@@ -47,6 +49,18 @@ describe('guest accounts', () => {
 
     expect(await client.closed).toBe(4401);
     await signIn().expect(401);
+  });
+
+  it('cannot be enabled after its expiry', async () => {
+    const { system, session } = await signInGuest();
+    await system.db.query('UPDATE users SET guest_expires_at = now()');
+    const account = await getAccount(system.db, session.user.username);
+
+    const enabling = runTransaction(system.db, transaction =>
+      setAccountDisabled(transaction, account, false),
+    );
+
+    await expect(enabling).rejects.toThrow('has expired');
   });
 
   it.each(['0', '1.5', '2161', 'two'])('refuses %s hours', hours => {

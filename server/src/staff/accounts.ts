@@ -11,6 +11,7 @@ export interface Account extends Pick<NewUser, 'username' | 'name' | 'groupNames
   isOnDuty: boolean;
   isDisabled: boolean;
   isGuest: boolean;
+  isExpired: boolean;
 }
 
 export type AccountDetails = Pick<
@@ -23,7 +24,7 @@ export function listAccounts(db: Queryable, username?: string): Promise<Account[
     db,
     `SELECT id, username, name, group_names AS "groupNames", extension, department,
        is_on_duty AS "isOnDuty", disabled_at IS NOT NULL AS "isDisabled",
-       guest_expires_at IS NOT NULL AS "isGuest"
+       guest_expires_at IS NOT NULL AS "isGuest", (guest_expires_at <= now()) IS TRUE AS "isExpired"
      FROM users WHERE $1::text IS NULL OR username = $1 ORDER BY username`,
     [username],
   );
@@ -63,9 +64,12 @@ export async function signOutAccount(
 
 export async function setAccountDisabled(
   transaction: Transaction,
-  { id }: Account,
+  { id, username, isExpired }: Account,
   isDisabled: boolean,
 ): Promise<void> {
+  if (isExpired && !isDisabled) {
+    throw new Error(`The guest account "${username}" has expired. Create another with "guest add"`);
+  }
   await transaction.query(
     'UPDATE users SET disabled_at = CASE WHEN $2 THEN coalesce(disabled_at, now()) END WHERE id = $1',
     [id, isDisabled],
