@@ -10,6 +10,8 @@ import {
 
 test('sign-in', async ({ openPhone }) => {
   const phone = await openPhone();
+  // The preview misses a colour scheme change that precedes its first render.
+  await expect(phone.getButton('Sign in')).toBeVisible();
   await captureScreen(phone, 'sign-in-empty');
   await phone.press('Sign in');
   await captureScreen(phone, 'sign-in-field-errors');
