@@ -59,6 +59,8 @@ export function HistoryScreen(listProps: RecordListProps) {
 
   function renderEmptyState() {
     if (history.status === 'loading') return <LoadingState />;
+    // The server may have alarms that the cache lacks.
+    if (history.status === 'failed' && history.isFromCache) return null;
     return filter.query || filter.type || filter.from ? (
       <EmptyState
         icon="search"

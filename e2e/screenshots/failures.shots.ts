@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { captureScreen, expect, ROUTINE_CALL, test, type Phone } from '../support';
+import { createTask, openTask, SAMPLE_TASKS } from '../support/tasks';
+
+function openUnknownRecord(phone: Phone, name: 'AlarmDetail' | 'TaskDetail') {
+  return phone.page.evaluate(
+    ([name, id]) => {
+      const { store } = window.klaxa.runtime;
+      const [systemId] = Object.keys(store.getState().connections.statusBySystemId);
+      const payload = { name, params: { systemId, id } };
+      store.dispatch({ type: 'navigation/routeRequested', payload });
+    },
+    [name, randomUUID()],
+  );
+}
+
+test('history that loads slowly or fails', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
+  const isHistoryUrl = (url: URL) => url.pathname === '/alarms';
+  // A route that is never answered keeps the request pending.
+  await phone.page.route(isHistoryUrl, () => {});
+  await phone.press('History');
+  await captureScreen(phone, 'history-loading');
+  await phone.press('Back');
+
+  await phone.page.route(isHistoryUrl, route => route.abort());
+  await phone.press('History');
+  await expect(phone.getText('History could not be loaded')).toBeVisible();
+  await captureScreen(phone, 'history-failed');
+});
+
+test('unknown records', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await openUnknownRecord(phone, 'AlarmDetail');
+  await expect(phone.getText("This alarm can't be shown")).toBeVisible();
+  await captureScreen(phone, 'alarm-missing');
+  await openUnknownRecord(phone, 'TaskDetail');
+  await expect(phone.getText("This task isn't available")).toBeVisible();
+  await captureScreen(phone, 'task-missing');
+});
+
+test('a refused action', async ({ installation, openPhone, connectColleague }) => {
+  const [phone, ben] = await Promise.all([openPhone('m.keller'), connectColleague('b.okafor')]);
+  const task = await createTask(installation, SAMPLE_TASKS.fridge);
+  await openTask(phone, task.title);
+  await phone.setOffline(true);
+  await phone.press('Accept');
+  await ben.sendAction({ type: 'task.transition', taskId: task.id, state: 'accepted' });
+  await phone.setOffline(false);
+  await expect(phone.page.getByRole('alertdialog')).toBeVisible();
+  await captureScreen(phone, 'task-refused');
+});
+
+test('a screen that cannot render', async ({ installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  const { id, message } = await installation.raiseAlarm(ROUTINE_CALL);
+  await installation.query(
+    `UPDATE alarms SET details = '{"plant": {"instructions": [1]}}' WHERE id = $1`,
+    [id],
+  );
+  await phone.getRow(message).click();
+  await phone.press('Acknowledge');
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await captureScreen(phone, 'screen-error');
+});
