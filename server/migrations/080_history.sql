@@ -42,7 +42,7 @@ DECLARE
   created_at_sec bigint := floor(extract(epoch FROM created_at));
   period_sec integer;
 BEGIN
-  FOREACH period_sec IN ARRAY ARRAY[64, 512, 4096, 32768, 262144, 2097152, 16777216] LOOP
+  FOREACH period_sec IN ARRAY ARRAY[64, 512, 4096, 32768, 262144, 2097152] LOOP
     tokens := tokens || get_period_token(period_sec, created_at_sec / period_sec);
   END LOOP;
   RETURN tokens;

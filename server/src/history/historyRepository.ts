@@ -2,7 +2,7 @@ import { ALARM_SNAPSHOT_JSON, type AlarmSnapshot } from '../alarms/alarmReposito
 import { queryOne, queryRows, type Queryable } from '../db/database.js';
 
 /** The periods that `get_alarm_tokens` indexes. Each is eight times as long as the one before. */
-const PERIODS_SEC = [64, 512, 4096, 32_768, 262_144, 2_097_152, 16_777_216];
+const PERIODS_SEC = [64, 512, 4096, 32_768, 262_144, 2_097_152];
 
 export interface HistoryFilter {
   userId: string;
