@@ -6,6 +6,7 @@ import {
   ROUTINE_CALL,
   SAMPLE_ALARMS,
   test,
+  waitUntilBannerHidden,
 } from '../support';
 
 test('sign-in', async ({ openPhone }) => {
@@ -39,6 +40,7 @@ test('inbox and alarm detail', async ({ installation, openPhone }) => {
   });
   await expect(phone.getTab('Alarms')).toContainText('1');
   await expect(phone.page.getByRole('alert')).not.toBeInViewport();
+  await waitUntilBannerHidden(phone);
   await captureScreen(phone, 'inbox');
 
   await phone.getRow(SAMPLE_ALARMS.emergency.message).click();

@@ -1,6 +1,6 @@
 import { CELLULAR_STATE } from '../../dev/fakes/phone';
 import { seedPlant } from '../../dev/plant/seedPlant';
-import { captureScreen, expect, type Phone } from '../support';
+import { captureScreen, expect, type Phone, waitUntilBannerHidden } from '../support';
 import { plantTest as test } from '../support/plant';
 
 const waitForBannerToClose = (phone: Phone) =>
@@ -23,6 +23,7 @@ test('plant details and shelving', async ({ installation, plant, openPhone }) =>
 
   await phone.getRow('Vaccine fridge').click();
   await waitForBannerToClose(phone);
+  await waitUntilBannerHidden(phone);
   await captureScreen(phone, 'plant-value');
   await captureScreen(phone, 'plant-value-scrolled', phone.getRow('Shelve this point'));
   await phone.getRow('Shelve this point').click();

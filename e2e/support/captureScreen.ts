@@ -65,6 +65,8 @@ export async function captureScreen({ page }: Phone, name: string, target?: Loca
   for (const variant of VARIANTS) await saveScreenshot(page, variant, name, targetElement);
   await setTextOptions(page, DEFAULT_TEXT_OPTIONS);
   await page.setViewportSize(viewport);
+  // Leaving the tablet width remounts a detail and presents its sheet again.
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
 }
 
 /** A dialog keeps the language that it opened in, so `trigger` reopens it for each variant. */
@@ -82,4 +84,10 @@ export async function captureDialog({ page }: Phone, name: string, trigger: Loca
     await page.setViewportSize(viewport);
     await cancelButton.click();
   }
+}
+
+/** A banner stays for a few seconds, and would cover the header in the first variants. */
+export async function waitUntilBannerHidden({ page }: Phone) {
+  await page.waitForTimeout(ANIMATION_DURATION_MS);
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
 }
