@@ -1,6 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { captureScreen, expect, ROUTINE_CALL, test, type Phone } from '../support';
-import { createTask, openTask, SAMPLE_TASKS } from '../support/tasks';
+import {
+  captureScreen,
+  expect,
+  ROUTINE_CALL,
+  test,
+  waitUntilBannerHidden,
+  type Phone,
+} from '../support';
+import { createTask, openTask, SAMPLE_TASKS, takePhoto } from '../support/tasks';
+import { joinChannel } from '../support/voice';
 
 function openUnknownRecord(phone: Phone, name: 'AlarmDetail' | 'TaskDetail') {
   return phone.page.evaluate(
@@ -62,4 +70,46 @@ test('a screen that cannot render', async ({ installation, openPhone }) => {
   await phone.press('Acknowledge');
   await expect(phone.getButton('Try again')).toBeVisible();
   await captureScreen(phone, 'screen-error');
+});
+
+test('a camera that fails', async ({ installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await openTask(phone, (await createTask(installation, SAMPLE_TASKS.fridge)).title);
+  await phone.page.evaluate(() => {
+    window.createImageBitmap = () => Promise.reject(new Error('The capture failed'));
+  });
+  await phone.press('Add photo');
+  await phone.press('Take photo');
+  await phone.page.getByRole('switch', { name: 'Torch' }).waitFor();
+  await phone.page.getByLabel('Take photo').click();
+  await expect(phone.getText("The camera isn't working")).toBeVisible();
+  await waitUntilBannerHidden(phone);
+  await captureScreen(phone, 'camera-failed');
+});
+
+test('a photo that cannot be loaded', async ({ installation, openPhone }) => {
+  const [mia, ben] = [await openPhone('m.keller'), await openPhone('b.okafor')];
+  await ben.page.route('**/attachments/**', route => route.abort());
+  const { title } = await createTask(installation, SAMPLE_TASKS.fridge);
+  await openTask(mia, title);
+  await takePhoto(mia);
+  await openTask(ben, title);
+  await ben.press(/^Photo 1 of 1/);
+  await expect(ben.getText("This photo can't be loaded")).toBeVisible();
+  await waitUntilBannerHidden(ben);
+  await captureScreen(ben, 'photo-unavailable');
+});
+
+test('a refused room', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await phone.page.route('**/voice/participants/*', route =>
+    route.fulfill({
+      status: 404,
+      headers: { 'access-control-allow-origin': '*' },
+      json: { title: 'Not Found', status: 404, code: 'notFound' },
+    }),
+  );
+  await joinChannel(phone, 'Fire team');
+  await expect(phone.getText("You can't join this room")).toBeVisible();
+  await captureScreen(phone, 'talk-refused');
 });
