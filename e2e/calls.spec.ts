@@ -155,6 +155,21 @@ test('with contacts denied, only the keypad places calls until Settings allows t
   await expect(phone.getTab('Phone book')).toBeVisible();
 });
 
+test('with contacts denied, a small phone links to Settings above the keys', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  await phone.page.evaluate(() => window.klaxa.device.permissions.setStatus('contacts', 'blocked'));
+  await phone.getTab('Call').click();
+  const link = phone.page.getByRole('link', { name: 'The phone book is off' });
+  await expect(link).toBeInViewport();
+
+  await link.click();
+
+  await expect(phone.getTab('Phone book')).toBeVisible();
+});
+
 test('a priority 1 alarm covers a call without ending it', async ({ installation, openPhone }) => {
   const phone = await openPhone('m.keller');
   await waitForLineStatus(phone, 'registered');

@@ -99,7 +99,7 @@ export class RoomConnection {
     void this.leaveRoom();
   }
 
-  /** Keeps the room alive for the connection that replaces this one. */
+  /** Keeps the room open for the connection that replaces this one. */
   closeWithoutLeaving(): void {
     this.isClosed = true;
     this.unsubscribe();

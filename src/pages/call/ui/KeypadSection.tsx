@@ -21,7 +21,7 @@ import { createDialInput, insertText } from '../model/dialInput';
 import { useDialTarget } from '../model/useDialTarget';
 import type { KeypadState } from '../model/useKeypadState';
 import { ContactRow } from './ContactRow';
-import { ContactsAccessNotice, LineNotice } from './Notices';
+import { ContactsAccessNotice, ContactsSettingsLink, LineNotice } from './Notices';
 import { NumberField } from './NumberField';
 
 const MAX_MATCH_COUNT = 12;
@@ -92,7 +92,7 @@ export function KeypadSection({ state, onSelectContact }: KeypadSectionProps) {
     </>
   );
   // In a short window the notices follow the keys, which they would otherwise push out of view.
-  const idleHint = isShortWindow && isAccessDenied ? t('calls.access.denied.title') : ' ';
+  const showsSettingsLink = isShortWindow && isAccessDenied;
 
   return (
     <>
@@ -124,7 +124,8 @@ export function KeypadSection({ state, onSelectContact }: KeypadSectionProps) {
             maxFontSizeMultiplier={1.2}
             style={styles.hint}
           >
-            {describeTarget(t, input.text, target) ?? idleHint}
+            {describeTarget(t, input.text, target) ??
+              (showsSettingsLink ? <ContactsSettingsLink /> : ' ')}
           </Typography>
           <DialKeys onDigit={enterText} onSymbol={enterText} />
         </View>
