@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { networkSchema } from './lib/networks.js';
-import { getErrorMessage } from './lib/text.js';
+import { getErrorMessage } from './lib/errors.js';
 
 const listSchema = z.string().transform(list => list.split(',').map(item => item.trim()));
 

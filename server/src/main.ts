@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { loadConfig } from './config.js';
-import { getErrorMessage } from './lib/text.js';
+import { getErrorMessage } from './lib/errors.js';
 import { createLogger } from './logger.js';
 import { startServer } from './server.js';
 

@@ -2,7 +2,8 @@ import type { Schemas } from '../api/types.js';
 import { USER_SUMMARY_JSON } from '../auth/users.js';
 import { queryRows, type Queryable, type Transaction } from '../db/database.js';
 import { getSearchText } from '../history/searchText.js';
-import { sanitiseText, serialiseJson } from '../lib/text.js';
+import { serialiseJson } from '../lib/json.js';
+import { sanitiseText } from '../lib/text.js';
 import type { AlarmRecord } from './alarmRecord.js';
 
 const COLUMNS = {

@@ -1,7 +1,7 @@
 import type { Schemas } from '../api/types.js';
 import { USER_SUMMARY_JSON } from '../auth/users.js';
 import { queryRows, type Queryable } from '../db/database.js';
-import { serialiseJson } from '../lib/text.js';
+import { serialiseJson } from '../lib/json.js';
 import type { AlarmChange, NewTimelineEntry } from './alarmRecord.js';
 import { formatSqlTimestamp } from './alarmRepository.js';
 

@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import { z } from 'zod';
-import { getErrorMessage } from '../lib/text.js';
+import { getErrorMessage } from '../lib/errors.js';
 import { createApiKeyCommand } from './commands/apiKey.js';
 import { createAuditCommand } from './commands/audit.js';
 import { createDeviceCommand } from './commands/device.js';

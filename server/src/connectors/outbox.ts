@@ -1,6 +1,6 @@
 import type { AlarmRecord } from '../alarms/alarmRecord.js';
 import { queryRows, type Queryable, type Transaction } from '../db/database.js';
-import { serialiseJson } from '../lib/text.js';
+import { serialiseJson } from '../lib/json.js';
 import type { Logger } from '../logger.js';
 
 const BATCH_SIZE = 10;

@@ -5,7 +5,7 @@ import { pinoHttp } from 'pino-http';
 import { API_DOCUMENT_PATH } from '../api/apiDocument.js';
 import { createAuthenticator, securityHandlers } from '../auth/authentication.js';
 import { restrictGuestRequests } from '../guests/guestAccess.js';
-import { sanitiseJsonValue } from '../lib/text.js';
+import { sanitiseJsonValue } from '../lib/json.js';
 import { serialiseError } from '../logger.js';
 import type { ServerContext } from '../serverModule.js';
 import { createCorsHandler } from './cors.js';

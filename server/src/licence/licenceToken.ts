@@ -11,7 +11,7 @@ import {
   type CryptoKey,
 } from 'jose';
 import { z } from 'zod';
-import { getErrorMessage } from '../lib/text.js';
+import { getErrorMessage } from '../lib/errors.js';
 
 const ALGORITHM = 'EdDSA';
 export const DAY_MS = 24 * 3600 * 1000;

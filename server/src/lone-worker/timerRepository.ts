@@ -1,6 +1,6 @@
 import type { Schemas } from '../api/types.js';
 import { queryRows, type Queryable, type Transaction } from '../db/database.js';
-import { serialiseJson } from '../lib/text.js';
+import { serialiseJson } from '../lib/json.js';
 
 /** A user on one phone. */
 export interface Worker {

@@ -5,7 +5,7 @@ import type {
   SourceEvent,
   SourceReference,
 } from '../connectors/sourceEvent.js';
-import { serialiseJson } from '../lib/text.js';
+import { serialiseJson } from '../lib/json.js';
 
 export const DEFAULT_PRIORITY = 3;
 /** Enough for any sensor, and it removes float32 noise: 9.399999618530273 becomes 9.4. */

@@ -1,7 +1,8 @@
 import { createHash } from 'node:crypto';
 import type { AbnormalPoint, SourceEvent } from '../connectors/sourceEvent.js';
 import { queryRows, type Queryable, type Transaction } from '../db/database.js';
-import { sanitiseText, serialiseJson } from '../lib/text.js';
+import { serialiseJson } from '../lib/json.js';
+import { sanitiseText } from '../lib/text.js';
 import { DEFAULT_PRIORITY, type Point } from './point.js';
 
 const MAX_KEY_LENGTH = 500;

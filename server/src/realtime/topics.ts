@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import type { Schemas } from '../api/types.js';
 import type { Queryable } from '../db/database.js';
-import { serialiseJson } from '../lib/text.js';
+import { serialiseJson } from '../lib/json.js';
 
 export const BUS_CHANNEL = 'klaxa';
 /** PostgreSQL limits a NOTIFY payload to 8,000 bytes. */

@@ -2,7 +2,7 @@ import type { NewTimelineEntry } from '../alarms/alarmRecord.js';
 import { TIMELINE_ENTRY_JSON } from '../alarms/timeline.js';
 import type { Schemas } from '../api/types.js';
 import { queryRows, type Queryable, type Transaction } from '../db/database.js';
-import { serialiseJson } from '../lib/text.js';
+import { serialiseJson } from '../lib/json.js';
 
 /** A phone's clock can be wrong, so no entry is later than the server's time. */
 export async function insertTaskEntries(

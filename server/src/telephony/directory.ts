@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import type { Schemas } from '../api/types.js';
 import { queryOne, queryRows, type Queryable, type Transaction } from '../db/database.js';
-import { serialiseJson } from '../lib/text.js';
+import { serialiseJson } from '../lib/json.js';
 import type { DirectoryInput } from '../site/sections/directory.js';
 import type { Site } from '../site/siteSchema.js';
 import { incrementSiteVersion } from '../site/siteStore.js';

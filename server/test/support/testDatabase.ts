@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import pg from 'pg';
-import { getErrorMessage } from '../../src/lib/text.js';
+import { getErrorMessage } from '../../src/lib/errors.js';
 
 const ADMIN_URL = process.env.DATABASE_URL ?? 'postgres://klaxa:klaxa@127.0.0.1:5432/postgres';
 
