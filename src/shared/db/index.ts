@@ -1,3 +1,4 @@
 export * from './jsonRows';
 export * from './migrateDatabase';
+export * from './ownerCondition';
 export * from './storedValues';

@@ -1,9 +1,7 @@
-import { queryJsonRows } from '../../../shared/db';
+import { OWNER_CONDITION, queryJsonRows } from '../../../shared/db';
 import type { SqlDatabase, SqlStatement } from '../../../shared/device';
 import { getClearedAt, MAX_CLEARED_ALARM_COUNT, type AlarmChanges } from './alarmsSlice';
 import type { Alarm, AlarmOwner } from './types';
-
-const OWNER_CONDITION = 'system_id = ? AND user_id = ?';
 
 export function readActiveAlarms(
   database: SqlDatabase,

@@ -1,4 +1,4 @@
-import { queryJsonRows } from '../../../shared/db';
+import { OWNER_CONDITION, queryJsonRows } from '../../../shared/db';
 import type { SqlDatabase } from '../../../shared/device';
 import type { OwnedItem } from '../../../shared/store';
 import type { PendingAction } from './types';
@@ -7,8 +7,7 @@ export function readPendingActions(
   database: SqlDatabase,
   { systemId, userId }: OwnedItem,
 ): Promise<PendingAction[]> {
-  const sql =
-    'SELECT json FROM pending_actions WHERE system_id = ? AND user_id = ? ORDER BY sequence';
+  const sql = `SELECT json FROM pending_actions WHERE ${OWNER_CONDITION} ORDER BY sequence`;
   return queryJsonRows(database, sql, [systemId, userId]);
 }
 
@@ -30,6 +29,6 @@ export function deletePendingActions(
   database: SqlDatabase,
   { systemId, userId }: OwnedItem,
 ): Promise<void> {
-  const sql = 'DELETE FROM pending_actions WHERE system_id = ? AND user_id = ?';
+  const sql = `DELETE FROM pending_actions WHERE ${OWNER_CONDITION}`;
   return database.executeBatch([{ sql, parameters: [systemId, userId] }]);
 }

@@ -1,10 +1,8 @@
-import { queryJsonRows } from '../../../shared/db';
+import { OWNER_CONDITION, queryJsonRows } from '../../../shared/db';
 import type { SqlDatabase } from '../../../shared/device';
 import type { OwnedItem } from '../../../shared/store';
 import type { TaskChanges } from './tasksSlice';
 import type { Task } from './types';
-
-const OWNER_CONDITION = 'system_id = ? AND user_id = ?';
 
 export function readTasks(database: SqlDatabase, owner: OwnedItem): Promise<Task[]> {
   const sql = `SELECT json FROM tasks WHERE ${OWNER_CONDITION}`;

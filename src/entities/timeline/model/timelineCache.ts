@@ -1,12 +1,11 @@
 import type { ApiSchemas } from '../../../shared/api';
-import { queryJsonRows } from '../../../shared/db';
+import { OWNER_CONDITION, queryJsonRows } from '../../../shared/db';
 import type { SqlDatabase } from '../../../shared/device';
 import type { OwnedItem } from '../../../shared/store';
 
 type TimelineEntry = ApiSchemas['TimelineEntry'];
 
 const MAX_TIMELINE_COUNT = 200;
-const OWNER_CONDITION = 'system_id = ? AND user_id = ?';
 
 export async function readTimeline(
   database: SqlDatabase,

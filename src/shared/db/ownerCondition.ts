@@ -1,0 +1,2 @@
+/** Selects one user's rows in one system. Its parameters are `systemId` and `userId`. */
+export const OWNER_CONDITION = 'system_id = ? AND user_id = ?';
