@@ -16,6 +16,7 @@ export * from './Notice';
 export * from './Page';
 export * from './PriorityTag';
 export * from './RaisedPressable';
+export * from './RecordRow';
 export * from './Section';
 export * from './Sheet';
 export { SheetLayer } from './SheetLayer';

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   getAlarmIcon,
@@ -21,6 +21,7 @@ import {
   Icon,
   LimitedFontScale,
   PriorityTag,
+  RecordRow,
   RowDisc,
   Typography,
   useTheme,
@@ -63,18 +64,13 @@ export const AlarmRow = memo(function AlarmRow({
   const locationText = [systemLabel, getAlarmLocation(t, alarm)].filter(Boolean).join(' · ');
 
   return (
-    <Pressable
-      role="button"
-      aria-selected={isSelected}
+    <RecordRow
+      isSelected={isSelected}
       accessibilityHint={t(`alarms.type.${alarm.type}`)}
       onPress={() => onSelect({ systemId: alarm.systemId, id: alarm.id })}
       onPressIn={() => onPressChange(true)}
       onPressOut={() => onPressChange(false)}
-      style={({ pressed }) => [
-        rowStyles.row,
-        isUnanswered && { backgroundColor: colors.tint },
-        (pressed || isSelected) && { backgroundColor: isUnanswered ? theme.fill : theme.faintFill },
-      ]}
+      tintColor={isUnanswered ? colors.tint : undefined}
     >
       <View style={[rowStyles.priorityBar, { backgroundColor: colors.fill }]} />
       <RowDisc
@@ -106,6 +102,6 @@ export const AlarmRow = memo(function AlarmRow({
           <AlarmRowStatus alarm={alarm} />
         </View>
       </View>
-    </Pressable>
+    </RecordRow>
   );
 });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   getAlarmMessage,
@@ -9,7 +9,15 @@ import {
 } from '../../../entities/alarm';
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
 import { getPriorityColors, SIZES, SPACING } from '../../../shared/config';
-import { Button, Icon, PriorityTag, RowDisc, Typography, useTheme } from '../../../shared/ui';
+import {
+  Button,
+  Icon,
+  PriorityTag,
+  RecordRow,
+  RowDisc,
+  Typography,
+  useTheme,
+} from '../../../shared/ui';
 import { useFloodAcknowledgement } from '../../../widgets/alarm-actions';
 import { rowStyles } from './rowStyles';
 
@@ -44,13 +52,11 @@ export function FloodRow({ flood, isExpanded, onToggle, onPressChange }: FloodRo
   return (
     <View style={isUnanswered && { backgroundColor: colors.tint }}>
       <View style={[rowStyles.priorityBar, { backgroundColor: colors.fill }]} />
-      <Pressable
-        role="button"
+      <RecordRow
         aria-expanded={isExpanded}
         onPress={onToggle}
         onPressIn={() => onPressChange(true)}
         onPressOut={() => onPressChange(false)}
-        style={({ pressed }) => [rowStyles.row, pressed && { backgroundColor: theme.fill }]}
       >
         <RowDisc
           icon="stack"
@@ -76,7 +82,7 @@ export function FloodRow({ flood, isExpanded, onToggle, onPressChange }: FloodRo
           </View>
         </View>
         <Icon name={isExpanded ? 'chevronUp' : 'chevronDown'} />
-      </Pressable>
+      </RecordRow>
       {isUnanswered && (
         <View style={styles.action}>
           <Button

@@ -2,12 +2,6 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../shared/config';
 
 export const rowStyles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
-  },
   priorityBar: { position: 'absolute', left: 0, top: 10, bottom: 10, width: 6 },
   text: { flex: 1 },
   titleLine: { flexDirection: 'row', gap: SPACING.sm },

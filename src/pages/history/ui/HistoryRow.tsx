@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import {
   describeResponders,
   getAlarmIcon,
@@ -16,6 +16,7 @@ import type { RecordReference } from '../../../shared/navigation';
 import {
   Icon,
   PriorityTag,
+  RecordRow,
   RowDisc,
   Typography,
   useTheme,
@@ -59,18 +60,12 @@ function HighlightedText({ text, query }: { text: string; query: string }) {
 export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps) {
   const { alarm, query, isSelected, onSelect } = props;
   const { t, i18n } = useTranslation();
-  const theme = useTheme();
   const { icon, label, tone } = getOutcome(t, alarm);
   return (
-    <Pressable
-      role="button"
-      aria-selected={isSelected}
+    <RecordRow
+      isSelected={isSelected}
       accessibilityHint={t(`alarms.type.${alarm.type}`)}
       onPress={() => onSelect({ systemId: alarm.systemId, id: alarm.id })}
-      style={({ pressed }) => [
-        styles.row,
-        (pressed || isSelected) && { backgroundColor: theme.faintFill },
-      ]}
     >
       <RowDisc icon={getAlarmIcon(alarm)} />
       <View style={styles.fill}>
@@ -100,17 +95,11 @@ export const HistoryRow = memo(function HistoryRow(props: HistoryRowProps) {
           </Typography>
         </View>
       </View>
-    </Pressable>
+    </RecordRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    padding: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-  },
   fill: { flex: 1 },
   line: { flexDirection: 'row', gap: 6 },
   time: { lineHeight: 22 },

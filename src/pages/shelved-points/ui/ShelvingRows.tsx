@@ -15,14 +15,14 @@ import {
 import { SIZES, SPACING } from '../../../shared/config';
 import { formatDateTime, formatDuration } from '../../../shared/i18n';
 import { useAppDispatch } from '../../../shared/store';
-import { Button, ErrorText, RowDisc, StatusLine, Typography } from '../../../shared/ui';
+import { Button, ErrorText, RecordRow, RowDisc, StatusLine, Typography } from '../../../shared/ui';
 
 function ShelvingRow({ shelving, children }: { shelving: Shelving; children: ReactNode }) {
   const { t } = useTranslation();
   const { systemId, pointName, location, source, shelvedBy, reason, endedAt } = shelving;
   const systemLabel = useSelector((state: SystemsState) => selectSystemLabel(state, systemId));
   return (
-    <View style={styles.row}>
+    <RecordRow>
       <RowDisc icon={endedAt ? 'alarmBell' : 'archive'} />
       <View style={styles.text}>
         <Typography variant={endedAt ? 'bodyMedium' : 'bodyBold'}>{pointName}</Typography>
@@ -34,7 +34,7 @@ function ShelvingRow({ shelving, children }: { shelving: Shelving; children: Rea
         </Typography>
         {children}
       </View>
-    </View>
+    </RecordRow>
   );
 }
 
@@ -94,12 +94,6 @@ export function EndedShelvingRow({ shelving }: { shelving: Shelving }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
-  },
   text: { flex: 1, gap: 2 },
   action: { gap: SPACING.sm, marginTop: SPACING.sm, maxWidth: SIZES.contentWidth },
 });

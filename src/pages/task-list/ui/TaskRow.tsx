@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   selectSystemLabel,
@@ -18,7 +18,7 @@ import {
 import { SPACING } from '../../../shared/config';
 import { formatDuration } from '../../../shared/i18n';
 import type { RecordListProps } from '../../../shared/navigation';
-import { Icon, RowDisc, Typography, useTheme, type IconName } from '../../../shared/ui';
+import { Icon, RecordRow, RowDisc, Typography, useTheme, type IconName } from '../../../shared/ui';
 
 interface TaskRowProps extends Pick<RecordListProps, 'onSelect'> {
   task: TaskView;
@@ -77,14 +77,9 @@ export const TaskRow = memo(function TaskRow({ task, isSelected, onSelect }: Tas
   const isActive = task.isHeldByUser && !isTaskReadOnly(task);
 
   return (
-    <Pressable
-      role="button"
-      aria-selected={isSelected}
+    <RecordRow
+      isSelected={isSelected}
       onPress={() => onSelect({ systemId: task.systemId, id: task.id })}
-      style={({ pressed }) => [
-        styles.row,
-        (pressed || isSelected) && { backgroundColor: theme.faintFill },
-      ]}
     >
       <RowDisc
         icon={getTaskIcon(task)}
@@ -121,17 +116,11 @@ export const TaskRow = memo(function TaskRow({ task, isSelected, onSelect }: Tas
           <TaskTime task={task} />
         </View>
       </View>
-    </Pressable>
+    </RecordRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.gutter,
-    paddingVertical: SPACING.md,
-  },
   text: { flex: 1 },
   facts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, flexShrink: 1 },
   footer: { justifyContent: 'space-between', marginTop: 2 },
