@@ -8,9 +8,13 @@ export function foldText(text: string): string {
     .replaceAll('ß', 'ss');
 }
 
+/** An abbreviation before the name, such as `Dr.` or `Prof.`. A single letter is an initial. */
+const TITLES_PATTERN = /^([^\s.]{2,}\.\s+)+/;
+
 export function getInitials(name: string): string {
   return name
     .trim()
+    .replace(TITLES_PATTERN, '')
     .split(/\s+/)
     .slice(0, 2)
     .map(word => [...word][0] ?? '')
