@@ -11,8 +11,8 @@ export function IframeMapFrame({ ref, onLoad, onError }: ComponentProps<MapFrame
       ref={iframeRef}
       title="Map"
       src="/map/index.html"
-      onLoad={onLoad}
-      onError={onError}
+      // An iframe has no error event. The browser's error page has another origin, so no document.
+      onLoad={({ currentTarget }) => (currentTarget.contentDocument ? onLoad() : onError())}
       style={{ flex: 1, border: 0, minHeight: 0 }}
     />
   );

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { LOCATION_SCENARIOS } from '../../dev/fakes/fakeLocation';
 import {
   captureScreen,
   expect,
@@ -7,6 +8,7 @@ import {
   waitUntilBannerHidden,
   type Phone,
 } from '../support';
+import { setLocation, startMonitoring } from '../support/loneWorker';
 import { createTask, openTask, SAMPLE_TASKS, takePhoto } from '../support/tasks';
 import { joinChannel } from '../support/voice';
 
@@ -112,4 +114,13 @@ test('a refused room', async ({ openPhone }) => {
   await joinChannel(phone, 'Fire team');
   await expect(phone.getText("You can't join this room")).toBeVisible();
   await captureScreen(phone, 'talk-refused');
+});
+
+test('a map that cannot be loaded', async ({ openPhone }) => {
+  const phone = await openPhone('j.weber');
+  await phone.page.route('**/map/index.html', route => route.abort());
+  await setLocation(phone, LOCATION_SCENARIOS.boilerRoom);
+  await startMonitoring(phone);
+  const retryButton = phone.getButton('Try again');
+  await captureScreen(phone, 'map-failed', retryButton);
 });
