@@ -12,6 +12,7 @@ import { useDevice } from '../store';
 import { ErrorText } from './ErrorText';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { useIsSingleColumn } from './layout';
 import { IsInSheetContext } from './Sheet';
 import { useTheme } from './theme';
 import { Typography } from './Typography';
@@ -36,12 +37,15 @@ export function TextField({
   error,
   leading,
   trailing,
+  placeholder,
   ...inputProps
 }: TextFieldProps) {
   const theme = useTheme();
   const { SheetTextInput } = useDevice();
   const Input = useContext(IsInSheetContext) ? SheetTextInput : TextInput;
   const [isFocused, setIsFocused] = useState(false);
+  // Large text would cut off the placeholder of a labelled field, which is only an example.
+  const isPlaceholderHidden = useIsSingleColumn() && !isLabelHidden;
   const idleBorderColor = isFocused ? theme.secondary : theme.faintFill;
   const maxFontScale = isLabelHidden ? MAX_FONT_SCALE.control : MAX_FONT_SCALE.content;
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
@@ -70,6 +74,7 @@ export function TextField({
         </View>
         <Input
           aria-label={label}
+          placeholder={isPlaceholderHidden ? undefined : placeholder}
           placeholderTextColor={theme.secondary}
           cursorColor={theme.foreground}
           keyboardAppearance={theme.isDark ? 'dark' : 'light'}
@@ -100,11 +105,12 @@ interface SearchFieldProps extends Pick<TextInputProps, 'autoFocus'> {
 
 export function SearchField(props: SearchFieldProps) {
   const { t } = useTranslation();
+  const isSingleColumn = useIsSingleColumn();
   return (
     <TextField
       {...props}
       isLabelHidden
-      placeholder={props.label}
+      placeholder={isSingleColumn ? t('common.search.placeholder') : props.label}
       autoCapitalize="none"
       autoCorrect={false}
       enterKeyHint="search"
