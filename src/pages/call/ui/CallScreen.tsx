@@ -11,11 +11,12 @@ import {
 } from '../../../entities/contact';
 import { SIZES } from '../../../shared/config';
 import type { CallSection, TabRoutes } from '../../../shared/navigation';
-import { ChipBar, Page, useIsTablet, useTheme } from '../../../shared/ui';
+import { ChipBar, Page, useIsShortWindow, useIsTablet, useTheme } from '../../../shared/ui';
 import { Talk } from '../../../widgets/talk';
 import { useKeypadState } from '../model/useKeypadState';
 import { usePhoneBookRefresh } from '../model/usePhoneBookRefresh';
 import { ContactPane, ContactSheet } from './ContactDetails';
+import { ContactsSettingsLink } from './ContactsSettingsLink';
 import { KeypadSection } from './KeypadSection';
 import { PhoneBookSection } from './PhoneBookSection';
 import { RecentSection } from './RecentSection';
@@ -36,6 +37,7 @@ export function CallScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
   const missedCount = useSelector(selectUnseenMissedCount);
   const [contactId, setContactId] = useState<string>();
   const contact = useSelector((state: ContactsRootState) => selectContact(state, contactId));
+  const isShortWindow = useIsShortWindow();
   const keypadState = useKeypadState();
   usePhoneBookRefresh();
 
@@ -47,7 +49,10 @@ export function CallScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
   return (
     <View style={styles.row}>
       <View style={hasSidePane ? [styles.listPane, { borderColor: theme.fill }] : styles.fill}>
-        <Page title={t('calls.title')}>
+        <Page
+          title={t('calls.title')}
+          headerActions={isAccessDenied && isShortWindow && <ContactsSettingsLink />}
+        >
           <ChipBar
             options={sections.map(value => ({
               value,

@@ -21,7 +21,7 @@ import { createDialInput, insertText } from '../model/dialInput';
 import { useDialTarget } from '../model/useDialTarget';
 import type { KeypadState } from '../model/useKeypadState';
 import { ContactRow } from './ContactRow';
-import { ContactsAccessNotice, ContactsSettingsLink, LineNotice } from './Notices';
+import { ContactsAccessNotice, LineNotice } from './Notices';
 import { NumberField } from './NumberField';
 
 const MAX_MATCH_COUNT = 12;
@@ -85,14 +85,13 @@ export function KeypadSection({ state, onSelectContact }: KeypadSectionProps) {
     if (result === 'started' || result === 'systemDialler') setInput(createDialInput());
   }
 
+  // In a short window the notices follow the keys, which they would otherwise push out of view.
   const notices = (
     <>
       {isAccessDenied && <ContactsAccessNotice />}
       <LineNotice systemId={systemId} />
     </>
   );
-  // In a short window the notices follow the keys, which they would otherwise push out of view.
-  const showsSettingsLink = isShortWindow && isAccessDenied;
 
   return (
     <>
@@ -124,8 +123,7 @@ export function KeypadSection({ state, onSelectContact }: KeypadSectionProps) {
             maxFontSizeMultiplier={1.2}
             style={styles.hint}
           >
-            {describeTarget(t, input.text, target) ??
-              (showsSettingsLink ? <ContactsSettingsLink /> : ' ')}
+            {describeTarget(t, input.text, target) ?? ' '}
           </Typography>
           <DialKeys onDigit={enterText} onSymbol={enterText} />
         </View>

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectDefaultLineSystemId, selectLine, type CallsRootState } from '../../../entities/call';
 import {
@@ -16,7 +15,7 @@ import {
   shareMoreContacts,
 } from '../../../features/sync-contacts';
 import { useAppDispatch, usePermission } from '../../../shared/store';
-import { Notice, Typography } from '../../../shared/ui';
+import { Notice } from '../../../shared/ui';
 
 /** Warns before the user dials that a call through the PBX would not start. */
 export function LineNotice({ systemId }: { systemId?: string }) {
@@ -70,23 +69,6 @@ export function ContactsAccessNotice() {
   );
 }
 
-/** An inline link, for a window in which `ContactsAccessNotice` is scrolled out of view. */
-export function ContactsSettingsLink() {
-  const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  return (
-    <Typography
-      variant="meta"
-      role="link"
-      maxFontSizeMultiplier={1.2}
-      style={styles.link}
-      onPress={() => dispatch(openContactsSettings())}
-    >
-      {t('calls.access.denied.title')}
-    </Typography>
-  );
-}
-
 export function LoadFailureNotices() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -119,5 +101,3 @@ export function LoadFailureNotices() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
