@@ -52,7 +52,7 @@ export function AlarmDetailScreen(record: RecordReference) {
     alarm.bedTerminal ? (
       <CallBackButton key="callBack" alarm={alarm} number={alarm.bedTerminal} />
     ) : null,
-  ];
+  ].filter(button => button !== null);
   const footer = (
     <>
       <CommentComposer
@@ -61,7 +61,7 @@ export function AlarmDetailScreen(record: RecordReference) {
         isDraftOnly={isReadOnly}
         photoButton={<AddPhotoButton target={photoTarget} />}
       />
-      {!isReadOnly && <AlarmActionBar alarm={alarm} contactButton={contactButtons} />}
+      {!isReadOnly && <AlarmActionBar alarm={alarm} contactButtons={contactButtons} />}
     </>
   );
   return (

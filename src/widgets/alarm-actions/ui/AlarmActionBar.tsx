@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { isAwaitingResponse, type AlarmView } from '../../../entities/alarm';
 import { useDetailState } from '../../../shared/navigation';
@@ -15,11 +15,11 @@ import { ResponseSheet } from './ResponseSheet';
 
 interface AlarmActionBarProps {
   alarm: AlarmView;
-  /** A button that belongs to the alarm's type, such as Call back. */
-  contactButton?: ReactNode;
+  /** The buttons that belong to the alarm's type, such as Call back. */
+  contactButtons: ReactElement[];
 }
 
-export function AlarmActionBar({ alarm, contactButton }: AlarmActionBarProps) {
+export function AlarmActionBar({ alarm, contactButtons }: AlarmActionBarProps) {
   const { t } = useTranslation();
   const sendResponse = useAlarmResponse();
   const requestConfirmation = useConfirmation();
@@ -65,24 +65,30 @@ export function AlarmActionBar({ alarm, contactButton }: AlarmActionBarProps) {
   const helpButton = actions.includes('requestHelp') && (
     <Button variant="outline" label={t('alarms.action.requestHelp')} onPress={requestHelp} />
   );
+  const rejectButton = actions.includes('reject') && (
+    <Button
+      variant="danger"
+      label={t('alarms.action.reject')}
+      onPress={() => setSheetType('reject')}
+    />
+  );
+  const hasSeveralButtons = actions.length + contactButtons.length > 1;
 
   // After Acknowledge the layout changes under the finger, so each button that can take its
   // position asks before it acts.
   return (
     <>
-      <CollapsibleActions mainButton={acknowledgeButton || resolveButton || helpButton}>
+      <CollapsibleActions
+        mainButton={hasSeveralButtons && (acknowledgeButton || resolveButton || helpButton)}
+      >
         {acknowledgeButton}
-        <ButtonRow>
-          {contactButton}
-          {actions.includes('reject') && (
-            <Button
-              variant="danger"
-              label={t('alarms.action.reject')}
-              onPress={() => setSheetType('reject')}
-            />
-          )}
-          {resolveButton}
-        </ButtonRow>
+        {(contactButtons.length > 0 || rejectButton || resolveButton) && (
+          <ButtonRow>
+            {contactButtons}
+            {rejectButton}
+            {resolveButton}
+          </ButtonRow>
+        )}
         {actions.includes('withdraw') && (
           <ButtonRow>
             {helpButton}
