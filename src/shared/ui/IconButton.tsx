@@ -11,6 +11,8 @@ interface IconButtonProps {
   iconSize?: number;
   isDisabled?: boolean;
   isExpanded?: boolean;
+  /** At the end of a row: aligns the icon, rather than its touch target, with the gutter. */
+  isTrailing?: boolean;
 }
 
 export function IconButton({
@@ -21,6 +23,7 @@ export function IconButton({
   iconSize = 26,
   isDisabled,
   isExpanded,
+  isTrailing,
 }: IconButtonProps) {
   const theme = useTheme();
   return (
@@ -32,6 +35,7 @@ export function IconButton({
       onPress={onPress}
       style={({ pressed }) => [
         styles.button,
+        isTrailing && { marginRight: (iconSize - SIZES.touchTarget) / 2 },
         pressed && { backgroundColor: theme.fill },
         isDisabled && styles.disabled,
       ]}

@@ -37,6 +37,7 @@ export function AlarmEmergency({ alarm }: { alarm: AlarmView }) {
         trailing={
           number ? (
             <IconButton
+              isTrailing
               icon="phone"
               label={t('loneWorker.responder.call', { name })}
               onPress={() =>

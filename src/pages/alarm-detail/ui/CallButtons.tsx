@@ -39,6 +39,7 @@ export function ResponderCallButton({ alarm, responder }: ResponderCallButtonPro
   if (!number || responder.id === ownUserId || alarm.state === 'cleared') return null;
   return (
     <IconButton
+      isTrailing
       icon="phone"
       label={t('calls.actions.callName', { name })}
       onPress={() => dispatch(startCall({ number, systemId, alarmId, name, kind: 'person' }))}
