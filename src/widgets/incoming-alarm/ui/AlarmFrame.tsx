@@ -78,7 +78,7 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
             )}
             <Title text={typeName.toUpperCase()} size={isCompact ? 22 : 32} isCentered />
             {message ? (
-              <Typography variant={emphasis} isCentered numberOfLines={isSingleColumn ? 3 : 4}>
+              <Typography variant={emphasis} isCentered numberOfLines={isSingleColumn ? 3 : 5}>
                 {message}
               </Typography>
             ) : null}
