@@ -46,6 +46,7 @@ export function HistoryScreen(listProps: RecordListProps) {
     [query, type, range, todayMs],
   );
   const history = useAlarmHistory(systemId, filter);
+  const hasLoadFailed = history.status === 'failed' && history.isFromCache;
   const typeOptions: ChipOption<AlarmType | 'all'>[] = [
     { value: 'all', label: t('history.allTypes') },
     ...ALARM_TYPES.map(value => ({ value, label: t(`alarms.type.${value}`) })),
@@ -59,8 +60,16 @@ export function HistoryScreen(listProps: RecordListProps) {
 
   function renderEmptyState() {
     if (history.status === 'loading') return <LoadingState />;
-    // The server may have alarms that the cache lacks.
-    if (history.status === 'failed' && history.isFromCache) return null;
+    if (hasLoadFailed) {
+      return (
+        <EmptyState
+          icon="warning"
+          title={t('history.loadFailed')}
+          description={t('history.loadFailedAdvice')}
+          action={{ label: t('common.retry'), onPress: history.loadNextPage }}
+        />
+      );
+    }
     return filter.query || filter.type || filter.from ? (
       <EmptyState
         icon="search"
@@ -102,7 +111,7 @@ export function HistoryScreen(listProps: RecordListProps) {
             description={t('history.offlineDescription')}
           />
         )}
-        {history.status === 'failed' && history.isFromCache && (
+        {hasLoadFailed && history.alarms.length > 0 && (
           <Notice
             icon="warning"
             title={t('history.loadFailed')}
