@@ -1,11 +1,12 @@
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { SIZES } from '../../shared/config';
+import { SIZES, SPACING } from '../../shared/config';
 import type { RecordListProps, RecordReference } from '../../shared/navigation';
 import {
-  EmptyState,
+  Icon,
   IsDetailPaneContext,
+  Typography,
   useIsTablet,
   useTheme,
   type IconName,
@@ -45,7 +46,12 @@ export function ListDetailLayout({
                 <Detail {...selection} />
               </DetailStateProvider>
             ) : (
-              <EmptyState icon={placeholderIcon} title={t('common.nothingSelected')} />
+              <View style={styles.placeholder}>
+                <Icon name={placeholderIcon} size={40} tone="secondary" />
+                <Typography variant="small" tone="secondary" isCentered>
+                  {t('common.nothingSelected')}
+                </Typography>
+              </View>
             )}
           </IsDetailPaneContext>
         </View>
@@ -57,5 +63,6 @@ export function ListDetailLayout({
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  placeholder: { margin: 'auto', alignItems: 'center', gap: SPACING.md, padding: SPACING.xl },
   listPane: { width: '45%', maxWidth: 440, borderRightWidth: SIZES.borderWidth },
 });

@@ -9,9 +9,9 @@ export const SIZES = {
   button: 56,
   /** From this window width, a list and its detail sit side by side. */
   tabletWidth: 768,
-  /** Sheets and dialogs grow no wider than this. */
+  /** Centred content within a page, such as a call's controls, grows no wider than this. */
   contentWidth: 520,
-  /** A page's column of content grows no wider than this. */
+  /** A page's column, a sheet and a banner grow no wider than this. */
   pageWidth: 640,
 } as const;
 

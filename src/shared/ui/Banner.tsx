@@ -83,7 +83,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     width: '100%',
-    maxWidth: SIZES.contentWidth,
+    maxWidth: SIZES.pageWidth,
     padding: SPACING.md,
     borderWidth: SIZES.borderWidth,
     borderRadius: SIZES.radius,

@@ -74,7 +74,7 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
       accessibilityRole="none"
       stackBehavior="push"
       topInset={insets.top + SPACING.sm}
-      style={{ marginHorizontal: Math.max(0, (width - SIZES.contentWidth) / 2) }}
+      style={{ marginHorizontal: Math.max(0, (width - SIZES.pageWidth) / 2) }}
       // The library pads a sheet below the screen's edge in proportion to this factor.
       overDragResistanceFactor={0}
       animationConfigs={SHEET_SPRING}

@@ -42,5 +42,5 @@ export function LiveVideoSection({ url, location, isPast }: LiveVideoSectionProp
 }
 
 const styles = StyleSheet.create({
-  container: { marginHorizontal: SPACING.gutter, maxWidth: SIZES.contentWidth },
+  container: { marginHorizontal: SPACING.gutter },
 });
