@@ -1,8 +1,9 @@
 import { createContext, useContext, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ALERT_COLOR, MAX_FONT_SCALE, ON_ALERT_COLOR, SIZES, SPACING, type Theme } from '../config';
 import { blendColors } from '../lib';
 import { useDevice } from '../store';
+import { BusyIndicator } from './BusyIndicator';
 import { Icon, type IconName } from './Icon';
 import { useIsSingleColumn } from './layout';
 import { RaisedPressable } from './RaisedPressable';
@@ -79,7 +80,7 @@ export function Button({
       faceStyle={[styles.face, isTall && styles.tallFace]}
       style={isInRow ? styles.rowItem : styles.button}
     >
-      {isBusy && <ActivityIndicator color={colors.label} />}
+      {isBusy && <BusyIndicator color={colors.label} />}
       {icon && !isBusy && !isSingleColumn && <Icon name={icon} size={20} color={colors.label} />}
       <Typography
         variant="bodyBold"

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACING } from '../config';
+import { BusyIndicator } from './BusyIndicator';
 import { Button } from './Button';
 import { Disc } from './Disc';
 import type { IconName } from './Icon';
 import { useIsShortWindow } from './layout';
-import { useTheme } from './theme';
 import { Typography } from './Typography';
 
 interface EmptyStateProps {
@@ -40,10 +40,9 @@ export function EmptyState({ icon, title, description, action }: EmptyStateProps
 
 export function LoadingState() {
   const { t } = useTranslation();
-  const theme = useTheme();
   return (
-    <View accessible aria-busy style={styles.container}>
-      <ActivityIndicator color={theme.foreground} />
+    <View accessible aria-busy aria-label={t('common.loading')} style={styles.container}>
+      <BusyIndicator />
       <Typography variant="small" tone="secondary">
         {t('common.loading')}
       </Typography>

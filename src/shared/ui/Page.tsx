@@ -2,9 +2,10 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { createContext, useContext, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SIZES, SPACING } from '../config';
+import { EdgedScrollView } from './EdgedScrollView';
 import { IconButton } from './IconButton';
 import { useTheme } from './theme';
 import { Title } from './Title';
@@ -77,13 +78,13 @@ export function Page({
         <LimitedFontScale>{headerActions}</LimitedFontScale>
       </View>
       {isScrollable ? (
-        <ScrollView
+        <EdgedScrollView
           ref={scrollViewRef}
-          keyboardShouldPersistTaps="handled"
+          isEdgeHidden={!footer}
           contentContainerStyle={[columnStyle, styles.scrollContent]}
         >
           {children}
-        </ScrollView>
+        </EdgedScrollView>
       ) : (
         <View style={[columnStyle, styles.fill]}>{children}</View>
       )}

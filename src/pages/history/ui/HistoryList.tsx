@@ -2,12 +2,12 @@ import { FlashList } from '@shopify/flash-list';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameDay } from 'date-fns/isSameDay';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { useAlarmHistory } from '../../../features/search-history';
 import { SIZES } from '../../../shared/config';
 import { formatDate } from '../../../shared/i18n';
 import type { RecordListProps } from '../../../shared/navigation';
-import { ListRow, SectionLabel, useTheme } from '../../../shared/ui';
+import { BusyIndicator, ListRow, SectionLabel } from '../../../shared/ui';
 import { HistoryRow } from './HistoryRow';
 
 interface HistoryListProps extends RecordListProps {
@@ -18,7 +18,6 @@ interface HistoryListProps extends RecordListProps {
 
 export function HistoryList({ history, query, todayMs, selectedId, onSelect }: HistoryListProps) {
   const { t, i18n } = useTranslation();
-  const theme = useTheme();
   const { alarms, status, isFromCache, loadNextPage, reloadPages } = history;
 
   function describeDay(time: string): string {
@@ -53,11 +52,9 @@ export function HistoryList({ history, query, todayMs, selectedId, onSelect }: H
       ListFooterComponent={
         <>
           {status === 'loading' && (
-            <ActivityIndicator
-              aria-label={t('common.loading')}
-              color={theme.secondary}
-              style={styles.spinner}
-            />
+            <View style={styles.loadingRow}>
+              <BusyIndicator />
+            </View>
           )}
           {status === 'failed' && !isFromCache && (
             <ListRow
@@ -73,4 +70,6 @@ export function HistoryList({ history, query, todayMs, selectedId, onSelect }: H
   );
 }
 
-const styles = StyleSheet.create({ spinner: { height: SIZES.button } });
+const styles = StyleSheet.create({
+  loadingRow: { height: SIZES.button, justifyContent: 'center' },
+});

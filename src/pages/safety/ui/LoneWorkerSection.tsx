@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import { isLocationAllowed, selectActiveEmergency } from '../../../features/protect-lone-worker';
-import { LoadingState, Notice, PageFooter } from '../../../shared/ui';
+import { EdgedScrollView, LoadingState, Notice, PageFooter } from '../../../shared/ui';
 import { SosButton } from '../../../widgets/lone-worker';
 import { useLocationAccess } from '../model/useLocationAccess';
 import { EmergencyActions, EmergencyView } from './EmergencyView';
@@ -30,13 +29,13 @@ export function LoneWorkerSection() {
   return (
     <>
       {/* The key resets the scroll position, so that a new emergency's status is in view. */}
-      <ScrollView key={emergency ? 'emergency' : 'monitoring'}>
+      <EdgedScrollView key={emergency ? 'emergency' : 'monitoring'}>
         {emergency ? (
           <EmergencyView emergency={emergency} accessNotice={accessNotice} />
         ) : (
           monitoringView
         )}
-      </ScrollView>
+      </EdgedScrollView>
 
       <PageFooter>
         {emergency ? <EmergencyActions emergency={emergency} /> : <SosButton />}

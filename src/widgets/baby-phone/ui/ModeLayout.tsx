@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../../../shared/config';
-import { PageFooter } from '../../../shared/ui';
+import { EdgedScrollView, PageFooter } from '../../../shared/ui';
 
 export function ModeLayout({ footer, children }: { footer: ReactNode; children: ReactNode }) {
   return (
     <>
-      <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
+      <EdgedScrollView contentContainerStyle={styles.content}>{children}</EdgedScrollView>
       <PageFooter>{footer}</PageFooter>
     </>
   );

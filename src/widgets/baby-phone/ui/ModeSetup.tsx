@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSelector } from 'react-redux';
 import { selectSystems } from '../../../entities/system';
 import {
@@ -15,6 +15,7 @@ import {
   Button,
   ChipBar,
   ChoiceRow,
+  EdgedScrollView,
   PageFooter,
   RowDisc,
   SectionLabel,
@@ -60,9 +61,8 @@ export function ModeSetup() {
   } as const;
   return (
     <>
-      <ScrollView
+      <EdgedScrollView
         ref={scrollView}
-        keyboardShouldPersistTaps="handled"
         onLayout={() => Keyboard.isVisible() && revealField()}
         onContentSizeChange={() => failure && revealField()}
       >
@@ -117,7 +117,7 @@ export function ModeSetup() {
             />
           )}
         </View>
-      </ScrollView>
+      </EdgedScrollView>
       <PageFooter>
         <Button
           label={t(mode === 'listen' ? 'babyPhone.setup.start' : 'babyPhone.setup.pair')}

@@ -1,6 +1,6 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SCRIM_COLOR, SPACING } from '../../../shared/config';
-import { Button, Icon, Typography, useTheme, type IconName } from '../../../shared/ui';
+import { BusyIndicator, Button, Icon, Typography, type IconName } from '../../../shared/ui';
 
 interface VideoMessageProps {
   title?: string;
@@ -12,10 +12,9 @@ interface VideoMessageProps {
 
 /** Dims the picture and says why it is not live. It is in the flow, so large text grows the frame. */
 export function VideoMessage({ title, description, icon, isBusy, action }: VideoMessageProps) {
-  const theme = useTheme();
   return (
     <View aria-live="polite" style={styles.message}>
-      {isBusy && <ActivityIndicator color={theme.foreground} />}
+      {isBusy && <BusyIndicator />}
       {icon && <Icon name={icon} size={32} />}
       {title && (
         <Typography variant="smallBold" isCentered>
@@ -28,7 +27,7 @@ export function VideoMessage({ title, description, icon, isBusy, action }: Video
         </Typography>
       )}
       {action && (
-        <View>
+        <View style={styles.action}>
           <Button variant="outline" {...action} />
         </View>
       )}
@@ -45,4 +44,5 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     backgroundColor: SCRIM_COLOR,
   },
+  action: { marginTop: SPACING.xs, minWidth: 216 },
 });

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { AlarmView } from '../../../entities/alarm';
 import { useServerClockValue } from '../../../entities/system';
 import type { ApiSchemas } from '../../../shared/api';
 import { getPriorityColors, SPACING } from '../../../shared/config';
 import { formatTime } from '../../../shared/i18n';
 import type { RemoteData } from '../../../shared/store';
-import { Typography, useTheme } from '../../../shared/ui';
+import { BusyIndicator, Typography, useTheme } from '../../../shared/ui';
 import { describeLimits, formatValue } from '../lib/formatValue';
 import { TREND_HEIGHT, TrendChart } from './TrendChart';
 
@@ -30,7 +30,7 @@ function TrendPlaceholder({ hasFailed }: { hasFailed: boolean }) {
           {t('building.trend.unavailable')}
         </Typography>
       ) : (
-        <ActivityIndicator aria-label={t('common.loading')} color={theme.secondary} />
+        <BusyIndicator />
       )}
     </View>
   );

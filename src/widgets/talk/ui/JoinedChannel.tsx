@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   FLOOR_LIMIT_MS,
   voiceRoomLeft,
@@ -19,6 +19,7 @@ import { formatTimer } from '../../../shared/lib';
 import { useAppDispatch, useClockValue, useDevice } from '../../../shared/store';
 import {
   Button,
+  EdgedScrollView,
   LimitedFontScale,
   PageFooter,
   SectionLabel,
@@ -69,7 +70,7 @@ export function JoinedChannel({ session }: { session: VoiceSessionState }) {
       {status.failure ? (
         <SessionFailure target={target} failure={status.failure} />
       ) : (
-        <ScrollView>
+        <EdgedScrollView>
           <SessionNotice session={session} />
           {!status.isSuspended && (
             <SectionLabel
@@ -77,7 +78,7 @@ export function JoinedChannel({ session }: { session: VoiceSessionState }) {
             />
           )}
           <ParticipantList status={status} />
-        </ScrollView>
+        </EdgedScrollView>
       )}
       <PageFooter>
         {!status.failure && <TalkButton session={session} />}

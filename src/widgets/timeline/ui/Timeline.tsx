@@ -1,11 +1,10 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import type { ApiSchemas } from '../../../shared/api';
 import { formatDate } from '../../../shared/i18n';
 import { useDevice } from '../../../shared/store';
-import { Gutter, LogLine, SectionLabel, Typography, useTheme } from '../../../shared/ui';
+import { BusyIndicator, Gutter, LogLine, SectionLabel, Typography } from '../../../shared/ui';
 import { describeEntry } from '../lib/describeEntry';
 
 export type TimelineRow = ApiSchemas['TimelineEntry'] & { isPendingSync?: boolean };
@@ -34,7 +33,6 @@ function TimelineLine({ entry }: { entry: TimelineRow }) {
 
 export function Timeline({ entries, status }: TimelineProps) {
   const { t, i18n } = useTranslation();
-  const theme = useTheme();
   const nowMs = useDevice().clock.getNowMs();
   return (
     <>
@@ -50,7 +48,7 @@ export function Timeline({ entries, status }: TimelineProps) {
         </Fragment>
       ))}
       <Gutter>
-        {status === 'loading' && <ActivityIndicator color={theme.secondary} />}
+        {status === 'loading' && <BusyIndicator />}
         {status === 'unavailable' && (
           <Typography variant="small" tone="secondary">
             {t('alarms.timeline.unavailable')}
