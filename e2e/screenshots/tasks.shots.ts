@@ -44,6 +44,7 @@ test('task list and detail', async ({ installation, openPhone }) => {
 
   await phone.getTab(/^Alarms/).click();
   await phone.getRow(SAMPLE_ALARMS.emergency.message).click();
+  await phone.getField('Comment').fill('Security is at reception. The visitor has left.');
   await captureScreen(phone, 'alarm-composer');
 });
 

@@ -18,7 +18,7 @@ const VARIANTS = process.env.VARIANTS?.split(',') ?? DEFAULT_VARIANTS;
 const DEFAULT_TEXT_OPTIONS = { language: 'en', fontScale: 1 } as const;
 
 // Springs and list measurement run on animation frames, and report no completion to the page.
-const ANIMATION_DURATION_MS = 500;
+const ANIMATION_DURATION_MS = 700;
 
 async function setTextOptions(page: Page, options: { language: Language; fontScale: number }) {
   await page.evaluate(async ({ language, fontScale }) => {
