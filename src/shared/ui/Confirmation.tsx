@@ -1,9 +1,10 @@
 import { createContext, useCallback, useContext, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SCRIM_COLOR, SIZES, SPACING } from '../config';
 import { Button, ButtonRow } from './Button';
+import { EdgedScrollView } from './EdgedScrollView';
 import { useTheme } from './theme';
 import { Typography } from './Typography';
 import { useBackButton } from './useBackButton';
@@ -49,7 +50,7 @@ function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmatio
       style={[styles.scrim, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
     >
       <View role="alertdialog" aria-label={title} style={[styles.dialog, dialogColors]}>
-        <ScrollView
+        <EdgedScrollView
           ref={scrollViewRef}
           persistentScrollbar
           onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
@@ -64,7 +65,7 @@ function ConfirmationDialog({ confirmation }: { confirmation: PendingConfirmatio
               {message}
             </Typography>
           ) : null}
-        </ScrollView>
+        </EdgedScrollView>
         <ButtonRow>
           {cancelLabel !== null && (
             <Button

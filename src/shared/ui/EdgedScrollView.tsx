@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { useTheme } from './theme';
 
-interface EdgedScrollViewProps extends Omit<ScrollViewProps, 'style'> {
+interface EdgedScrollViewProps extends ScrollViewProps {
   /** For a page that has no footer at the moment. */
   isEdgeHidden?: boolean;
   ref?: Ref<ScrollView>;
@@ -19,7 +19,7 @@ export function EdgedScrollView({ isEdgeHidden, ...props }: EdgedScrollViewProps
     <ScrollView
       keyboardShouldPersistTaps="handled"
       {...props}
-      style={[styles.edge, { borderColor }]}
+      style={[props.style, styles.edge, { borderColor }]}
       onLayout={event => {
         setViewportHeight(event.nativeEvent.layout.height);
         props.onLayout?.(event);

@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import {
@@ -12,6 +12,7 @@ import {
 import { selectSystemLabel, type SystemsState } from '../../../entities/system';
 import { createPriorityTheme, SIZES, SPACING } from '../../../shared/config';
 import {
+  EdgedScrollView,
   LimitedFontScale,
   ThemeContext,
   Title,
@@ -72,7 +73,10 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
               </Typography>
             )}
           </View>
-          <ScrollView persistentScrollbar contentContainerStyle={[styles.column, styles.summary]}>
+          <EdgedScrollView
+            persistentScrollbar
+            contentContainerStyle={[styles.column, styles.summary]}
+          >
             {!isSingleColumn && !isCrowded && (
               <PulsingIcon icon={getAlarmIcon(alarm)} size={isCompact || isTextLong ? 64 : 148} />
             )}
@@ -92,7 +96,7 @@ export function AlarmFrame({ alarm, queueLength, message, children }: AlarmFrame
                 {systemLabel}
               </Typography>
             ) : null}
-          </ScrollView>
+          </EdgedScrollView>
           <View style={[styles.column, styles.controls]}>
             {children}
             <SilenceButton alarm={alarm} />

@@ -1,6 +1,6 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, Keyboard, ScrollView, StatusBar, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StatusBar, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 import {
@@ -12,6 +12,7 @@ import {
 import { createPriorityTheme, SIZES, SPACING } from '../../../shared/config';
 import {
   Button,
+  EdgedScrollView,
   Icon,
   LimitedFontScale,
   ThemeContext,
@@ -45,7 +46,7 @@ export function GraceAlarm() {
     <ThemeContext value={GRACE_THEME}>
       <StatusBar barStyle="light-content" />
       <SafeAreaView role="alertdialog" aria-modal aria-label={title} style={styles.screen}>
-        <ScrollView contentContainerStyle={[styles.column, styles.summary]}>
+        <EdgedScrollView contentContainerStyle={[styles.column, styles.summary]}>
           {!isShortWindow && <Icon name="stopwatch" size={96} />}
           <Title text={title} size={24} isCentered />
           <Countdown
@@ -55,7 +56,7 @@ export function GraceAlarm() {
           <Typography variant="bodyMedium" isCentered>
             {t('loneWorker.grace.description')}
           </Typography>
-        </ScrollView>
+        </EdgedScrollView>
         <View style={styles.column}>
           <Button
             icon="check"

@@ -102,7 +102,13 @@ const styles = StyleSheet.create({
   inline: { height: INLINE_HEIGHT },
   fill: { flex: 1 },
   inert: { pointerEvents: 'none' },
-  failure: { justifyContent: 'center', gap: SPACING.md, padding: SPACING.gutter },
+  failure: {
+    height: 'auto',
+    minHeight: INLINE_HEIGHT,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    padding: SPACING.gutter,
+  },
   buttons: { position: 'absolute', top: SPACING.sm, right: SPACING.sm, gap: SPACING.xs },
   button: { borderWidth: 1, borderRadius: SIZES.radius },
 });
