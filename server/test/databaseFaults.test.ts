@@ -1,6 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { createDatabase, runTransaction } from '../src/db/database.js';
+import { createLogger } from '../src/logger.js';
 import { CloseCode } from '../src/realtime/connections.js';
 import { sendHeartbeat } from '../src/realtime/heartbeat.js';
+import { createTestDatabase } from './support/testDatabase.js';
 import { createTestSystem, type TestSystem } from './support/testSystem.js';
 
 /** The next COMMIT after an insert into `tableName` fails as a timeout on the NOTIFY lock does. */
@@ -49,5 +52,29 @@ describe('a restore under a running server', () => {
     await expect(sendHeartbeat(system.server.context)).rejects.toThrow();
 
     expect(await client.closed).toBe(CloseCode.tryAgainLater);
+  });
+});
+
+describe('a database address that points to a replica for a time', () => {
+  it('leaves no read-only connection in the pool', async () => {
+    const { url, drop } = await createTestDatabase();
+    const adminDb = createDatabase(url, createLogger('silent'));
+    const db = createDatabase(url, createLogger('silent'));
+    onTestFinished(async () => {
+      await Promise.all([adminDb.end(), db.end()]);
+      await drop();
+    });
+    const name = new URL(url).pathname.slice(1);
+    // The setting applies to new connections only, as a change of address does.
+    const setReadOnly = (isReadOnly: boolean) =>
+      adminDb.query(`ALTER DATABASE ${name} SET default_transaction_read_only = ${isReadOnly}`);
+    const createTable = () =>
+      runTransaction(db, transaction => transaction.query('CREATE TABLE samples ()'));
+    await setReadOnly(true);
+    await expect(createTable()).rejects.toThrow('read-only');
+
+    await setReadOnly(false);
+
+    await expect(createTable()).resolves.toMatchObject({ command: 'CREATE' });
   });
 });

@@ -40,8 +40,25 @@ export function getClientConfig(databaseUrl: string): pg.ClientConfig {
   };
 }
 
+/**
+ * During a failover, `DATABASE_URL` can still resolve to the former primary, which has become a
+ * replica. A pool would keep such a connection after the address has moved.
+ */
+async function assertWritable(client: Queryable): Promise<void> {
+  const { isReadOnly } = await queryOne<{ isReadOnly: boolean }>(
+    client,
+    `SELECT current_setting('transaction_read_only')::boolean AS "isReadOnly"`,
+  );
+  if (isReadOnly) throw new Error('DATABASE_URL points to a read-only database');
+}
+
 export function createDatabase(databaseUrl: string, logger: Logger, maxConnections = 10): Database {
-  const pool = new pg.Pool({ ...getClientConfig(databaseUrl), max: maxConnections });
+  const pool = new pg.Pool({
+    ...getClientConfig(databaseUrl),
+    max: maxConnections,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits it; its type says void
+    onConnect: assertWritable,
+  });
   pool.on('error', error => logger.warn({ err: error }, 'Idle database connection failed'));
   return pool;
 }
