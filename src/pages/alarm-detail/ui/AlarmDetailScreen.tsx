@@ -1,6 +1,8 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
+import { useSelector } from 'react-redux';
+import { selectDraftText, type DraftsState } from '../../../entities/draft';
 import type { RecordReference } from '../../../shared/navigation';
 import { EmptyState, LoadingState, Page } from '../../../shared/ui';
 import { AlarmActionBar } from '../../../widgets/alarm-actions';
@@ -25,6 +27,8 @@ import { ShareReportButton } from './ShareReportButton';
 export function AlarmDetailScreen(record: RecordReference) {
   const { t } = useTranslation();
   const { alarm, timelineRows, timelineStatus, remoteKeys } = useAlarmDetail(record);
+  // An alarm that clears while the user is typing keeps its comment field.
+  const hasDraft = useSelector((state: DraftsState) => selectDraftText(state, record) !== '');
   const scrollViewRef = useRef<ScrollView>(null);
   const title = t('alarms.detail.title');
 
@@ -58,7 +62,6 @@ export function AlarmDetailScreen(record: RecordReference) {
       <CommentComposer
         parent={parent}
         onSent={() => scrollViewRef.current?.scrollToEnd()}
-        isDraftOnly={isReadOnly}
         photoButton={<AddPhotoButton target={photoTarget} />}
       />
       {!isReadOnly && <AlarmActionBar alarm={alarm} contactButtons={contactButtons} />}
@@ -78,7 +81,7 @@ export function AlarmDetailScreen(record: RecordReference) {
       }
       isScrollable
       scrollViewRef={scrollViewRef}
-      footer={footer}
+      footer={(!isReadOnly || hasDraft) && footer}
     >
       <OfflineBanner />
       <AlarmHeadline alarm={alarm} />

@@ -10,25 +10,17 @@ interface CommentComposerProps {
   parent: ParentReference;
   /** Shown until there is text to send. */
   photoButton?: ReactNode;
-  /** Renders nothing unless there is a draft: for a record that has ended. */
-  isDraftOnly?: boolean;
   /** Called once the timeline has been laid out with the new comment. */
   onSent(): void;
 }
 
-export function CommentComposer({
-  parent,
-  photoButton,
-  isDraftOnly,
-  onSent,
-}: CommentComposerProps) {
+export function CommentComposer({ parent, photoButton, onSent }: CommentComposerProps) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const guardSave = useSaveGuard();
   const { haptics } = useDevice();
   const record = { systemId: parent.systemId, id: parent.parentId };
-  const { text, isBlank, isTooLong } = useDraftText(record);
-  if (isDraftOnly && text === '') return null;
+  const { isBlank, isTooLong } = useDraftText(record);
 
   async function sendComment() {
     haptics.play('impact');
