@@ -9,7 +9,7 @@ import {
   selectContactsAccess,
   type ContactsRootState,
 } from '../../../entities/contact';
-import { SIZES } from '../../../shared/config';
+import { SIZES, SPACING } from '../../../shared/config';
 import type { CallSection, TabRoutes } from '../../../shared/navigation';
 import { ChipBar, Page, useIsShortWindow, useIsTablet, useTheme } from '../../../shared/ui';
 import { Talk } from '../../../widgets/talk';
@@ -75,7 +75,11 @@ export function CallScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
       </View>
       {hasSidePane && (
         <View style={styles.fill}>
-          {contact ? <ContactPane contact={contact} onClose={closeContact} /> : keypad}
+          {contact ? (
+            <ContactPane contact={contact} onClose={closeContact} />
+          ) : (
+            <View style={styles.keypadPane}>{keypad}</View>
+          )}
         </View>
       )}
       {!hasSidePane && contact && <ContactSheet contact={contact} onClose={closeContact} />}
@@ -86,5 +90,6 @@ export function CallScreen({ route, navigation }: BottomTabScreenProps<TabRoutes
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  keypadPane: { flex: 1, paddingTop: SPACING.sm },
   listPane: { width: '45%', maxWidth: 440, borderRightWidth: SIZES.borderWidth },
 });

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   link: {
     justifyContent: 'center',
     minHeight: SIZES.touchTarget,
-    maxWidth: 160,
+    maxWidth: 180,
     paddingHorizontal: SPACING.md,
     borderRadius: SIZES.radius,
   },
