@@ -1,12 +1,22 @@
-import { captureScreen, expect, ROUTINE_CALL, SAMPLE_ALARMS, test } from '../support';
+import {
+  captureBanner,
+  captureScreen,
+  expect,
+  ROUTINE_CALL,
+  SAMPLE_ALARMS,
+  test,
+} from '../support';
+
+test('a banner', async ({ installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await phone.getTab('Settings').click();
+  await captureBanner(phone, 'alarm-banner', () =>
+    installation.raiseAlarm({ ...ROUTINE_CALL, message: 'Infusion finished' }),
+  );
+});
 
 test('incoming alarms', async ({ installation, openPhone }) => {
   const phone = await openPhone('m.keller');
-  await phone.getTab('Settings').click();
-  await installation.raiseAlarm({ ...ROUTINE_CALL, message: 'Infusion finished' });
-  await expect(phone.page.getByRole('alert')).toBeVisible();
-  await captureScreen(phone, 'alarm-banner');
-
   await installation.raiseAlarm({ ...SAMPLE_ALARMS.nurse, priority: 2 });
   await expect(phone.getButton('Acknowledge')).toBeEnabled();
   await captureScreen(phone, 'incoming-nurse-call');

@@ -36,6 +36,8 @@ async function applyVariant(page: Page, variant: string) {
   const [size, colorScheme, ...options] = variant.split('-');
   await page.setViewportSize(VIEWPORTS[size]);
   await page.emulateMedia({ colorScheme: colorScheme === 'dark' ? 'dark' : 'light' });
+  // Chromium reports the colour scheme with the next frame, which an idle page does not draw.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await setTextOptions(page, {
     language: getLanguage(variant),
     fontScale: (options.map(Number).find(Number.isFinite) ?? 100) / 100,
@@ -84,6 +86,24 @@ export async function captureDialog({ page }: Phone, name: string, trigger: Loca
     await page.setViewportSize(viewport);
     await cancelButton.click();
   }
+}
+
+/** A banner hides before all variants are saved, so `showBanner` runs for each of them. */
+export async function captureBanner(
+  { page }: Phone,
+  name: string,
+  showBanner: () => Promise<unknown>,
+) {
+  const viewport = page.viewportSize();
+  const banner = page.getByRole('alert');
+  for (const variant of VARIANTS) {
+    await showBanner();
+    await banner.waitFor();
+    await saveScreenshot(page, variant, name);
+    await banner.waitFor({ state: 'hidden' });
+  }
+  await setTextOptions(page, DEFAULT_TEXT_OPTIONS);
+  await page.setViewportSize(viewport);
 }
 
 /** A banner stays for a few seconds, and would cover the header in the first variants. */
