@@ -1,5 +1,14 @@
-import { expect, test } from './support';
+import type { Installation } from '../dev/installation';
+import { expect, test, type Phone } from './support';
 import { requireFirstGroup } from './support/requireFirstGroup';
+
+async function signInFromOutside(installation: Installation, phone: Phone, enrolmentCode: string) {
+  await installation.applySite({ networks: [] });
+  await phone.submitSignIn();
+  await expect(phone.getText('This phone is new here')).toBeVisible();
+  await phone.getField('Enrolment code').fill(enrolmentCode);
+  await phone.press('Sign in');
+}
 
 test('the set-up link fills in the server address', async ({ installation, openPhone }) => {
   const phone = await openPhone();
@@ -26,28 +35,41 @@ test('a new phone outside the site signs in with an enrolment code', async ({
   installation,
   openPhone,
 }) => {
-  await installation.applySite({ networks: [] });
   const phone = await openPhone();
-  await phone.submitSignIn();
-  await expect(phone.getText('This phone is new here')).toBeVisible();
-  await phone.getField('Enrolment code').fill('AAAA-AAAA-AAAA');
-  await phone.press('Sign in');
-  await expect(phone.getText('This code does not work')).toBeVisible();
-
   const code = await installation.cli.run(['device', 'enrol', 'm.keller']);
-  await phone.getField('Enrolment code').fill(code.toLowerCase());
-  await phone.press('Sign in');
+
+  await signInFromOutside(installation, phone, code.toLowerCase());
 
   await expect(phone.getText('No active alarms')).toBeVisible();
 });
 
-test('status lists the app version and a check that starts to fail', async ({
+test('a wrong enrolment code is refused and can be corrected', async ({
   installation,
   openPhone,
 }) => {
+  const phone = await openPhone();
+  const code = await installation.cli.run(['device', 'enrol', 'm.keller']);
+
+  await signInFromOutside(installation, phone, 'AAAA-AAAA-AAAA');
+
+  await expect(phone.getText('This code does not work')).toBeVisible();
+  await phone.getField('Enrolment code').fill(code);
+  await phone.press('Sign in');
+  await expect(phone.getText('No active alarms')).toBeVisible();
+});
+
+test("status lists a phone's app version", async ({ installation, openPhone }) => {
+  await openPhone('m.keller');
+
+  await expect
+    .poll(() => installation.cli.run(['status']))
+    .toMatch(/m\.keller +signed in +1\.0\.0 /);
+});
+
+test('status lists a readiness check that starts to fail', async ({ installation, openPhone }) => {
   const phone = await openPhone('m.keller');
   const getStatus = () => installation.cli.run(['status']);
-  await expect.poll(getStatus).toMatch(/m\.keller +signed in +1\.0\.0 .* none/);
+  await expect.poll(getStatus).toMatch(/m\.keller +signed in .* none/);
 
   await phone.page.evaluate(() => {
     window.klaxa.device.permissions.setStatus('notifications', 'blocked');

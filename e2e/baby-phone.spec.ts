@@ -1,5 +1,6 @@
 import { expect, test, type Phone } from './support';
 import {
+  blockMicrophone,
   expectAudibleCount,
   LOUD_AMPLITUDE,
   openBabyPhone,
@@ -22,23 +23,46 @@ function getSoundCount(phone: Phone) {
   return phone.page.evaluate(() => window.klaxa.device.alarmPlayer.playedSounds.length);
 }
 
-test('noise alarms the parent, who can listen in, and never the listener', async ({
-  openPhone,
-}) => {
-  const { listener, parent } = await pairPhones(openPhone);
-  await expect(parent.getText('82 %')).toBeVisible();
-
+async function startListenIn(parent: Phone) {
   await parent.press('Listen in');
-  await expect(listener.getText('A parent is listening in')).toBeVisible();
   await expect(parent.getText('You are hearing the room')).toBeVisible();
+}
+
+test("the parent sees the listener's battery level", async ({ openPhone }) => {
+  const { parent } = await pairPhones(openPhone);
+
+  await expect(parent.getText('82 %')).toBeVisible();
+});
+
+test('the listener shows a notice only while a parent listens in', async ({ openPhone }) => {
+  const { listener, parent } = await pairPhones(openPhone);
+
+  await startListenIn(parent);
+  await expect(listener.getText('A parent is listening in')).toBeVisible();
+
+  await parent.press('Stop listening in');
+  await expect(listener.getText('A parent is listening in')).toBeHidden();
+});
+
+test('a parent who listens in hears the room', async ({ openPhone }) => {
+  const { listener, parent } = await pairPhones(openPhone);
+  await startListenIn(parent);
+
   await setMicrophoneTone(listener, LOUD_AMPLITUDE);
+
   await expectAudibleCount(parent, 1);
+});
+
+test('noise alarms only the parent, also during a listen-in', async ({ openPhone }) => {
+  const { listener, parent } = await pairPhones(openPhone);
+  await startListenIn(parent);
+
+  await setMicrophoneTone(listener, LOUD_AMPLITUDE);
 
   await expect(parent.getText('Baby phone: there is noise in the room.').last()).toBeVisible();
   await setMicrophoneTone(listener, QUIET_AMPLITUDE);
   await parent.press('Acknowledge');
   await parent.press('Stop listening in');
-  await expect(listener.getText('A parent is listening in')).toBeHidden();
   await expect(parent.getText('Quiet · Room 214')).toBeVisible();
   expect(await getSoundCount(listener)).toBe(0);
 });
@@ -72,4 +96,13 @@ test('a guest from the CLI sees only the baby phone', async ({ installation, ope
   for (const name of ['Baby phone', 'Alarms', 'Settings']) {
     await expect(phone.getTab(name)).toBeVisible();
   }
+});
+
+test('a denied microphone blocks the baby phone', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await blockMicrophone(phone);
+
+  await openBabyPhone(phone);
+
+  await expect(phone.page.getByRole('heading', { name: 'Microphone access is off' })).toBeVisible();
 });

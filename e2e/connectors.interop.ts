@@ -46,7 +46,7 @@ test('Mosquitto: a retained message raises an alarm and a later one clears it', 
   const configPath = testInfo.outputPath('mosquitto.conf');
   await writeFile(configPath, `listener ${peer.port} ${HOST}\nallow_anonymous true\n`);
   await peer.start('/usr/sbin/mosquitto', ['-c', configPath]);
-  const publish = (payload: string) =>
+  const publishPayload = (payload: string) =>
     promisify(execFile)('mosquitto_pub', [
       '-h',
       HOST,
@@ -61,7 +61,7 @@ test('Mosquitto: a retained message raises an alarm and a later one clears it', 
       payload,
     ]);
   const phone = await openPhone('j.weber');
-  await publish('{"celsius": -12.5}');
+  await publishPayload('{"celsius": -12.5}');
 
   const point = {
     name: 'Freezer',
@@ -78,7 +78,7 @@ test('Mosquitto: a retained message raises an alarm and a later one clears it', 
   });
 
   await expect(phone.getRow('Freezer above -18 °C')).toBeVisible();
-  await publish('{"celsius": -20}');
+  await publishPayload('{"celsius": -20}');
   await expect(phone.getText('No active alarms')).toBeVisible();
 });
 

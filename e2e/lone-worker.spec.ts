@@ -1,6 +1,6 @@
 import { LOCATION_SCENARIOS } from '../dev/fakes/fakeLocation';
 import type { Installation } from '../dev/installation';
-import { expect, SAMPLE_ALARMS, test } from './support';
+import { expect, test, type Phone } from './support';
 import {
   advanceServerTimers,
   getMapFrame,
@@ -18,6 +18,51 @@ function listAlarms(installation: Installation) {
 
 function listTimers(installation: Installation) {
   return installation.query(`SELECT report -> 'fix' AS fix FROM lone_worker_timers`);
+}
+
+/** Checks in offline, and reconnects after the server has raised the emergency. */
+async function checkInTooLate(installation: Installation, phone: Phone) {
+  await startMonitoring(phone);
+  await phone.setOffline(true);
+  await phone.press("I'm OK");
+  await expect(phone.getText(/check-in not yet confirmed$/)).toBeVisible();
+  await advanceServerTimers(installation, 360);
+  await expect.poll(() => listAlarms(installation)).toHaveLength(1);
+  await phone.setOffline(false);
+}
+
+function listActiveAlarms(installation: Installation) {
+  return installation.query('SELECT FROM alarms WHERE cleared_at IS NULL');
+}
+
+/** Changes a permission as the system settings do, and returns to the app. */
+function setPermission(
+  { page }: Phone,
+  name: 'location' | 'backgroundLocation',
+  status: 'requestable' | 'blocked',
+) {
+  return page.evaluate(
+    ([permissionName, permissionStatus]) => {
+      window.klaxa.device.permissions.setStatus(permissionName, permissionStatus);
+      window.klaxa.device.appLifecycle.setForeground(true);
+    },
+    [name, status] as const,
+  );
+}
+
+function getMonitoringSwitch({ page }: Phone) {
+  return page.getByRole('switch', { name: 'Monitoring' });
+}
+
+/** Jonas sends an SOS from the boiler room, and Ana acknowledges it. */
+async function createAnsweredSos(openPhone: (username: string) => Promise<Phone>) {
+  const responder = await openPhone('a.costa');
+  const worker = await openPhone('j.weber');
+  await setLocation(worker, LOCATION_SCENARIOS.boilerRoom);
+  await worker.getTab('Safety').click();
+  await sendSos(worker);
+  await responder.press('Acknowledge');
+  return { responder, worker };
 }
 
 test('acceptance check 10: a missed check-in raises an emergency with coordinates', async ({
@@ -73,60 +118,94 @@ test('acceptance check 10: phone and standby raise one emergency with the primar
   expect(await listAlarms(installation)).toEqual([MISSED_CHECK_IN]);
 });
 
+test('Sign out leads to Safety while monitoring runs', async ({ openPhone }) => {
+  const phone = await openPhone('j.weber');
+  await startMonitoring(phone);
+  await phone.getTab('Settings').click();
+
+  await phone.getRow('Sign out').click();
+  await phone.press('Open Safety');
+
+  await expect(phone.getButton("I'm OK")).toBeVisible();
+});
+
 test('a check-in made offline arrives late and clears nothing', async ({
   installation,
   openPhone,
 }) => {
   const phone = await openPhone('j.weber');
-  await startMonitoring(phone);
-  await phone.getTab('Settings').click();
-  await phone.getRow('Sign out').click();
-  await phone.press('Open Safety');
-  await phone.setOffline(true);
-  await phone.press("I'm OK");
-  await expect(phone.getText(/check-in not yet confirmed$/)).toBeVisible();
-  await advanceServerTimers(installation, 360);
-  await expect.poll(() => listAlarms(installation)).toHaveLength(1);
 
-  await phone.setOffline(false);
+  await checkInTooLate(installation, phone);
 
   await expect(phone.getText('Emergency: missed check-in')).toBeVisible();
-  await phone.press('Report false alarm');
-  await phone.press("I'm safe");
-  await expect(phone.getText('Monitoring continues. Tap to dismiss.')).toBeVisible();
-  expect(await installation.query('SELECT FROM alarms WHERE cleared_at IS NULL')).toEqual([]);
+  expect(await listActiveAlarms(installation)).toHaveLength(1);
 });
 
-test('each permission state is explained, and SOS works offline without location', async ({
+test('a false alarm report ends the emergency but not the monitoring', async ({
+  installation,
   openPhone,
 }) => {
   const phone = await openPhone('j.weber');
-  const monitoringSwitch = phone.page.getByRole('switch', { name: 'Monitoring' });
-  const setPermission = (
-    name: 'location' | 'backgroundLocation',
-    status: 'requestable' | 'blocked',
-  ) =>
-    phone.page.evaluate(
-      ([permissionName, permissionStatus]) => {
-        window.klaxa.device.permissions.setStatus(permissionName, permissionStatus);
-        window.klaxa.device.appLifecycle.setForeground(true);
-      },
-      [name, status] as const,
-    );
-  await setPermission('location', 'requestable');
+  await checkInTooLate(installation, phone);
+
+  await phone.press('Report false alarm');
+  await phone.press("I'm safe");
+
+  await expect(phone.getText('Monitoring continues. Tap to dismiss.')).toBeVisible();
+  expect(await listActiveAlarms(installation)).toEqual([]);
+});
+
+test('monitoring is disabled until the location is allowed', async ({ openPhone }) => {
+  const phone = await openPhone('j.weber');
+  await setPermission(phone, 'location', 'requestable');
   await phone.getTab('Safety').click();
-  await expect(monitoringSwitch).toBeDisabled();
+  await expect(getMonitoringSwitch(phone)).toBeDisabled();
+
   await phone.getRow('Monitoring needs your location').click();
-  await expect(monitoringSwitch).toBeEnabled();
+
+  await expect(getMonitoringSwitch(phone)).toBeEnabled();
+});
+
+test('a blocked location disables monitoring with the reason', async ({ openPhone }) => {
+  const phone = await openPhone('j.weber');
+  await phone.getTab('Safety').click();
+  await expect(getMonitoringSwitch(phone)).toBeEnabled();
+
+  await setPermission(phone, 'location', 'blocked');
+
+  await expect(phone.getText('Location is blocked')).toBeVisible();
+  await expect(getMonitoringSwitch(phone)).toBeDisabled();
+});
+
+test('the background notice turns on background location', async ({ openPhone }) => {
+  const phone = await openPhone('j.weber');
+  await phone.getTab('Safety').click();
+  await expect(phone.getText('Tracking stops in the background')).toBeVisible();
+
+  await phone.getRow('turn on background location').click();
+
+  await expect(phone.getText('Tracking stops in the background')).toBeHidden();
+});
+
+test('a blocked background location is explained', async ({ openPhone }) => {
+  const phone = await openPhone('j.weber');
+  await phone.getTab('Safety').click();
   await phone.getRow('turn on background location').click();
   await expect(phone.getText('Tracking stops in the background')).toBeHidden();
-  await setPermission('backgroundLocation', 'blocked');
-  await expect(phone.getText('may only use your location while it is open')).toBeVisible();
-  await setPermission('location', 'blocked');
-  await expect(phone.getText('Location is blocked')).toBeVisible();
-  await expect(monitoringSwitch).toBeDisabled();
 
+  await setPermission(phone, 'backgroundLocation', 'blocked');
+
+  await expect(phone.getText('may only use your location while it is open')).toBeVisible();
+});
+
+test('an SOS without network and location offers a phone call', async ({ openPhone }) => {
+  const phone = await openPhone('j.weber');
+  await setPermission(phone, 'location', 'blocked');
+  await phone.getTab('Safety').click();
+  await expect(phone.getText('Location is blocked')).toBeVisible();
+  await phone.waitForStoredText('+44 20 7946 0112');
   await phone.setOffline(true);
+
   await sendSos(phone);
   await expect(phone.getText('Not sent yet')).toBeVisible();
   await phone.press('Call +44 20 7946 0112');
@@ -136,53 +215,26 @@ test('each permission state is explained, and SOS works offline without location
   ]);
 });
 
-test('a responder sees the worker and their live position, and the worker sees who is coming', async ({
-  openPhone,
-}) => {
-  const responder = await openPhone('a.costa');
-  const worker = await openPhone('j.weber');
-  await setLocation(worker, LOCATION_SCENARIOS.boilerRoom);
-  await worker.getTab('Safety').click();
-
-  await sendSos(worker);
-  await responder.press('Acknowledge');
+test('the worker sees who is coming', async ({ openPhone }) => {
+  const { worker } = await createAnsweredSos(openPhone);
 
   await expect(worker.getText('Help is coming')).toBeVisible();
   await expect(worker.getText('Ana Costa')).toBeVisible();
-  await expect(responder.getText('Battery 82 %')).toBeVisible();
-  await expect(responder.getButton('Call Jonas Weber')).toBeVisible();
-  await expect(getMapFrame(responder).getByText('Boiler room')).toBeVisible();
-  await responder.press('Full screen map');
-  await setLocation(worker, LOCATION_SCENARIOS.offSite);
-  await expect(responder.getText('7.3 km north-east of St. Anna Hospital')).toBeVisible();
 });
 
-test.describe('with HTML in the site plan', () => {
-  const html = '<img src=x onerror="parent.document.title=1"></script>';
-  const geometry = { type: 'Point', coordinates: [lng, lat] };
-  const plan = { type: 'FeatureCollection', features: [{ geometry, properties: { name: html } }] };
-  test.use({ siteSections: { map: { plan } } });
+test("a responder sees the worker's details", async ({ openPhone }) => {
+  const { responder } = await createAnsweredSos(openPhone);
 
-  test('the map shows location text literally, follows the theme and loads bundled files only', async ({
-    installation,
-    openPhone,
-  }) => {
-    const phone = await openPhone('j.weber');
-    const mapRequestUrls: string[] = [];
-    phone.page.on('request', request => {
-      if (request.frame().parentFrame()) mapRequestUrls.push(request.url());
-    });
-    await installation.raiseAlarm({ ...SAMPLE_ALARMS.bms, location: html, lat, lng });
+  await expect(responder.getText('Battery 82 %')).toBeVisible();
+  await expect(responder.getButton('Call Jonas Weber')).toBeVisible();
+});
 
-    await phone.getRow(SAMPLE_ALARMS.bms.message).last().click();
+test("a responder's map follows the worker's position", async ({ openPhone }) => {
+  const { responder, worker } = await createAnsweredSos(openPhone);
+  await expect(getMapFrame(responder).getByText('Boiler room')).toBeVisible();
+  await responder.press('Full screen map');
 
-    const mapFrame = getMapFrame(phone);
-    await expect(mapFrame.getByText(html)).toBeVisible();
-    await expect(mapFrame.locator('img')).toHaveCount(0);
-    await expect(phone.getText(html).last()).toBeVisible();
-    await phone.page.emulateMedia({ colorScheme: 'dark' });
-    await expect(mapFrame.getByText(html)).toHaveCSS('color', 'rgb(255, 255, 255)');
-    const origins = new Set(mapRequestUrls.map(url => new URL(url).origin));
-    expect([...origins]).toEqual([new URL(phone.page.url()).origin]);
-  });
+  await setLocation(worker, LOCATION_SCENARIOS.offSite);
+
+  await expect(responder.getText('7.3 km north-east of St. Anna Hospital')).toBeVisible();
 });

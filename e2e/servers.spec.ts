@@ -1,8 +1,37 @@
 import { createFakeClock } from '../dev/fakes/clock';
 import { CELLULAR_STATE } from '../dev/fakes/phone';
+import type { Installation } from '../dev/installation';
 import { FaultProxy } from '../test/link/FaultProxy';
-import { expect, ROUTINE_CALL } from './support';
+import type { StandInSystem } from '../test/stand-in/StandInSystem';
+import { expect, ROUTINE_CALL, type Phone } from './support';
 import { addSystem, openServers, test } from './support/secondSystem';
+
+async function addSystemFromInbox(phone: Phone, system: StandInSystem) {
+  await openServers(phone);
+  await addSystem(phone, system);
+  await phone.press('Back');
+}
+
+/** Deletes the standby, and enters `address` in the form that adds one. */
+async function replaceStandbyAddress(installation: Installation, phone: Phone, address: string) {
+  await openServers(phone);
+  await phone.getRow(installation.standby.url).click();
+  await phone.press('Delete server');
+  await phone.press('Delete');
+  await expect(phone.getRow(installation.standby.url)).toHaveCount(0);
+  await phone.press('Add');
+  await phone.getRow('A standby server').click();
+  await phone.getField('On-site address').fill(address);
+}
+
+/** Acknowledges an alarm offline, and opens Servers from the notice of the pending action. */
+async function openServersWithPendingAction(installation: Installation, phone: Phone) {
+  await installation.raiseAlarm(ROUTINE_CALL);
+  await phone.getRow(ROUTINE_CALL.message).click();
+  await phone.setOffline(true);
+  await phone.press('Acknowledge');
+  await phone.getRow('1 action waiting').click();
+}
 
 test('Servers shows the failover and counts down to the primary', async ({
   installation,
@@ -48,17 +77,22 @@ test('an alarm that a dead Wi-Fi missed arrives over the external address', asyn
   }
 });
 
+test("an alarm's row names its system when there are two", async ({ clinic, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await addSystemFromInbox(phone, clinic);
+
+  clinic.raiseAlarm({ priority: 3, message: 'Door left open' });
+
+  await expect(phone.getRow('Door left open')).toContainText('Lakeside Clinic');
+});
+
 test('the banner names a second system that is down, and the first keeps working', async ({
   clinic,
   installation,
   openPhone,
 }) => {
   const phone = await openPhone('m.keller');
-  await openServers(phone);
-  await addSystem(phone, clinic);
-  await phone.press('Back');
-  clinic.raiseAlarm({ priority: 3, message: 'Door left open' });
-  await expect(phone.getRow('Door left open')).toContainText('Lakeside Clinic');
+  await addSystemFromInbox(phone, clinic);
 
   await clinic.primary.stop();
   await installation.raiseAlarm(ROUTINE_CALL);
@@ -67,49 +101,55 @@ test('the banner names a second system that is down, and the first keeps working
   await expect(phone.getRow(ROUTINE_CALL.message)).toBeVisible();
 });
 
-test('a standby can be deleted and added again, but not from another system', async ({
-  clinic,
-  installation,
-  openPhone,
-}) => {
+test('a deleted standby can be added again', async ({ installation, openPhone }) => {
   const phone = await openPhone('m.keller');
-  await openServers(phone);
-  await phone.getRow(installation.standby.url).click();
-  await phone.press('Delete server');
-  await phone.press('Delete');
-  await expect(phone.getRow(installation.standby.url)).toHaveCount(0);
+  await replaceStandbyAddress(installation, phone, ` ${new URL(installation.standby.url).host}/ `);
 
-  await phone.press('Add');
-  await phone.getRow('A standby server').click();
-  await phone.getField('On-site address').fill(clinic.primary.url);
-  await phone.press('Save');
-  await expect(phone.getText('This server belongs to another system')).toBeVisible();
-  await phone.press('Back');
-  await expect(phone.getText('Discard your changes?')).toBeVisible();
-  await phone.press('Cancel');
-
-  await phone.getField('On-site address').fill(` ${new URL(installation.standby.url).host}/ `);
   await phone.press('Test connection');
   await expect(phone.getText(/Answers in \d+ ms/)).toBeVisible();
   await phone.press('Save');
+
   await expect(phone.getRow(installation.standby.url)).toContainText('Connected');
 });
 
-test('signing out lists the pending actions and says that they will be lost', async ({
+test('a standby from another system is refused', async ({ clinic, installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await replaceStandbyAddress(installation, phone, clinic.primary.url);
+
+  await phone.press('Save');
+
+  await expect(phone.getText('This server belongs to another system')).toBeVisible();
+});
+
+test('Back asks before it discards an unsaved address', async ({ installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await replaceStandbyAddress(installation, phone, installation.standby.url);
+
+  await phone.press('Back');
+
+  await expect(phone.getText('Discard your changes?')).toBeVisible();
+  await phone.press('Cancel');
+  await expect(phone.getField('On-site address')).toHaveValue(installation.standby.url);
+});
+
+test('Servers lists a pending action', async ({ installation, openPhone }) => {
+  const phone = await openPhone('m.keller');
+
+  await openServersWithPendingAction(installation, phone);
+
+  await expect(phone.getText(`Acknowledge · ${ROUTINE_CALL.message}`)).toBeVisible();
+});
+
+test('signing out warns that a pending action will be lost', async ({
   installation,
   openPhone,
 }) => {
   const phone = await openPhone('m.keller');
-  await installation.raiseAlarm(ROUTINE_CALL);
-  await phone.getRow(ROUTINE_CALL.message).click();
-  await phone.setOffline(true);
-  await phone.press('Acknowledge');
-  await phone.getRow('1 action waiting').click();
-  await expect(phone.getText(`Acknowledge · ${ROUTINE_CALL.message}`)).toBeVisible();
+  await openServersWithPendingAction(installation, phone);
 
   await phone.getRow('Sign out and remove').click();
+
   await expect(phone.getText('1 action that is not sent yet will be lost.')).toBeVisible();
   await phone.press('Sign out');
-
   await expect(phone.getField('Server address')).toBeVisible();
 });

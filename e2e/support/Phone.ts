@@ -47,6 +47,13 @@ export class Phone {
     });
   }
 
+  /** Waits until a row of `stored_values` contains `text`, which is then available offline. */
+  async waitForStoredText(text: string) {
+    const sql = 'SELECT key FROM stored_values WHERE instr(json, ?)';
+    const listKeys = ({ sql, text }) => window.klaxa.device.database.query(sql, [text]);
+    await expect.poll(() => this.page.evaluate(listKeys, { sql, text })).not.toEqual([]);
+  }
+
   getButton(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true });
   }

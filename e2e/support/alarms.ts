@@ -1,5 +1,6 @@
 import type { Installation } from '../../dev/installation';
 import { SAMPLE_ALARMS } from '../../dev/seed/sampleAlarms';
+import type { Phone } from './Phone';
 
 /** A nurse call for Ward 3 whose priority is too low for the incoming alarm screen. */
 export const ROUTINE_CALL = { ...SAMPLE_ALARMS.nurse, priority: 3 };
@@ -11,4 +12,8 @@ export async function getTimelineEntries(
 ) {
   const { timeline } = await installation.getAlarm(alarmId);
   return timeline.filter(entry => entry.type === type);
+}
+
+export function getLastSound({ page }: Phone) {
+  return page.evaluate(() => window.klaxa.device.alarmPlayer.playedSounds.at(-1));
 }

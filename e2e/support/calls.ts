@@ -16,6 +16,10 @@ export function getCallControl(phone: Phone, name: string) {
   return phone.page.getByRole('switch', { name });
 }
 
+export function getPbxCalls({ page }: Phone) {
+  return page.evaluate(() => window.klaxa.device.pbx.getCalls());
+}
+
 export function expectCallStatus(phone: Phone, status: string) {
   return expect(
     phone.page.getByText(status, { exact: true }).filter({ visible: true }),

@@ -14,6 +14,21 @@ export async function setMicrophoneTone(phone: Phone, amplitude: number) {
   );
 }
 
+/** Signs each user in on a phone whose microphone receives a loud tone. */
+export async function openPhonesWithTone(
+  openPhone: (username: string) => Promise<Phone>,
+  usernames: string[],
+) {
+  const phones: Phone[] = [];
+  for (const username of usernames) phones.push(await openPhone(username));
+  for (const phone of phones) await setMicrophoneTone(phone, LOUD_AMPLITUDE);
+  return phones;
+}
+
+export function blockMicrophone({ page }: Phone) {
+  return page.evaluate(() => window.klaxa.device.permissions.setStatus('microphone', 'blocked'));
+}
+
 export function isMicrophoneOpen(phone: Phone) {
   return phone.page.evaluate(() => window.klaxa.device.microphone.isOpen());
 }

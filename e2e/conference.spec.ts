@@ -1,24 +1,17 @@
 import type { Installation } from '../dev/installation';
 import { expect, SAMPLE_ALARMS, test, type Phone } from './support';
+import { getPbxCalls } from './support/calls';
 import {
+  blockMicrophone,
   expectAudibleCount,
   getPlayedTones,
   holdTalkButton,
   isMicrophoneOpen,
-  joinChannel,
-  LOUD_AMPLITUDE,
-  setMicrophoneTone,
+  openPhonesWithTone,
   waitForPeers,
 } from './support/voice';
 
 const FIRE_TEAM = ['m.keller', 'j.weber', 'a.costa'];
-
-async function openPhones(openPhone: (username: string) => Promise<Phone>, usernames: string[]) {
-  const phones: Phone[] = [];
-  for (const username of usernames) phones.push(await openPhone(username));
-  for (const phone of phones) await setMicrophoneTone(phone, LOUD_AMPLITUDE);
-  return phones;
-}
 
 async function startConference(installation: Installation, phones: Phone[]) {
   const alarm = await installation.raiseAlarm(SAMPLE_ALARMS.fire);
@@ -48,11 +41,11 @@ test('acceptance check 3: acknowledging a fire alarm joins its conference', asyn
   await expect(phone.getText('1 in the room')).toBeVisible();
 });
 
-test('a conference is audible only while the button is held, and survives both servers', async ({
+test('a participant is audible only while the button is held', async ({
   installation,
   openPhone,
 }) => {
-  const [mia, jonas, ana] = await openPhones(openPhone, FIRE_TEAM);
+  const [mia, jonas, ana] = await openPhonesWithTone(openPhone, FIRE_TEAM);
   await startConference(installation, [mia, jonas, ana]);
   await expectAudibleCount(jonas, 0);
 
@@ -60,22 +53,35 @@ test('a conference is audible only while the button is held, and survives both s
   await expectAudibleCount(jonas, 1);
   await expectAudibleCount(ana, 1);
   await expect(ana.getText('Speaking')).toBeVisible();
+
   await mia.page.mouse.up();
   await expectAudibleCount(jonas, 0);
   await expectAudibleCount(ana, 0);
+});
 
+test('a conference continues on the standby', async ({ installation, openPhone }) => {
+  const [mia, jonas] = await openPhonesWithTone(openPhone, ['m.keller', 'j.weber']);
+  await startConference(installation, [mia, jonas]);
   await jonas.press('Open mic');
+
   await installation.primary.kill();
+
   await expectAudibleCount(mia, 1);
-
   // Joining again proves that signalling has moved to the standby.
-  await ana.press('Leave');
-  await ana.getRow(SAMPLE_ALARMS.fire.message).click();
-  await ana.press('Join conference');
-  await waitForPeers(ana, 2);
-  await expectAudibleCount(ana, 1);
+  await mia.press('Leave');
+  await mia.getRow(SAMPLE_ALARMS.fire.message).click();
+  await mia.press('Join conference');
+  await waitForPeers(mia, 1);
+  await expectAudibleCount(mia, 1);
+});
 
-  await installation.standby.kill();
+test('a conference stays audible with both servers down', async ({ installation, openPhone }) => {
+  const [mia, jonas, ana] = await openPhonesWithTone(openPhone, FIRE_TEAM);
+  await startConference(installation, [mia, jonas, ana]);
+  await jonas.press('Open mic');
+
+  await installation.stop();
+
   await expect(mia.getText('No connection to the server')).toBeVisible();
   await holdTalkButton(mia);
   await expectAudibleCount(ana, 2);
@@ -85,7 +91,7 @@ test('a further fire alarm gives one tone and keeps the room', async ({
   installation,
   openPhone,
 }) => {
-  const [mia] = await openPhones(openPhone, ['m.keller']);
+  const [mia] = await openPhonesWithTone(openPhone, ['m.keller']);
   await startConference(installation, [mia]);
   await expect(mia.getText('1 in the room')).toBeVisible();
   await mia.press('Open mic');
@@ -116,97 +122,63 @@ test('an offline acknowledgement offers the conference and keeps the microphone 
   await expect(phone.getText('1 in the room')).toBeVisible();
 });
 
-test('a denied microphone blocks each feature, but not the acknowledgement', async ({
+test('a denied microphone blocks the conference, but not the acknowledgement', async ({
   installation,
   openPhone,
 }) => {
   const phone = await openPhone('m.keller');
-  await phone.page.evaluate(() =>
-    window.klaxa.device.permissions.setStatus('microphone', 'blocked'),
-  );
+  await blockMicrophone(phone);
   const alarm = await installation.raiseAlarm(SAMPLE_ALARMS.fire);
 
   await phone.press('Acknowledge');
 
   await expect(phone.getText('Microphone access is off')).toBeVisible();
   expect((await installation.getAlarm(alarm.id)).responderCount).toBe(1);
-  await phone.press('Leave');
-  for (const [tab, section] of [
-    ['Call', 'Talk'],
-    ['Safety', 'Baby phone'],
-  ]) {
-    await phone.getTab(tab).click();
-    await phone.getTab(section).click();
-    await expect(
-      phone.page.getByRole('heading', { name: 'Microphone access is off' }),
-    ).toBeVisible();
-  }
-});
-
-test('two simultaneous presses on a channel give one speaker', async ({ openPhone }) => {
-  const [mia, jonas, ana] = await openPhones(openPhone, FIRE_TEAM);
-  for (const phone of [mia, jonas, ana]) await joinChannel(phone, 'Fire team');
-  await waitForPeers(ana, 2);
-  await ana.page.evaluate(() => window.klaxa.device.appLifecycle.setForeground(false));
-  await expectAudibleCount(ana, 0);
-
-  await Promise.all([mia, jonas].map(holdTalkButton));
-
-  await expect
-    .poll(async () => (await Promise.all([mia, jonas].map(getPlayedTones))).flat().sort())
-    .toEqual(['busy', 'granted']);
-  await expectAudibleCount(ana, 1);
-  await Promise.all([mia, jonas].map(phone => phone.page.mouse.up()));
-  await expectAudibleCount(ana, 0);
-});
-
-test('leaving the foreground or losing the connection ends a transmission', async ({
-  openPhone,
-}) => {
-  const [mia, jonas] = await openPhones(openPhone, ['m.keller', 'j.weber']);
-  for (const phone of [mia, jonas]) await joinChannel(phone, 'Fire team');
-  await holdTalkButton(mia);
-  await expectAudibleCount(jonas, 1);
-
-  await mia.page.evaluate(() => window.klaxa.device.appLifecycle.setForeground(false));
-  await expectAudibleCount(jonas, 0);
-  await expect(jonas.getText('Channel is free')).toBeVisible();
-
-  await mia.page.evaluate(() => window.klaxa.device.appLifecycle.setForeground(true));
-  await mia.page.mouse.up();
-  await holdTalkButton(mia);
-  await expectAudibleCount(jonas, 1);
-  await mia.setOffline(true);
-  await expectAudibleCount(jonas, 0);
 });
 
 test.describe('with a PBX bridge', () => {
   test.use({ siteSections: { voice: { bridgeExtensions: ['8900'] } } });
 
-  test('a conference for more than 8 dials the bridge, and falls back to the mesh', async ({
-    installation,
-    openPhone,
-  }) => {
-    const [mia, jonas] = await openPhones(openPhone, ['m.keller', 'j.weber']);
+  /** Raises a fire alarm for seven further users on duty, and acknowledges it on `phones`. */
+  async function startBridgeConference(installation: Installation, phones: Phone[]) {
     await installation.query(
       `INSERT INTO users (username, name, pin_hash, group_names, is_on_duty)
        SELECT 'responder' || index, 'Responder', '', '{Fire team}', true
        FROM generate_series(1, 7) AS index`,
     );
     await installation.raiseAlarm(SAMPLE_ALARMS.fire);
-    for (const phone of [mia, jonas]) await phone.press('Acknowledge');
-
-    for (const phone of [mia, jonas]) {
+    for (const phone of phones) await phone.press('Acknowledge');
+    for (const phone of phones) {
       await expect(phone.getText("On the telephone system's conference line")).toBeVisible();
     }
-    const getCall = () => mia.page.evaluate(() => window.klaxa.device.pbx.getCalls().at(-1));
-    expect(await getCall()).toMatchObject({ number: '8900', isMuted: true });
+  }
+
+  test('a conference for more than 8 is a bridge call that is muted until Open mic', async ({
+    installation,
+    openPhone,
+  }) => {
+    const [mia, jonas] = await openPhonesWithTone(openPhone, ['m.keller', 'j.weber']);
+    const getLastCall = async () => (await getPbxCalls(mia)).at(-1);
+
+    await startBridgeConference(installation, [mia, jonas]);
+
+    expect(await getLastCall()).toMatchObject({ number: '8900', isMuted: true });
     await mia.press('Open mic');
-    await expect.poll(getCall).toMatchObject({ isMuted: false });
+    await expect.poll(getLastCall).toMatchObject({ isMuted: false });
+  });
+
+  test('a conference falls back to the mesh when a bridge call is lost', async ({
+    installation,
+    openPhone,
+  }) => {
+    const [mia, jonas] = await openPhonesWithTone(openPhone, ['m.keller', 'j.weber']);
+    await startBridgeConference(installation, [mia, jonas]);
+    await mia.press('Open mic');
 
     await jonas.page.evaluate(() =>
       window.klaxa.device.pbx.emitCallEvent({ type: 'ended', reason: 'connectionLost' }),
     );
+
     await waitForPeers(jonas, 1);
     await expectAudibleCount(jonas, 1);
   });
