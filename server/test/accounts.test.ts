@@ -11,7 +11,7 @@ function postSignIn(system: TestSystem, username: string, pin: string, server = 
 }
 
 describe('sign-in', () => {
-  it('returns the user and the servers, for a username in another letter case', async () => {
+  it('returns the user and the system with its servers', async () => {
     const servers = [
       { name: 'A', role: 'primary', url: 'https://a.example/alarm' },
       { name: 'B', role: 'standby', url: 'https://b.example', externalUrl: 'https://c.example' },
@@ -19,11 +19,20 @@ describe('sign-in', () => {
     const system = await createTestSystem({ site: { servers: [...servers] } });
     await system.addUser({ username: 'jürgen', groupNames: ['ward'] });
 
-    const { body } = await postSignIn(system, ' JU\u0308RGEN ', TEST_PIN).expect(200);
+    const { body } = await postSignIn(system, 'jürgen', TEST_PIN).expect(200);
 
     expect(body.user).toMatchObject({ username: 'jürgen', groupNames: ['ward'], isOnDuty: true });
     expect(body.system).toMatchObject({ name: 'Test Hospital', servers });
     expect((await system.request().get('/system')).body.systemId).toBe(body.system.id);
+  });
+
+  it('ignores the letter case, padding and Unicode form of a username', async () => {
+    const system = await createTestSystem();
+    await system.addUser({ username: 'jürgen' });
+
+    const { body } = await postSignIn(system, ' JU\u0308RGEN ', TEST_PIN).expect(200);
+
+    expect(body.user.username).toBe('jürgen');
   });
 
   it('gives the same 401 for a wrong PIN and an unknown username', async () => {
@@ -34,19 +43,30 @@ describe('sign-in', () => {
     expect(unknownUser.body).toEqual(wrongPin.body);
   });
 
-  it('keeps secrets out of the database, and secrets and alarm text out of the log', async () => {
+  it('stores no secret in the database in plain text', async () => {
+    const system = await createTestSystem();
+    const { token } = await system.addConnectedUser();
+
+    const rows = await queryRows(system.db, 'SELECT * FROM users, sessions, api_keys');
+
+    expect(rows[0]?.pin_hash).toMatch(/^\$argon2id\$/);
+    for (const secret of [token, system.apiKey, `"${TEST_PIN}"`]) {
+      expect(JSON.stringify(rows)).not.toContain(secret);
+    }
+  });
+
+  it('logs requests without their secrets and alarm text', async () => {
     const lines: string[] = [];
     const logger = createLogger('trace', { write: line => lines.push(line) });
     const system = await createTestSystem({ logger });
+
     const { token } = await system.addConnectedUser({ groupNames: ['ward'] });
     await system.raiseAlarm({ message: 'Confidential' });
     await system.request(token).get('/unknown?query=Confidential').expect(404);
 
-    const rows = await queryRows(system.db, 'SELECT * FROM users, sessions, api_keys');
-    expect(rows[0]?.pin_hash).toMatch(/^\$argon2id\$/);
     expect(lines.join()).toContain('/auth/login');
     for (const secret of [token, system.apiKey, `"${TEST_PIN}"`, 'Confidential']) {
-      expect(JSON.stringify(rows) + lines.join()).not.toContain(secret);
+      expect(lines.join()).not.toContain(secret);
     }
   });
 });

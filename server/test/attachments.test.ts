@@ -42,20 +42,34 @@ async function getPhotoCount(taskId: string) {
   return (await getFixture().getTask(taskId)).photoCount;
 }
 
-it('stores the image upright, at 1,600 px and without metadata, with a thumbnail', async () => {
+/** Uploads a 3,200 × 2,400 px photo with a GPS tag and a 90° rotation, and resolves to its path. */
+async function uploadCameraPhoto(): Promise<string> {
   const id = randomUUID();
   const file = await createImage(3200, 2400)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD0: { Make: 'Phone' }, IFD3: { GPSLatitudeRef: 'N' } })
     .jpeg()
     .toBuffer();
-
   await postAttachment({ id, parentId: await createTaskId() }, file).expect(201, { remoteKey: id });
+  return `/attachments/${id}`;
+}
 
-  const image = await readMetadata(`/attachments/${id}`);
-  expect(image).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
-  expect(image.exif).toBeUndefined();
-  expect(await readMetadata(`/attachments/${id}?variant=thumbnail`)).toMatchObject({ width: 320 });
+it('stores an image as an upright JPEG of 1,600 px', async () => {
+  const path = await uploadCameraPhoto();
+
+  expect(await readMetadata(path)).toMatchObject({ format: 'jpeg', width: 1200, height: 1600 });
+});
+
+it("removes an image's EXIF data", async () => {
+  const path = await uploadCameraPhoto();
+
+  expect((await readMetadata(path)).exif).toBeUndefined();
+});
+
+it('serves a thumbnail of 320 px', async () => {
+  const path = await uploadCameraPhoto();
+
+  expect(await readMetadata(`${path}?variant=thumbnail`)).toMatchObject({ width: 320 });
 });
 
 it.each(['png', 'webp', 'gif'] as const)('accepts a %s file', async format => {

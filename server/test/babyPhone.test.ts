@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createSchemaParser } from '../src/api/apiDocument.js';
 import type { Schemas } from '../src/api/types.js';
 import type { TestClient } from './support/testClient.js';
-import { createTestSystem } from './support/testSystem.js';
+import { createTestSystem, type TestSystem } from './support/testSystem.js';
 
 const parseMonitor = createSchemaParser('BabyMonitor');
 const parsePairingCode = createSchemaParser('BabyPairingCode');
@@ -103,22 +103,31 @@ describe('pairing', () => {
     expect(parseMonitor(response.body).parents).toHaveLength(1);
   });
 
-  it('allows listen-in only while the device is paired', async () => {
+  function joinListenIn(system: TestSystem, token: string, monitorId: string) {
+    return system
+      .request(token)
+      .put(`/voice/participants/${randomUUID()}`)
+      .send({ kind: 'babyPhone', subjectId: monitorId });
+  }
+
+  it('tells the listener that a parent listens in', async () => {
     const { system, parent, monitorId, listener, sendReport } = await startPairedListener();
-    const agent = system.request(parent.token);
-    const joinRoom = () =>
-      agent
-        .put(`/voice/participants/${randomUUID()}`)
-        .send({ kind: 'babyPhone', subjectId: monitorId });
 
-    await joinRoom().expect(200);
+    await joinListenIn(system, parent.token, monitorId).expect(200);
     await sendReport(0);
-    const { parents } = listener.client.getFrames('babyPhone.monitor').at(-1)?.monitor ?? {};
-    await agent.delete('/baby-phone/parent').expect(204);
 
+    const { parents } = listener.client.getFrames('babyPhone.monitor').at(-1)?.monitor ?? {};
     expect(parents).toMatchObject([{ isListening: true }]);
+  });
+
+  it('allows listen-in only while the device is paired', async () => {
+    const { system, parent, monitorId } = await startPairedListener();
+    await joinListenIn(system, parent.token, monitorId).expect(200);
+
+    await system.request(parent.token).delete('/baby-phone/parent').expect(204);
+
     expect((await system.db.query('SELECT FROM voice_rooms')).rowCount).toBe(0);
-    await joinRoom().expect(404);
+    await joinListenIn(system, parent.token, monitorId).expect(404);
   });
 });
 
@@ -145,14 +154,22 @@ describe('alarms', () => {
     expect(getAlarmKeys(parent.client)).toEqual(['babyPhoneNoise']);
   });
 
-  it('clears on acknowledgement, and raises a new alarm only for a new alert', async () => {
+  it('clears a noise alarm on acknowledgement', async () => {
     const { parent, sendReport } = await startPairedListener();
     await sendReport(1);
     const { id } = await parent.client.waitForFrame('alarm.new');
 
     const result = await parent.client.respond('ack', id);
-    await sendReport(1);
+
     expect(result.alarm?.state).toBe('cleared');
+  });
+
+  it('raises another noise alarm only for a new alert', async () => {
+    const { parent, sendReport } = await startPairedListener();
+    await sendReport(1);
+    await parent.client.respond('ack', (await parent.client.waitForFrame('alarm.new')).id);
+
+    await sendReport(1);
     expect(getAlarmKeys(parent.client)).toHaveLength(1);
 
     await sendReport(2);
@@ -182,11 +199,19 @@ describe('alarms', () => {
     expect(getAlarmKeys(parent.client)).toEqual(['babyPhoneMicrophoneStopped']);
   });
 
-  it('raises one alarm for a low battery, and none while it charges', async () => {
+  it.each([{ batteryPercent: 10, isCharging: true }, { batteryPercent: 16 }])(
+    'raises no battery alarm for %j',
+    async battery => {
+      const { parent, sendReport } = await startPairedListener();
+
+      await sendReport(0, battery);
+
+      expect(getAlarmKeys(parent.client)).toEqual([]);
+    },
+  );
+
+  it('raises one alarm for a battery level that fluctuates around 15 %', async () => {
     const { parent, sendReport } = await startPairedListener();
-    await sendReport(0, { batteryPercent: 10, isCharging: true });
-    await sendReport(0, { batteryPercent: 16 });
-    expect(getAlarmKeys(parent.client)).toEqual([]);
 
     await sendReport(0, { batteryPercent: 15 });
     await parent.client.respond('ack', (await parent.client.waitForFrame('alarm.new')).id);

@@ -59,7 +59,18 @@ describe('check-in deadline', () => {
     });
   });
 
-  it("sets the deadline from the check-in's own time and the site's limits", async () => {
+  it("sets the deadline from the check-in's own time", async () => {
+    const { system, checkIn } = await createScenario({ graceSec: 20 });
+    const occurredAt = new Date(Date.now() - 120_000);
+
+    await checkIn({ intervalMin: 10, occurredAt: occurredAt.toISOString() });
+
+    expect(await queryRows(system.db, 'SELECT deadline_at FROM lone_worker_timers')).toEqual([
+      { deadline_at: new Date(occurredAt.getTime() + 620_000) },
+    ]);
+  });
+
+  it("limits the interval to the site's maxIntervalMin", async () => {
     const { system, checkIn } = await createScenario({ graceSec: 20, maxIntervalMin: 10 });
     const occurredAt = new Date(Date.now() - 120_000);
 
@@ -150,7 +161,7 @@ describe('one emergency for each missed check-in', () => {
     expect((await scenario.getStatus()).emergency).toBeUndefined();
   });
 
-  it('raises one when the report overtakes its own check-in in the queue', async () => {
+  it('raises one when the report arrives before its own queued check-in', async () => {
     const scenario = await createScenario();
     const actionId = randomUUID();
     const emergency = await scenario.sendEmergency({ missedCheckInId: actionId });

@@ -37,7 +37,7 @@ describe('reachability', () => {
     ]);
   });
 
-  it('escalates when the last reachable user of the step falls silent', async () => {
+  it('escalates when the last reachable user of the step stops sending heartbeats', async () => {
     const { system, anna, ben } = await createWardSystem();
     const { id } = await system.raiseAlarm();
     anna.client.send({ type: 'receipt', alarmIds: [id] });

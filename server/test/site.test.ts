@@ -46,20 +46,28 @@ describe('site file', () => {
     expect(() => parseSiteFile(SITE_FILE.replace(original, replacement))).toThrow(expectedMessage);
   });
 
-  it('takes effect without a restart, and leaves active alarms unchanged', async () => {
+  const PIN_POLICIES = {
+    ...testSite.policies,
+    nurse: { ...testSite.policies.nurse, requiresPin: true },
+  };
+
+  it('takes effect without a restart', async () => {
     const system = await createTestSystem();
     const { client } = await system.addConnectedUser({ groupNames: ['ward'] });
-    const activeAlarm = await system.raiseAlarm();
-    const nurse = { ...testSite.policies.nurse, requiresPin: true };
 
-    await system.applySite({
-      isBiometricsAllowed: false,
-      policies: { ...testSite.policies, nurse },
-    });
+    await system.applySite({ isBiometricsAllowed: false, policies: PIN_POLICIES });
 
     await client.waitForFrame('profile', frame => !frame.system.isBiometricsAllowed);
     expect((await system.raiseAlarm()).requiresPin).toBe(true);
-    expect((await system.getAlarm(activeAlarm.id)).requiresPin).toBe(false);
+  });
+
+  it('leaves active alarms unchanged', async () => {
+    const system = await createTestSystem();
+    const { id } = await system.raiseAlarm();
+
+    await system.applySite({ policies: PIN_POLICIES });
+
+    expect((await system.getAlarm(id)).requiresPin).toBe(false);
   });
 });
 

@@ -34,14 +34,23 @@ it('refuses a plan in projected coordinates', () => {
   expect(() => mapSchema.parse({ plan: createPlan([2_683_000, 1_248_000]) })).toThrow('WGS 84');
 });
 
-it('serves the plan with its bounds and only the properties that the map draws', async () => {
-  const plan = createPlan([9, 48], { name: 'Plant', level: '-1', doorCode: '1234' });
+async function requestSiteMap(plan: ReturnType<typeof createPlan>) {
   const system = await createTestSystem({ site: { map: { plan } } });
   const { token } = await system.addSignedInUser();
+  return system.request(token).get('/site-map').expect(200);
+}
 
-  const { body } = await system.request(token).get('/site-map').expect(200);
+it("serves the plan's bounds and centre", async () => {
+  const { body } = await requestSiteMap(createPlan([9, 48]));
 
   expect(body).toMatchObject({ center: { lat: 47.5, lng: 8.5 }, plan: { bbox: [8, 47, 9, 48] } });
+});
+
+it('serves only the properties that the map draws', async () => {
+  const { body } = await requestSiteMap(
+    createPlan([9, 48], { name: 'Plant', level: '-1', doorCode: '1234' }),
+  );
+
   expect(body.plan.features[0].properties).toEqual({ name: 'Plant', level: -1 });
 });
 

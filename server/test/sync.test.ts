@@ -73,7 +73,18 @@ describe('sync', () => {
     expect(client.getAlarm(id)?.version).toBe(version);
   });
 
-  it('sends the profile first, then pages with the most urgent alarm first', async () => {
+  it('sends the profile before the first page', async () => {
+    const system = await createTestSystem();
+    const user = await system.addSignedInUser({ groupNames: ['ward'] });
+    await system.raiseAlarm();
+    await system.flushDelivery();
+
+    const client = await system.connect(user);
+
+    expect(client.frames.find(frame => frame.type !== 'heartbeat')?.type).toBe('profile');
+  });
+
+  it('sends pages with the most urgent alarm first', async () => {
     const system = await createTestSystem();
     const user = await system.addSignedInUser({ groupNames: ['ward'] });
     const inputs = Array.from({ length: 450 }, (_, index) => ({
@@ -89,7 +100,6 @@ describe('sync', () => {
     const client = await system.connect(user);
 
     const pages = client.getFrames('sync');
-    expect(client.frames.find(frame => frame.type !== 'heartbeat')?.type).toBe('profile');
     expect(pages.map(page => page.isComplete)).toEqual([false, false, true]);
     expect(pages.flatMap(page => page.alarms)).toHaveLength(450);
     expect(pages[0]?.alarms[0]?.priority).toBe(1);

@@ -110,7 +110,7 @@ describe('sync', () => {
 });
 
 describe('task.launch', () => {
-  it('creates a task from the template, which its creator can read but not accept', async () => {
+  it('creates a task from the template and offers it to its group', async () => {
     const { mia, jonas } = getFixture();
     const taskId = randomUUID();
 
@@ -121,10 +121,18 @@ describe('task.launch', () => {
       description: 'Bring tools.\n\nFan is loud',
       location: 'Roof',
       source: 'Mia',
-      isRecipient: false,
     });
     expect(Date.parse(task?.dueAt ?? '') - Date.parse(task?.createdAt ?? '')).toBe(30 * 60_000);
     await jonas.client.waitForFrame('task.new', frame => frame.id === taskId);
+  });
+
+  it('lets a creator outside the group read the task but not accept it', async () => {
+    const { mia } = getFixture();
+    const taskId = randomUUID();
+
+    const { task } = await launchTask(mia, { taskId });
+
+    expect(task).toMatchObject({ id: taskId, isRecipient: false });
     expect((await sendTransition(mia, taskId, 'accepted')).code).toBe('notRecipient');
   });
 

@@ -116,18 +116,32 @@ describe('SIP accounts', () => {
     expect((await getSettings(system, ana.token)).sipAccount).toBeUndefined();
   });
 
-  it('lets two users swap accounts, but not share one', async () => {
+  const createAccount = (username: string, sipUsername: string) => ({
+    username,
+    password: 'secret',
+    sipUsername,
+  });
+
+  async function createSystemWithTwoAccounts() {
     const system = await createTestSystem({ site });
     await system.addUser({ username: 'ana' });
     await system.addUser({ username: 'ben' });
-    const assign = (ana: string, ben: string) => [
-      { username: 'ana', password: 'secret', sipUsername: ana },
-      { username: 'ben', password: 'secret', sipUsername: ben },
-    ];
-    await storeAccounts(system, assign('1', '2'));
+    await storeAccounts(system, [createAccount('ana', '1'), createAccount('ben', '2')]);
+    return system;
+  }
 
-    expect(await storeAccounts(system, assign('2', '1'))).toEqual([]);
-    expect(await storeAccounts(system, assign('1', '1').slice(0, 1))).toHaveLength(1);
+  it('lets two users swap accounts', async () => {
+    const system = await createSystemWithTwoAccounts();
+
+    expect(
+      await storeAccounts(system, [createAccount('ana', '2'), createAccount('ben', '1')]),
+    ).toEqual([]);
+  });
+
+  it("refuses another user's account", async () => {
+    const system = await createSystemWithTwoAccounts();
+
+    expect(await storeAccounts(system, [createAccount('ana', '2')])).toHaveLength(1);
   });
 
   it('tells connected apps when an account is removed', async () => {

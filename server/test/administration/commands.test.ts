@@ -4,7 +4,7 @@ import { listSiteChanges } from '../../src/site/siteChanges.js';
 import { readSite } from '../../src/site/siteStore.js';
 import { runCli, writeTemporaryFile } from '../support/processes.js';
 import { testSite } from '../support/testSite.js';
-import { createTestSystem, TEST_PIN } from '../support/testSystem.js';
+import { createTestSystem, TEST_PIN, type TestSystem } from '../support/testSystem.js';
 import { createWardSystem } from '../support/wardSystem.js';
 
 vi.setConfig({ testTimeout: 120_000 });
@@ -53,23 +53,34 @@ describe('accounts', () => {
     });
   });
 
+  function reportAppVersion(system: TestSystem, token: string, appVersion: string) {
+    return system
+      .request(token)
+      .put('/device-status')
+      .send({ appVersion, failedChecks: [] })
+      .expect(204);
+  }
+
+  it("replaces control characters in a device's app version", async () => {
+    const system = await createTestSystem();
+    const { token } = await system.addSignedInUser({ username: 'anna' });
+    await reportAppVersion(system, token, '0.9\u001b[2J');
+
+    const listing = await runCli(system.environment, ['device', 'list', 'anna']);
+
+    expect(listing).toContain('0.9 [2J');
+  });
+
   it("revokes one device, frees its licence count and keeps the user's other device", async () => {
     const system = await createTestSystem();
     await system.installLicence({ deviceLimit: 2 });
     const lostPhone = await system.addConnectedUser({ username: 'anna' });
     const otherPhone = await system.signIn('anna');
-    await system
-      .request(lostPhone.token)
-      .put('/device-status')
-      .send({ appVersion: '0.9\u001b[2J', failedChecks: [] })
-      .expect(204);
+    await reportAppVersion(system, lostPhone.token, '0.9-lost');
     const listing = await runCli(system.environment, ['device', 'list', 'anna']);
+    const lostDeviceId = /^(\w+) .*0\.9-lost/m.exec(listing)?.[1] ?? '';
 
-    await runCli(system.environment, [
-      'device',
-      'revoke',
-      /^(\w+) .*0\.9 \[2J/m.exec(listing)?.[1] ?? '',
-    ]);
+    await runCli(system.environment, ['device', 'revoke', lostDeviceId]);
 
     expect(await lostPhone.client.closed).toBe(4401);
     await system.connect(otherPhone);

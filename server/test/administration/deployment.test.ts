@@ -10,6 +10,7 @@ import { migrateDatabase } from '../../src/db/migrate.js';
 import { createLogger } from '../../src/logger.js';
 import { startServer } from '../../src/server.js';
 import { startServerProcess, writeTemporaryFile } from '../support/processes.js';
+import { TestClient } from '../support/testClient.js';
 import { createTestDatabase } from '../support/testDatabase.js';
 import { createTestSystem, startTestSystem, testAlarmInput } from '../support/testSystem.js';
 
@@ -129,11 +130,23 @@ it.each([
 it('applies each migration once when two servers migrate together', async () => {
   const database = await createTestDatabase();
   onTestFinished(() => database.drop());
-  const migrate = () => migrateDatabase(database.url, createLogger('silent'));
+  const runMigrations = () => migrateDatabase(database.url, createLogger('silent'));
 
-  const appliedNames = await Promise.all([migrate(), migrate()]);
+  const appliedNames = await Promise.all([runMigrations(), runMigrations()]);
 
   expect(appliedNames.filter(names => names.length > 0)).toHaveLength(1);
+});
+
+it('closes its sockets with 1001 and exits with 0 on SIGTERM', async () => {
+  const { token } = await system.addSignedInUser();
+  const { child, url } = await startServerProcess(system.environment);
+  const client = await TestClient.open(url);
+  client.sendHello(token);
+  await client.waitForFrame('sync');
+
+  child.kill('SIGTERM');
+
+  expect(await Promise.all([client.closed, once(child, 'exit')])).toEqual([1001, [0, null]]);
 });
 
 it('sends a renewed licence to connected phones', async () => {

@@ -97,16 +97,39 @@ it('keeps the Idempotency-Key of an active alarm only', async () => {
   expect(await listIds(system, 'idempotency_keys', 'key')).toEqual(new Set(['active']));
 });
 
-it('deletes old sessions, action results and sent mail, beyond one batch', async () => {
+it('deletes sessions that expired over 30 days ago', async () => {
   const system = await createTestSystem();
-  const [current, former] = [await system.addConnectedUser(), await system.addSignedInUser()];
-  const { actionId } = await current.client.sendAction({ type: 'duty.set', isOnDuty: true });
+  const [currentUser, formerUser] = [
+    await system.addSignedInUser(),
+    await system.addSignedInUser(),
+  ];
   await system.db.query(
-    `WITH session AS (UPDATE sessions SET expires_at = now() - interval '31 days' WHERE user_id = $1)
-     INSERT INTO action_results (user_id, action_id, received_at)
-     SELECT $1, gen_random_uuid(), now() - interval '91 days' FROM generate_series(1, 450)`,
-    [former.id],
+    `UPDATE sessions SET expires_at = now() - interval '31 days' WHERE user_id = $1`,
+    [formerUser.id],
   );
+
+  await deleteExpiredRecords(system.db, RETENTION);
+
+  expect(await listIds(system, 'sessions', 'user_id')).toEqual(new Set([currentUser.id]));
+});
+
+it('deletes more old action results than one batch holds', async () => {
+  const system = await createTestSystem();
+  const { id, client } = await system.addConnectedUser();
+  const { actionId } = await client.sendAction({ type: 'duty.set', isOnDuty: true });
+  await system.db.query(
+    `INSERT INTO action_results (user_id, action_id, received_at)
+     SELECT $1, gen_random_uuid(), now() - interval '91 days' FROM generate_series(1, 450)`,
+    [id],
+  );
+
+  await deleteExpiredRecords(system.db, RETENTION);
+
+  expect(await listIds(system, 'action_results', 'action_id')).toEqual(new Set([actionId]));
+});
+
+it('deletes old mail only if it was sent', async () => {
+  const system = await createTestSystem();
   await system.db.query(
     `INSERT INTO mail_outbox (recipient, subject, body, sent_at)
      VALUES ('', 'sent', '', now() - interval '8 days'), ('', 'unsent', '', NULL)`,
@@ -114,7 +137,5 @@ it('deletes old sessions, action results and sent mail, beyond one batch', async
 
   await deleteExpiredRecords(system.db, RETENTION);
 
-  expect(await listIds(system, 'sessions', 'user_id')).toEqual(new Set([current.id]));
-  expect(await listIds(system, 'action_results', 'action_id')).toEqual(new Set([actionId]));
   expect(await listIds(system, 'mail_outbox', 'subject')).toEqual(new Set(['unsent']));
 });

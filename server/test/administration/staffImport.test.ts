@@ -62,9 +62,15 @@ it('lists every invalid row without quoting a PIN, and imports nothing', async (
   expect(await listAccounts(system.db)).toEqual([]);
 });
 
-it('refuses a repeated username and a new user without a PIN', async () => {
-  const result = importStaff('username,name,pin', 'anna,Anna,1234', 'ben,Ben,', 'ANNA,Anne,1234');
-  await expect(result).rejects.toThrow(/row 3: .*needs a PIN\nrow 4: .*also in row 2/);
+it('refuses a repeated username', async () => {
+  const result = importStaff('username,name,pin', 'anna,Anna,1234', 'ANNA,Anne,1234');
+  await expect(result).rejects.toThrow(/row 3: .*also in row 2/);
+  expect(await listAccounts(system.db)).toEqual([]);
+});
+
+it('refuses a new user without a PIN', async () => {
+  const result = importStaff('username,name,pin', 'anna,Anna,1234', 'ben,Ben,');
+  await expect(result).rejects.toThrow(/row 3: .*needs a PIN/);
   expect(await listAccounts(system.db)).toEqual([]);
 });
 

@@ -7,25 +7,27 @@ const FRIDGE = { name: 'Fridge', topic: 'fridge', highLimit: 8, offDelaySec: 0 }
 const SMOKE = { name: 'Smoke', topic: 'smoke', type: 'fire', priority: 1 } as const;
 
 describe('repeats', () => {
-  it('a repeat only counts, and a higher priority signals again', async () => {
+  /** Acknowledges a priority 3 alarm, repeats it with `priority`, and resolves to the result. */
+  async function repeatAcknowledgedAlarm(priority: number) {
     const { broker, technician, waitForAlarm } = await createMqttSystem([
       { ...PUMP, valuePath: 'state', priorityPath: 'priority' },
     ]);
     await broker.publish('pump', { state: 'alarm', priority: 3 });
     await technician.client.respond('ack', (await waitForAlarm()).id);
+    await broker.publish('pump', { state: 'alarm', priority });
+    return waitForAlarm(alarm => alarm.repeatCount === 1);
+  }
 
-    await broker.publish('pump', { state: 'alarm', priority: 3 });
-    expect(await waitForAlarm(alarm => alarm.repeatCount === 1)).toMatchObject({
-      state: 'acknowledged',
-      signalRound: 1,
-    });
+  it('only counts a repeat at the same priority', async () => {
+    const alarm = await repeatAcknowledgedAlarm(3);
 
-    await broker.publish('pump', { state: 'alarm', priority: 2 });
-    expect(await waitForAlarm(alarm => alarm.repeatCount === 2)).toMatchObject({
-      state: 'new',
-      priority: 2,
-      signalRound: 2,
-    });
+    expect(alarm).toMatchObject({ state: 'acknowledged', signalRound: 1 });
+  });
+
+  it('signals again for a repeat at a higher priority', async () => {
+    const alarm = await repeatAcknowledgedAlarm(2);
+
+    expect(alarm).toMatchObject({ state: 'new', priority: 2, signalRound: 2 });
   });
 
   it('updates the value of an API alarm that is repeated', async () => {
@@ -133,11 +135,24 @@ describe('faults', () => {
 });
 
 describe('GET /alarms/{id}/point', () => {
-  it('returns the latest value, the trend and the earlier alarms', async () => {
+  it('returns the latest value and the earlier alarms', async () => {
     const { system, broker, technician, waitForAlarm } = await createMqttSystem([FRIDGE]);
     for (const value of ['9', '5', '12']) await broker.publish('fridge', value);
     const earlierAlarm = await waitForAlarm(isCleared);
-    const { id, details } = await waitForAlarm(isActive);
+    const { id } = await waitForAlarm(isActive);
+
+    const { body } = await system.request(technician.token).get(`/alarms/${id}/point`).expect(200);
+
+    expect(body).toMatchObject({
+      latestSample: { value: 12 },
+      earlierAlarms: [{ id: earlierAlarm.id, isAcknowledged: false }],
+    });
+  });
+
+  it('downsamples the trend without losing a short peak', async () => {
+    const { system, broker, technician, waitForAlarm } = await createMqttSystem([FRIDGE]);
+    await broker.publish('fridge', '12');
+    const { id, details } = await waitForAlarm();
     // An hour of samples at 4, with one short peak.
     await system.db.query(
       `INSERT INTO point_samples SELECT $1, now() - index * interval '10 s', CASE index WHEN 99 THEN 30 ELSE 4 END
@@ -147,10 +162,6 @@ describe('GET /alarms/{id}/point', () => {
 
     const { body } = await system.request(technician.token).get(`/alarms/${id}/point`).expect(200);
 
-    expect(body).toMatchObject({
-      latestSample: { value: 12 },
-      earlierAlarms: [{ id: earlierAlarm.id, isAcknowledged: false }],
-    });
     expect(body.samples.length).toBeLessThanOrEqual(121);
     expect(body.samples).toContainEqual(expect.objectContaining({ value: 30 }));
   });

@@ -43,14 +43,13 @@ describe('POST /webhooks/alertmanager', () => {
     await waitForAlarm(isCleared);
   });
 
-  it('raises no alarm for the heartbeat alert or an unknown resolved alert', async () => {
+  it.each([
+    ['the heartbeat alert', { status: 'firing', labels: { alertname: 'Watchdog' } }],
+    ['an unknown resolved alert', { ...DISK_ALERT, status: 'resolved' }],
+  ])('raises no alarm for %s', async (_description, alert) => {
     const { system } = await createPlantSystem(CONNECTOR);
 
-    await postAlerts(
-      system,
-      { status: 'firing', labels: { alertname: 'Watchdog' } },
-      { ...DISK_ALERT, status: 'resolved' },
-    ).expect(204);
+    await postAlerts(system, alert).expect(204);
 
     expect((await system.db.query('SELECT FROM alarms')).rowCount).toBe(0);
   });

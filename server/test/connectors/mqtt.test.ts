@@ -69,16 +69,23 @@ describe('MQTT connector', () => {
     expect(listAlarms().findIndex(alarm => alarm.type === 'fire')).toBeLessThan(500);
   });
 
-  it('truncates over-long text and removes U+0000', async () => {
+  async function raiseAlarmWithText(text: string) {
     const { broker, waitForAlarm } = await createMqttSystem([
       { name: 'Door', topic: 'door', valuePath: 'state', message: '{text}', location: '{text}' },
     ]);
+    await broker.publish('door', { state: 1, text });
+    return waitForAlarm();
+  }
 
-    await broker.publish('door', { state: 1, text: `a\0${'b'.repeat(5000)}` });
+  it('truncates over-long text', async () => {
+    const { message, location } = await raiseAlarmWithText(`a${'b'.repeat(5000)}`);
 
-    const { message, location } = await waitForAlarm();
     expect(message).toMatch(/^ab{1990,1998}…$/);
     expect(location).toMatch(/^ab{190,198}…$/);
+  });
+
+  it('removes U+0000 from text', async () => {
+    expect(await raiseAlarmWithText('a\0b')).toMatchObject({ message: 'ab', location: 'ab' });
   });
 
   it('raises an alarm for a supervised sensor that stops publishing', async () => {

@@ -17,7 +17,7 @@ async function createAlarmedSystem(settings: PointSettings = {}) {
     alarm,
     path,
     input,
-    shelve: (fields = {}) => agent.put(path).send({ ...input, ...fields }),
+    shelvePoint: (fields = {}) => agent.put(path).send({ ...input, ...fields }),
     unshelve: () => agent.delete(path),
     listShelvings: async () => (await agent.get('/shelvings').expect(200)).body,
     waitForNewAlarm: () => plant.waitForAlarm(({ id }) => id !== alarm.id),
@@ -26,9 +26,9 @@ async function createAlarmedSystem(settings: PointSettings = {}) {
 
 describe('shelving', () => {
   it('clears the alarm and records who shelved the point and why', async () => {
-    const { system, alarm, shelve, listShelvings } = await createAlarmedSystem();
+    const { system, alarm, shelvePoint, listShelvings } = await createAlarmedSystem();
 
-    await shelve().expect(200);
+    await shelvePoint().expect(200);
 
     const user = { name: 'Jonas Weber' };
     expect((await system.getAlarm(alarm.id)).timeline.at(-1)).toMatchObject({
@@ -43,8 +43,8 @@ describe('shelving', () => {
   });
 
   it('raises no alarm while the point is shelved', async () => {
-    const { system, broker, shelve, waitForPoint } = await createAlarmedSystem();
-    await shelve();
+    const { system, broker, shelvePoint, waitForPoint } = await createAlarmedSystem();
+    await shelvePoint();
 
     await broker.publish('pump', { state: 'alarm' });
     await broker.publish('pump', { state: 'ok' });
@@ -54,8 +54,8 @@ describe('shelving', () => {
   });
 
   it('raises a priority 1 report of a shelved point', async () => {
-    const { broker, shelve, waitForNewAlarm } = await createAlarmedSystem();
-    await shelve();
+    const { broker, shelvePoint, waitForNewAlarm } = await createAlarmedSystem();
+    await shelvePoint();
 
     await broker.publish('pump', { state: 'alarm', priority: 1 });
 
@@ -63,8 +63,9 @@ describe('shelving', () => {
   });
 
   it('returns the point by itself, and raises its standing alarm', async () => {
-    const { shelve, expireDeadline, waitForNewAlarm, listShelvings } = await createAlarmedSystem();
-    await shelve();
+    const { shelvePoint, expireDeadline, waitForNewAlarm, listShelvings } =
+      await createAlarmedSystem();
+    await shelvePoint();
 
     await expireDeadline('shelved_until');
 
@@ -73,8 +74,8 @@ describe('shelving', () => {
   });
 
   it('records who ended a shelving early', async () => {
-    const { shelve, unshelve, waitForNewAlarm, listShelvings } = await createAlarmedSystem();
-    await shelve();
+    const { shelvePoint, unshelve, waitForNewAlarm, listShelvings } = await createAlarmedSystem();
+    await shelvePoint();
 
     await unshelve().expect(204);
 
@@ -83,11 +84,11 @@ describe('shelving', () => {
   });
 
   it('applies a repeated request once', async () => {
-    const { shelve } = await createAlarmedSystem();
+    const { shelvePoint } = await createAlarmedSystem();
 
-    const { body } = await shelve().expect(200);
+    const { body } = await shelvePoint().expect(200);
 
-    await shelve().expect(200, body);
+    await shelvePoint().expect(200, body);
   });
 
   it.each<PointSettings>([
@@ -96,25 +97,25 @@ describe('shelving', () => {
     { type: 'emergency' },
     { priority: 1 },
   ])('refuses an alarm with %o', async settings => {
-    const { shelve, listAlarms } = await createAlarmedSystem(settings);
+    const { shelvePoint, listAlarms } = await createAlarmedSystem(settings);
 
-    expect((await shelve().expect(409)).body.code).toBe('notShelvable');
+    expect((await shelvePoint().expect(409)).body.code).toBe('notShelvable');
     expect(listAlarms().filter(isActive)).toHaveLength(1);
   });
 
   it('requires verification for an alarm that requires a PIN', async () => {
-    const { shelve, waitForAlarm } = await createAlarmedSystem({ requiresPin: true });
+    const { shelvePoint, waitForAlarm } = await createAlarmedSystem({ requiresPin: true });
 
-    await shelve().expect(403);
-    await shelve({ verificationMethod: 'pin' }).expect(200);
+    await shelvePoint().expect(403);
+    await shelvePoint({ verificationMethod: 'pin' }).expect(200);
 
     await waitForAlarm(isCleared);
   });
 
   it('refuses a blank reason', async () => {
-    const { shelve } = await createAlarmedSystem();
+    const { shelvePoint } = await createAlarmedSystem();
 
-    await shelve({ reason: '  ' }).expect(400);
+    await shelvePoint({ reason: '  ' }).expect(400);
   });
 
   it('returns 404 to a user who is not a recipient', async () => {

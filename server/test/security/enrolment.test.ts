@@ -88,9 +88,14 @@ describe("a device's first sign-in", () => {
 });
 
 describe('an enrolment code', () => {
-  it('survives a wrong PIN, and works as people type it', async () => {
+  it('stays valid after a wrong PIN', async () => {
     const { username, enrolmentCode } = await addUserWithCode();
     await postSignIn(INTERNET_ADDRESS, { username, enrolmentCode, pin: '0000' }).expect(401);
+    await postSignIn(INTERNET_ADDRESS, { username, enrolmentCode }).expect(200);
+  });
+
+  it('is accepted in lower case, with spaces and with "o" for "0"', async () => {
+    const { username, enrolmentCode } = await addUserWithCode();
     const typedCode = enrolmentCode.toLowerCase().replaceAll('-', ' ').replaceAll('0', 'o');
     await postSignIn(INTERNET_ADDRESS, { username, enrolmentCode: typedCode }).expect(200);
   });
