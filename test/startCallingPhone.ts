@@ -64,7 +64,7 @@ export async function startCallingPhone() {
     getState: () => phone.runtime.store.getState(),
     getCall: () => selectCurrentCall(phone.getState()),
     getRecords: () => selectCallRecords(phone.getState()),
-    advance: (durationMs: number) => advanceClock(clock, durationMs),
+    advanceClock: (durationMs: number) => advanceClock(clock, durationMs),
     async restart() {
       phone.runtime.stop();
       phone.runtime = await startRuntime(device, PARTS);

@@ -46,7 +46,7 @@ export async function startSignallingPhone() {
     raiseAlarm: (fields?: Partial<Alarm>) => waitUntilStored(system.raiseAlarm(fields)),
     updateAlarm: (id: string, changes: Partial<Alarm>) =>
       waitUntilStored(system.updateAlarm(id, changes)),
-    advance: (durationMs: number) => advanceClock(clock, durationMs),
+    advanceClock: (durationMs: number) => advanceClock(clock, durationMs),
     listSounds: () =>
       device.alarmPlayer.playedSounds.map(source =>
         'name' in source ? source.name : source.fileUri,

@@ -114,7 +114,7 @@ export async function startTaskPhone({ basePath = '' } = {}) {
     runtime: await startRuntime(device, PARTS),
     getState: () => phone.runtime.store.getState(),
     getTask: ({ id }: { id: string }) => selectTask(phone.getState(), system.id, id),
-    advance: (durationMs: number) => advanceClock(clock, durationMs),
+    advanceClock: (durationMs: number) => advanceClock(clock, durationMs),
     /** Creates a task on the server, or changes the one with `fields.id`, and awaits its delivery. */
     async publishTask(fields: Partial<ApiTask> = {}) {
       const previous = system.tasks.get(fields.id ?? '');

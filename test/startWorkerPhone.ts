@@ -68,7 +68,7 @@ export async function startWorkerPhone() {
     reports,
     runtime: await startRuntime(device, PARTS),
     getState: () => phone.runtime.store.getState(),
-    advance: (durationMs: number) => advanceClock(clock, durationMs),
+    advanceClock: (durationMs: number) => advanceClock(clock, durationMs),
     listActions: (type: string) => system.appliedActions.filter(frame => frame.type === type),
     listSounds: () => device.alarmPlayer.playedSounds.map(sound => 'name' in sound && sound.name),
     /** Until this is called, the status request fails and the phone relies on action results. */
@@ -94,7 +94,7 @@ export async function startWorkerPhone() {
       clock.shiftWallClock(downtimeMs);
       system.clockShiftMs += downtimeMs;
       phone.runtime = await startRuntime(device, PARTS);
-      await phone.advance(1);
+      await phone.advanceClock(1);
     },
     async stop() {
       phone.runtime.stop();

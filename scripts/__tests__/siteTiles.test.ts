@@ -22,13 +22,19 @@ async function buildRoad(coordinates: number[][], { name = 'Main Street', maxZoo
   return buildSiteTiles({ inputPath, outputDirectory, maxZoom, attribution: 'Site survey' });
 }
 
-it('draws a road into its Web Mercator tile and describes the tileset', async () => {
+it('draws a road into its Web Mercator tile', async () => {
   // prettier-ignore
   const tileCount = await buildRoad([[0.01, -0.01], [0.02, -0.02]]);
 
   const { channels } = await sharp(join(outputDirectory, 'tiles/12/2048/2048.png')).stats();
   expect(tileCount).toBe(1);
   expect(channels[3]).toMatchObject({ min: 0, max: expect.closeTo(61, -1) });
+});
+
+it('describes the tileset in tileset.js', async () => {
+  // prettier-ignore
+  await buildRoad([[0.01, -0.01], [0.02, -0.02]]);
+
   expect(await readFile(join(outputDirectory, 'tileset.js'), 'utf8')).toContain('"maxZoom":12');
 });
 

@@ -4,84 +4,84 @@ import { setUpTestBed, type TestBed } from '../link';
 const TEN_MINUTES_MS = 600_000;
 const FIVE_HOURS_MS = 18_000_000;
 
-let bed: TestBed;
-setUpTestBed(newBed => (bed = newBed), { isSignedIn: false });
+let testBed: TestBed;
+setUpTestBed(instance => (testBed = instance), { isSignedIn: false });
 
 function getClockErrorMs(): number {
-  const estimateMs = bed.dispatch(getServerNowMs(bed.system.id));
-  return Math.abs(estimateMs - Date.parse(bed.system.getTimestamp()));
+  const estimateMs = testBed.dispatch(getServerNowMs(testBed.system.id));
+  return Math.abs(estimateMs - Date.parse(testBed.system.getTimestamp()));
 }
 
 function getActionTimeErrorMs(): number {
-  const occurredAtMs = Date.parse(bed.state.pendingActions[0]?.frame.occurredAt ?? '');
-  return Math.abs(occurredAtMs - Date.parse(bed.system.getTimestamp()));
+  const occurredAtMs = Date.parse(testBed.state.pendingActions[0]?.frame.occurredAt ?? '');
+  return Math.abs(occurredAtMs - Date.parse(testBed.system.getTimestamp()));
 }
 
 describe.each([TEN_MINUTES_MS, -TEN_MINUTES_MS])('with a phone clock error of %i ms', errorMs => {
   it("derives ages and deadlines from the server's time", async () => {
-    bed.clock.shiftWallClock(errorMs);
-    await bed.signIn();
+    testBed.clock.shiftWallClock(errorMs);
+    await testBed.signIn();
 
     expect(getClockErrorMs()).toBeLessThan(1000);
   });
 
   it("stamps an offline action with the server's time, also after a restart", async () => {
-    bed.clock.shiftWallClock(errorMs);
-    const alarm = bed.system.raiseAlarm();
-    await bed.signIn();
-    Object.values(bed.proxies).forEach(proxy => proxy.setFault('reset'));
-    await bed.restartApp();
-    await bed.acknowledgeAlarm(alarm.id);
+    testBed.clock.shiftWallClock(errorMs);
+    const alarm = testBed.system.raiseAlarm();
+    await testBed.signIn();
+    Object.values(testBed.proxies).forEach(proxy => proxy.setFault('reset'));
+    await testBed.restartApp();
+    await testBed.acknowledgeAlarm(alarm.id);
 
     expect(getActionTimeErrorMs()).toBeLessThan(1000);
   });
 
   it("stamps an action with the server's time after a jump while offline", async () => {
-    const alarm = bed.system.raiseAlarm();
-    await bed.signIn();
-    Object.values(bed.proxies).forEach(proxy => proxy.setFault('reset'));
-    await bed.settle();
-    bed.clock.shiftWallClock(errorMs);
-    await bed.acknowledgeAlarm(alarm.id);
+    const alarm = testBed.system.raiseAlarm();
+    await testBed.signIn();
+    Object.values(testBed.proxies).forEach(proxy => proxy.setFault('reset'));
+    await testBed.flushSockets();
+    testBed.clock.shiftWallClock(errorMs);
+    await testBed.acknowledgeAlarm(alarm.id);
 
     expect(getActionTimeErrorMs()).toBeLessThan(1000);
   });
 
   it('stores the corrected offset while offline, for the next start', async () => {
-    await bed.signIn();
-    Object.values(bed.proxies).forEach(proxy => proxy.setFault('reset'));
-    await bed.settle();
-    bed.clock.shiftWallClock(errorMs);
-    await bed.advanceTime(10_000);
-    await bed.restartApp();
+    await testBed.signIn();
+    Object.values(testBed.proxies).forEach(proxy => proxy.setFault('reset'));
+    await testBed.flushSockets();
+    testBed.clock.shiftWallClock(errorMs);
+    await testBed.advanceTime(10_000);
+    await testBed.restartApp();
 
     expect(getClockErrorMs()).toBeLessThan(1000);
   });
 
   it('keeps its sockets and the order of alarms after a jump', async () => {
-    await bed.signIn();
-    const olderAlarm = bed.system.raiseAlarm();
-    await bed.settle();
-    bed.clock.shiftWallClock(errorMs);
-    await bed.advanceTime(5000);
-    const newerAlarm = bed.system.raiseAlarm();
-    await bed.settle();
+    await testBed.signIn();
+    const olderAlarm = testBed.system.raiseAlarm();
+    await testBed.flushSockets();
+    testBed.clock.shiftWallClock(errorMs);
+    await testBed.advanceTime(5000);
+    const newerAlarm = testBed.system.raiseAlarm();
+    await testBed.flushSockets();
 
     expect(getClockErrorMs()).toBeLessThan(1000);
-    expect(bed.proxies.standby.connectionCount).toBe(1);
-    expect(bed.alarmIds).toEqual([newerAlarm.id, olderAlarm.id]);
+    expect(testBed.proxies.standby.connectionCount).toBe(1);
+    expect(testBed.alarmIds).toEqual([newerAlarm.id, olderAlarm.id]);
   });
 });
 
 it("loses nothing after the server's clock is set back by 5 h", async () => {
-  const firstAlarm = bed.system.raiseAlarm({ priority: 1 });
-  await bed.signIn();
-  bed.runtime.stop();
-  bed.system.clockShiftMs = -FIVE_HOURS_MS;
-  bed.system.updateAlarm(firstAlarm.id, { state: 'escalated' });
-  const secondAlarm = bed.system.raiseAlarm({ priority: 2 });
-  await bed.restartApp();
+  const firstAlarm = testBed.system.raiseAlarm({ priority: 1 });
+  await testBed.signIn();
+  testBed.runtime.stop();
+  testBed.system.clockShiftMs = -FIVE_HOURS_MS;
+  testBed.system.updateAlarm(firstAlarm.id, { state: 'escalated' });
+  const secondAlarm = testBed.system.raiseAlarm({ priority: 2 });
+  await testBed.restartApp();
 
-  expect(bed.alarmIds).toEqual([firstAlarm.id, secondAlarm.id]);
-  expect(bed.getAlarm(firstAlarm.id)?.state).toBe('escalated');
+  expect(testBed.alarmIds).toEqual([firstAlarm.id, secondAlarm.id]);
+  expect(testBed.getAlarm(firstAlarm.id)?.state).toBe('escalated');
 });

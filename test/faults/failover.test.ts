@@ -1,49 +1,60 @@
 import { selectConnectionLog } from '../../src/entities/system';
 import { setUpTestBed, type TestBed } from '../link';
 
-let bed: TestBed;
-setUpTestBed(newBed => (bed = newBed));
+let testBed: TestBed;
+setUpTestBed(instance => (testBed = instance));
 
 async function failAndRestorePrimary() {
-  bed.proxies.primary.setFault('reset');
-  await bed.settle();
-  bed.proxies.primary.setFault(undefined);
-  await bed.advanceUntil(() => bed.getServerStatus('primary')?.state === 'connected');
+  testBed.proxies.primary.setFault('reset');
+  await testBed.flushSockets();
+  testBed.proxies.primary.setFault(undefined);
+  await testBed.advanceUntil(() => testBed.getServerStatus('primary')?.state === 'connected');
 }
 
 it('keeps a socket open to both servers and uses the primary', async () => {
-  await bed.advanceTime(60_000);
+  await testBed.advanceTime(60_000);
 
-  expect(bed.status).toMatchObject({ state: 'online', roleInUse: 'primary', isFailedOver: false });
-  expect([bed.system.primary.socketCount, bed.system.standby.socketCount]).toEqual([1, 1]);
-  expect(bed.proxies.standby.connectionCount).toBe(1);
+  expect(testBed.status).toMatchObject({
+    state: 'online',
+    roleInUse: 'primary',
+    isFailedOver: false,
+  });
+  expect([testBed.system.primary.socketCount, testBed.system.standby.socketCount]).toEqual([1, 1]);
+  expect(testBed.proxies.standby.connectionCount).toBe(1);
 });
 
 it('uses the standby at once when the primary resets the connection', async () => {
-  bed.proxies.primary.setFault('reset');
-  await bed.settle();
+  testBed.proxies.primary.setFault('reset');
+  await testBed.flushSockets();
 
-  expect(bed.status).toMatchObject({ state: 'online', roleInUse: 'standby', isFailedOver: true });
+  expect(testBed.status).toMatchObject({
+    state: 'online',
+    roleInUse: 'standby',
+    isFailedOver: true,
+  });
 });
 
 it('uses the standby after 15 s without a primary heartbeat', async () => {
-  bed.proxies.primary.setFault('blackHole');
+  testBed.proxies.primary.setFault('blackHole');
 
-  expect(await bed.advanceUntil(() => bed.status.roleInUse === 'standby')).toBe(15_000);
+  expect(await testBed.advanceUntil(() => testBed.status.roleInUse === 'standby')).toBe(15_000);
 });
 
 it('delivers an alarm without delay while the primary is frozen', async () => {
-  bed.proxies.primary.setFault('blackHole');
-  const alarm = bed.system.raiseAlarm();
-  await bed.settle();
+  testBed.proxies.primary.setFault('blackHole');
+  const alarm = testBed.system.raiseAlarm();
+  await testBed.flushSockets();
 
-  expect(bed.alarmIds).toEqual([alarm.id]);
+  expect(testBed.alarmIds).toEqual([alarm.id]);
 });
 
 it('returns to the primary after it has been connected for 60 s', async () => {
   await failAndRestorePrimary();
 
-  const elapsedMs = await bed.advanceUntil(() => bed.status.roleInUse === 'primary', 70_000);
+  const elapsedMs = await testBed.advanceUntil(
+    () => testBed.status.roleInUse === 'primary',
+    70_000,
+  );
 
   expect(elapsedMs).toBe(60_000);
 });
@@ -51,54 +62,70 @@ it('returns to the primary after it has been connected for 60 s', async () => {
 it('stays on the standby while the primary flaps', async () => {
   for (let flapIndex = 0; flapIndex < 3; flapIndex += 1) {
     await failAndRestorePrimary();
-    await bed.advanceTime(59_000);
+    await testBed.advanceTime(59_000);
   }
 
-  const eventTypes = selectConnectionLog(bed.state).map(entry => entry.event.type);
+  const eventTypes = selectConnectionLog(testBed.state).map(entry => entry.event.type);
   expect(eventTypes).not.toContain('returnedToPrimary');
-  expect(bed.status.roleInUse).toBe('standby');
+  expect(testBed.status.roleInUse).toBe('standby');
 });
 
 it('returns to the primary at once when the standby fails', async () => {
   await failAndRestorePrimary();
-  bed.proxies.standby.setFault('reset');
-  await bed.settle();
+  testBed.proxies.standby.setFault('reset');
+  await testBed.flushSockets();
 
-  expect(bed.status).toMatchObject({ roleInUse: 'primary', isFailedOver: false });
+  expect(testBed.status).toMatchObject({ roleInUse: 'primary', isFailedOver: false });
 });
 
 it('does not count a standby that synchronises first as a failover', async () => {
-  bed.proxies.primary.shape = { latencyMs: 100 };
-  await bed.restartApp();
-  expect(bed.status.roleInUse).toBe('standby');
+  testBed.proxies.primary.shape = { latencyMs: 100 };
+  await testBed.restartApp();
+  expect(testBed.status.roleInUse).toBe('standby');
 
-  await bed.advanceUntil(() => bed.getServerStatus('primary')?.state === 'connected');
+  await testBed.advanceUntil(() => testBed.getServerStatus('primary')?.state === 'connected');
 
-  expect(bed.status.roleInUse).toBe('primary');
+  expect(testBed.status.roleInUse).toBe('primary');
 });
 
-it('is offline with its cached alarms while both servers are down, and recovers within 10 s', async () => {
-  const cachedAlarm = bed.system.raiseAlarm({ priority: 1 });
-  await bed.settle();
-  Object.values(bed.proxies).forEach(proxy => proxy.setFault('reset'));
-  await bed.advanceTime(120_000);
-  expect(bed.status).toMatchObject({ state: 'offline', problem: 'unreachable' });
-  expect(bed.alarmIds).toEqual([cachedAlarm.id]);
+async function stopBothServersFor(durationMs: number) {
+  Object.values(testBed.proxies).forEach(proxy => proxy.setFault('reset'));
+  await testBed.advanceTime(durationMs);
+}
 
-  const missedAlarm = bed.system.raiseAlarm({ priority: 2 });
-  bed.proxies.standby.setFault(undefined);
+it('is offline with its cached alarms while both servers are down', async () => {
+  const cachedAlarm = testBed.system.raiseAlarm();
+  await testBed.flushSockets();
 
-  expect(await bed.advanceUntil(() => bed.status.state === 'online')).toBeLessThanOrEqual(10_000);
-  expect(bed.alarmIds).toEqual([cachedAlarm.id, missedAlarm.id]);
+  await stopBothServersFor(120_000);
+
+  expect(testBed.status).toMatchObject({ state: 'offline', problem: 'unreachable' });
+  expect(testBed.alarmIds).toEqual([cachedAlarm.id]);
+});
+
+it('catches up within 10 s after both servers were down', async () => {
+  const cachedAlarm = testBed.system.raiseAlarm({ priority: 1 });
+  await testBed.flushSockets();
+  await stopBothServersFor(120_000);
+  const missedAlarm = testBed.system.raiseAlarm({ priority: 2 });
+
+  testBed.proxies.standby.setFault(undefined);
+
+  expect(await testBed.advanceUntil(() => testBed.status.state === 'online')).toBeLessThanOrEqual(
+    10_000,
+  );
+  expect(testBed.alarmIds).toEqual([cachedAlarm.id, missedAlarm.id]);
 });
 
 it('reads through the standby when the primary does not answer a request', async () => {
-  const alarm = bed.system.raiseAlarm();
-  bed.proxies.primary.setFault('noUpgrade');
+  const alarm = testBed.system.raiseAlarm();
+  testBed.proxies.primary.setFault('noUpgrade');
 
   const path = { id: alarm.id };
-  const response = bed.runtime.services.api.request(bed.system.id, 'get', '/alarms/{id}', { path });
-  await bed.advanceTime(10_000);
+  const response = testBed.runtime.services.api.request(testBed.system.id, 'get', '/alarms/{id}', {
+    path,
+  });
+  await testBed.advanceTime(10_000);
 
   await expect(response).resolves.toMatchObject({ id: alarm.id });
 });
@@ -106,5 +133,5 @@ it('reads through the standby when the primary does not answer a request', async
 it('bounds the connection log', async () => {
   for (let flapIndex = 0; flapIndex < 30; flapIndex += 1) await failAndRestorePrimary();
 
-  expect(selectConnectionLog(bed.state)).toHaveLength(50);
+  expect(selectConnectionLog(testBed.state)).toHaveLength(50);
 });

@@ -48,7 +48,7 @@ type Step = typeof stepArbitrary extends fc.Arbitrary<infer Value> ? Value : nev
 const getRoundKey = (alarm: ApiSchemas['Alarm']) => `${alarm.id}:${alarm.signalRound}`;
 
 class Scenario {
-  readonly bed = new TestBed();
+  readonly testBed = new TestBed();
   readonly queuedFrames: ActionFrame[] = [];
   /** The alarm rounds that each run of the app signalled. */
   readonly signalledKeysByRun: string[][] = [];
@@ -56,21 +56,23 @@ class Scenario {
   readonly answeredKeysByRun: string[][] = [[]];
 
   listActiveServerAlarms() {
-    return [...this.bed.system.alarms.values()].filter(alarm => alarm.state !== 'cleared');
+    return [...this.testBed.system.alarms.values()].filter(alarm => alarm.state !== 'cleared');
   }
 
   finishRun(): void {
-    const arrivals = this.bed.actions.splice(0).filter(alarmsArrived.match);
+    const arrivals = this.testBed.actions.splice(0).filter(alarmsArrived.match);
     this.signalledKeysByRun.push(arrivals.flatMap(({ payload }) => payload.map(getRoundKey)));
   }
 
   async queueAction(input: ActionInput): Promise<void> {
-    this.queuedFrames.push(await this.bed.dispatch(enqueueAction(this.bed.system.id, input)));
+    this.queuedFrames.push(
+      await this.testBed.dispatch(enqueueAction(this.testBed.system.id, input)),
+    );
   }
 
   async runStep(step: Step): Promise<unknown> {
-    const { bed } = this;
-    const { system, proxies } = bed;
+    const { testBed } = this;
+    const { system, proxies } = testBed;
     switch (step.type) {
       case 'raiseAlarm':
         return system.raiseAlarm({ priority: step.value });
@@ -85,7 +87,7 @@ class Scenario {
         return system.updateAlarm(alarm.id, { signalRound, state: 'new', ownResponse: undefined });
       }
       case 'respond': {
-        const alarms = selectActiveAlarms(bed.state);
+        const alarms = selectActiveAlarms(testBed.state);
         const alarm = alarms[step.value[0] % alarms.length];
         if (!alarm) return;
         return this.queueAction({
@@ -104,42 +106,42 @@ class Scenario {
         return system[step.value].dropFrames(frame => frame.type === 'action.result');
       case 'setNetwork':
         Object.values(proxies).forEach(proxy => proxy.stallConnections());
-        return bed.device.network.setState(step.value);
+        return testBed.device.network.setState(step.value);
       case 'shiftClock':
-        return bed.clock.shiftWallClock(step.value);
+        return testBed.clock.shiftWallClock(step.value);
       case 'restartApp': {
         this.finishRun();
-        const answeredAlarms = selectActiveAlarms(bed.state).filter(alarm => alarm.ownResponse);
+        const answeredAlarms = selectActiveAlarms(testBed.state).filter(alarm => alarm.ownResponse);
         this.answeredKeysByRun.push(answeredAlarms.map(getRoundKey));
-        return bed.restartApp();
+        return testBed.restartApp();
       }
       case 'advanceTime':
-        return bed.advanceTime(step.value);
+        return testBed.advanceTime(step.value);
     }
   }
 
   /** Ends every fault without telling the app, which must recover by itself. */
-  async recover(): Promise<void> {
-    const { bed } = this;
-    Object.values(bed.proxies).forEach(proxy => proxy.setFault(undefined));
-    [bed.system.primary, bed.system.standby].forEach(server => server.clearFaults());
-    if (bed.status.problem === 'noNetwork') bed.device.network.setState(WIFI_STATE);
-    await bed.advanceTime(16_000);
-    await bed.advanceUntil(
-      () => bed.status.state === 'online' && bed.state.pendingActions.length === 0,
+  async endFaults(): Promise<void> {
+    const { testBed } = this;
+    Object.values(testBed.proxies).forEach(proxy => proxy.setFault(undefined));
+    [testBed.system.primary, testBed.system.standby].forEach(server => server.clearFaults());
+    if (testBed.status.problem === 'noNetwork') testBed.device.network.setState(WIFI_STATE);
+    await testBed.advanceTime(16_000);
+    await testBed.advanceUntil(
+      () => testBed.status.state === 'online' && testBed.state.pendingActions.length === 0,
       180_000,
     );
-    await bed.advanceTime(2000);
+    await testBed.advanceTime(2000);
     this.finishRun();
   }
 }
 
 function expectInvariants(scenario: Scenario): void {
-  const { bed, queuedFrames, signalledKeysByRun, answeredKeysByRun } = scenario;
+  const { testBed, queuedFrames, signalledKeysByRun, answeredKeysByRun } = scenario;
   const serverAlarms = scenario.listActiveServerAlarms();
   const indexById = (alarms: ApiSchemas['Alarm'][]) =>
     Object.fromEntries(alarms.map(alarm => [alarm.id, alarm]));
-  const appAlarms = selectActiveAlarms(bed.state).map(
+  const appAlarms = selectActiveAlarms(testBed.state).map(
     ({ systemId, receivedAt, isPendingSync, pendingActionType, ...record }) => record,
   );
   expect(indexById(appAlarms)).toEqual(indexById(serverAlarms));
@@ -152,12 +154,12 @@ function expectInvariants(scenario: Scenario): void {
     expect(keys.filter(key => answeredKeysByRun[runIndex].includes(key))).toEqual([]);
   });
 
-  const { appliedActions } = bed.system;
+  const { appliedActions } = testBed.system;
   const isEmergency = (frame: ActionFrame) => frame.type === 'emergency';
   const isResponse = (frame: ActionFrame) => !isEmergency(frame);
   expect(appliedActions.filter(isResponse)).toEqual(queuedFrames.filter(isResponse));
   expect(appliedActions.filter(isEmergency)).toEqual(queuedFrames.filter(isEmergency));
-  expect(bed.device.crashReporter.errors).toEqual([]);
+  expect(testBed.device.crashReporter.errors).toEqual([]);
 }
 
 it(
@@ -166,17 +168,17 @@ it(
     const steps = fc.array(stepArbitrary, { minLength: 20, maxLength: 60, size: 'max' });
     const property = fc.asyncProperty(steps, async scenarioSteps => {
       const scenario = new Scenario();
-      await scenario.bed.start();
+      await scenario.testBed.start();
       try {
-        await scenario.bed.signIn();
+        await scenario.testBed.signIn();
         for (const step of scenarioSteps) {
           await scenario.runStep(step);
-          await scenario.bed.settle();
+          await scenario.testBed.flushSockets();
         }
-        await scenario.recover();
+        await scenario.endFaults();
         expectInvariants(scenario);
       } finally {
-        await scenario.bed.stop();
+        await scenario.testBed.stop();
       }
     });
 

@@ -16,7 +16,7 @@ import { startLinkRuntime, type LinkRuntime } from './startLinkRuntime';
 
 const TIME_STEP_MS = 100;
 /** Enough event-loop iterations for a connection, an upgrade and a sync through a proxy. */
-const SETTLE_ITERATION_COUNT = 24;
+const FLUSH_ITERATION_COUNT = 24;
 
 export interface ProxiedSystem {
   system: StandInSystem;
@@ -109,7 +109,7 @@ export class TestBed {
 
   async signIn(system = this.system): Promise<void> {
     await signInToStandIn(this.runtime, system);
-    await this.settle();
+    await this.flushSockets();
   }
 
   async startApp(): Promise<void> {
@@ -120,7 +120,7 @@ export class TestBed {
   async restartApp(): Promise<void> {
     this.runtime.stop();
     await this.startApp();
-    await this.settle();
+    await this.flushSockets();
   }
 
   getServerStatus(role: ServerRole) {
@@ -133,31 +133,31 @@ export class TestBed {
 
   async acknowledgeAlarm(alarmId: string): Promise<void> {
     await this.dispatch(respondToAlarm({ systemId: this.system.id, alarmId, type: 'ack' }));
-    await this.settle();
+    await this.flushSockets();
   }
 
   /** Delivers what is in flight on loopback, without moving the clock. */
-  async settle(): Promise<void> {
-    for (let index = 0; index < SETTLE_ITERATION_COUNT; index += 1) await yieldToEventLoop();
+  async flushSockets(): Promise<void> {
+    for (let index = 0; index < FLUSH_ITERATION_COUNT; index += 1) await yieldToEventLoop();
   }
 
   async advanceTime(durationMs: number): Promise<void> {
-    await this.settle();
+    await this.flushSockets();
     for (let remainingMs = durationMs; remainingMs > 0; remainingMs -= TIME_STEP_MS) {
       this.clock.advance(Math.min(TIME_STEP_MS, remainingMs));
-      await this.settle();
+      await this.flushSockets();
     }
   }
 
   /** Returns the time on the manual clock that passed until `condition` held. */
   async advanceUntil(condition: () => unknown, timeoutMs = 60_000): Promise<number> {
-    await this.settle();
+    await this.flushSockets();
     let elapsedMs = 0;
     for (; !condition(); elapsedMs += TIME_STEP_MS) {
       if (elapsedMs >= timeoutMs)
         throw new Error(`Still false after ${timeoutMs} ms: ${condition}`);
       this.clock.advance(TIME_STEP_MS);
-      await this.settle();
+      await this.flushSockets();
     }
     return elapsedMs;
   }

@@ -8,13 +8,13 @@ const STEP_MS = 5000;
 const PACKET_HEADER_BYTE_COUNT = 72;
 
 /** Puts each of the system's servers behind TLS, with a proxy on the encrypted part. */
-export async function routeThroughTls(bed: TestBed): Promise<FaultProxy[]> {
+export async function routeThroughTls(testBed: TestBed): Promise<FaultProxy[]> {
   const proxies: FaultProxy[] = [];
-  for (const server of bed.system.profile.servers) {
-    const terminator = await startTlsTerminator(bed.system[server.role].url);
-    const proxy = await bed.addProxy(terminator.url);
+  for (const server of testBed.system.profile.servers) {
+    const terminator = await startTlsTerminator(testBed.system[server.role].url);
+    const proxy = await testBed.addProxy(terminator.url);
     const relay = await startTlsClientRelay(proxy.url, terminator.certificate);
-    bed.resources.push(terminator, relay);
+    testBed.resources.push(terminator, relay);
     server.url = relay.url;
     proxies.push(proxy);
   }
@@ -25,17 +25,17 @@ export async function routeThroughTls(bed: TestBed): Promise<FaultProxy[]> {
  * Measures one idle hour on the manual clock. TLS bytes are counted on the wire. Packet headers are
  * calculated for the worst case, in which each packet gets an acknowledgement of its own.
  */
-export async function measureIdleTraffic(bed: TestBed) {
-  const proxies = await routeThroughTls(bed);
-  await bed.signIn();
-  await bed.advanceUntil(() =>
-    bed.status.servers.every(server => server.roundTripMs !== undefined),
+export async function measureIdleTraffic(testBed: TestBed) {
+  const proxies = await routeThroughTls(testBed);
+  await testBed.signIn();
+  await testBed.advanceUntil(() =>
+    testBed.status.servers.every(server => server.roundTripMs !== undefined),
   );
   proxies.forEach(proxy => proxy.chunkSizes.splice(0));
 
   for (let elapsedMs = 0; elapsedMs < HOUR_MS; elapsedMs += STEP_MS) {
-    bed.clock.advance(STEP_MS);
-    await bed.settle();
+    testBed.clock.advance(STEP_MS);
+    await testBed.flushSockets();
   }
   const chunkSizes = proxies.flatMap(proxy => proxy.chunkSizes);
   const tlsByteCount = chunkSizes.reduce((sum, size) => sum + size, 0);

@@ -1,18 +1,21 @@
 import { TestBed } from './TestBed';
 
 /** Gives each test a new `TestBed`, and fails a test that leaves a reported error unexamined. */
-export function setUpTestBed(onCreated: (bed: TestBed) => void, { isSignedIn = true } = {}): void {
-  let bed: TestBed;
+export function setUpTestBed(
+  onCreated: (testBed: TestBed) => void,
+  { isSignedIn = true } = {},
+): void {
+  let testBed: TestBed;
 
   beforeEach(async () => {
-    bed = new TestBed();
-    onCreated(bed);
-    await bed.start();
-    if (isSignedIn) await bed.signIn();
+    testBed = new TestBed();
+    onCreated(testBed);
+    await testBed.start();
+    if (isSignedIn) await testBed.signIn();
   });
 
   afterEach(async () => {
-    await bed.stop();
-    expect(bed.device.crashReporter.errors).toEqual([]);
+    await testBed.stop();
+    expect(testBed.device.crashReporter.errors).toEqual([]);
   });
 }

@@ -75,8 +75,11 @@ it('the alarm player uses the alarm stream', () => {
   expect(usages).toEqual(['USAGE_ALARM']);
 });
 
-it('sounds are addressed by name, and a release build keeps them', () => {
+it('addresses sounds by name', () => {
   expect(KOTLIN_PATHS.map(readProjectFile).join('\n')).not.toContain('R.raw.');
+});
+
+it('does not shrink resources, which would remove the sounds from a release build', () => {
   expect(findInFiles(['android/app/build.gradle'], /shrinkResources (\w+)/g)).toEqual(['false']);
 });
 

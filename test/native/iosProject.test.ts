@@ -32,7 +32,7 @@ const project = xcode
   .project(join(PROJECT_DIRECTORY, 'ios/Klaxa.xcodeproj/project.pbxproj'))
   .parseSync();
 const { objects } = project.hash.project;
-const unquote = (value = '') => value.replaceAll('"', '');
+const removeQuotes = (value = '') => value.replaceAll('"', '');
 
 /** The paths of the files that the Resources phase copies, relative to the repository. */
 function listBundledPaths(): string[] {
@@ -42,7 +42,7 @@ function listBundledPaths(): string[] {
     // A localised resource refers to a variant group, not to a file.
     const file = objects.PBXFileReference[fileId];
     const group = groups.find(({ children }) => children.some(child => child.value === fileId));
-    return file ? join('ios', unquote(group.path), unquote(file.path)) : [];
+    return file ? join('ios', removeQuotes(group.path), removeQuotes(file.path)) : [];
   });
 }
 
@@ -67,7 +67,7 @@ it.each([
 it('compiles each source file', () => {
   const compiledPaths = project.pbxSourcesBuildPhaseObj().files.map(({ value: buildFileId }) => {
     const { fileRef } = objects.PBXBuildFile[buildFileId];
-    return join('ios', unquote(objects.PBXFileReference[fileRef].path));
+    return join('ios', removeQuotes(objects.PBXFileReference[fileRef].path));
   });
 
   expect(compiledPaths.sort()).toEqual(listProjectFiles('ios/Klaxa', /\.(swift|mm)$/).sort());

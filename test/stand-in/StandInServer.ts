@@ -76,7 +76,7 @@ export class StandInServer {
     this.dropFilter = filter;
   }
 
-  /** Holds back matching frames, in both directions. Other frames overtake them. */
+  /** Delays matching frames, in both directions. Other frames are not delayed. */
   delayFrames(durationMs: number, filter: FrameFilter = () => true): void {
     this.delay = { durationMs, filter };
   }

@@ -68,10 +68,13 @@ it("reports the platform's captive portal detection", async () => {
   expect(monitor.getState().isCaptivePortal).toBe(true);
 });
 
-it('lets the Android app request a Wi-Fi and trust a CA that the user installed', () => {
-  const readSource = (path: string) => readFileSync(`android/app/src/main/${path}`, 'utf8');
+const readSource = (path: string) => readFileSync(`android/app/src/main/${path}`, 'utf8');
 
+it('lets the Android app request a Wi-Fi', () => {
   expect(readSource('AndroidManifest.xml')).toContain('permission.CHANGE_NETWORK_STATE');
+});
+
+it('lets the Android app trust a CA that the user installed', () => {
   expect(readSource('AndroidManifest.xml')).toContain('"@xml/network_security_config"');
   expect(readSource('res/xml/network_security_config.xml')).toContain(
     '<certificates src="user" />',

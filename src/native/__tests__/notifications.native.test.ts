@@ -59,7 +59,7 @@ it('renames its existing channels and keeps their importance', async () => {
   ]);
 });
 
-it('does not let a cancel overtake the post before it', async () => {
+it('runs a cancel only after the preceding post', async () => {
   const presenter = createPresenter();
   const cancel = jest.spyOn(notifee, 'cancelNotification');
 

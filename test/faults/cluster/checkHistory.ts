@@ -34,7 +34,7 @@ async function checkActions(history: History, postgres: PostgresPair) {
   for (const { username, frame } of history.actions) {
     const name = `${frame.type} ${frame.actionId} of ${username}`;
     const result = history.resultsByActionId.get(frame.actionId);
-    // A second emergency overtakes the cancellation of the first, which is then refused.
+    // A second emergency arrives before the cancellation of the first, which is then refused.
     if (result?.status !== 'applied' && result?.code !== 'laterEmergency') {
       countViolations.push(`${name} has the result ${result?.code ?? 'none'}`);
     }

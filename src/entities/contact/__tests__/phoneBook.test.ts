@@ -66,7 +66,7 @@ describe('buildPhoneBook', () => {
     expect(listNumbers(phoneBook)).toEqual([['4127', '0171 3920011']]);
   });
 
-  it('keeps two people with the same name apart', () => {
+  it('does not merge contacts that share only their name', () => {
     expect(
       createPhoneBook([createDeviceContact('Ana Costa', '0171 3920011')], [ENTRIES[0]]),
     ).toHaveLength(2);

@@ -75,7 +75,7 @@ it('retries 3 times with the same id, then fails until a manual retry', async ()
 
   for (const [index, delayMs] of RETRY_DELAYS_MS.entries()) {
     await waitUntil(() => getUpload().failureCount === index + 1);
-    await phone.advance(delayMs);
+    await phone.advanceClock(delayMs);
   }
   await waitForState('failed');
   expect(requestBodies).toEqual(Array(4).fill(expect.stringContaining(getUpload().id)));
@@ -98,7 +98,7 @@ it('fails at once, with a notification, when the server refuses the file', async
 it('uses no retry while offline, and sends after a restart', async () => {
   await phone.setOnline(false);
   await addPhoto();
-  await phone.advance(120_000);
+  await phone.advanceClock(120_000);
   await phone.restart();
 
   await phone.setOnline(true);
@@ -117,7 +117,7 @@ it('uses no retry when the server is unreachable but the socket is still open', 
   expect(getUpload().failureCount).toBe(0);
 });
 
-it('gives way to an action during a transfer, without using a retry', async () => {
+it('is pre-empted by an action during a transfer, without using a retry', async () => {
   answerUploads(() => new Promise(() => undefined));
   await addPhoto();
   await waitUntil(() => requestBodies.length === 1);
@@ -129,7 +129,7 @@ it('gives way to an action during a transfer, without using a retry', async () =
 
   await waitUntil(() => phone.getState().pendingActions.length === 0);
   await waitForState('pending');
-  await phone.advance(2000);
+  await phone.advanceClock(2000);
   await waitForState('done');
   expect(getUpload().failureCount).toBe(0);
 });

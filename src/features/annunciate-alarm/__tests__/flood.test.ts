@@ -20,7 +20,7 @@ async function raiseFlood(count: number, priority = 2) {
 
 it('gives a flood one sound, one notification and one incoming screen', async () => {
   await raiseFlood(50);
-  await phone.advance(0);
+  await phone.advanceClock(0);
 
   expect(phone.listSounds()).toHaveLength(1);
   expect(phone.listNotifications()).toMatchObject([

@@ -62,7 +62,7 @@ it('cancels a stale notification of an earlier process, and leaves those of othe
   await phone.device.notifications.post({ ...notification, id: 'task:system:id' });
 
   await phone.restart();
-  await phone.advance(0);
+  await phone.advanceClock(0);
 
   expect(phone.listNotifications().map(({ id }) => id)).toEqual(['task:system:id']);
 });
@@ -91,7 +91,7 @@ it('combines the receipts that follow within the interval into one frame', async
     phone.system.primary.receivedFrames.filter(frame => frame.type === 'receipt');
   const alarms = [await phone.raiseAlarm(), await phone.raiseAlarm(), await phone.raiseAlarm()];
 
-  await phone.advance(RECEIPT_INTERVAL_MS);
+  await phone.advanceClock(RECEIPT_INTERVAL_MS);
   await waitUntil(() => listReceipts().length >= 2);
 
   expect(listReceipts().map(frame => frame.alarmIds)).toEqual([

@@ -22,7 +22,7 @@ const waitUntilOnline = () =>
 it('speaks the type and the location after the sound, but not the message', async () => {
   await phone.raiseAlarm({ message: 'Mrs Meier has fallen', location: 'Room 104' });
 
-  await phone.advance(3000);
+  await phone.advanceClock(3000);
 
   expect(phone.device.alarmPlayer.spokenTexts).toEqual(['Nurse call. Room 104']);
 });
@@ -58,9 +58,9 @@ it('resumes when the silence ends', async () => {
   await phone.raiseAlarm(FIRE);
   phone.runtime.dispatch(silenceAlarms());
 
-  await phone.advance(SILENCE_DURATION_MS - 1);
+  await phone.advanceClock(SILENCE_DURATION_MS - 1);
   expect(phone.listSounds()).toEqual(['fire']);
-  await phone.advance(1);
+  await phone.advanceClock(1);
 
   expect(phone.listSounds()).toEqual(['fire', 'fire']);
 });
@@ -86,7 +86,7 @@ it('sounds a new round during the silence', async () => {
 it('sounds a burst of information alarms once', async () => {
   for (let index = 0; index < 3; index++) await phone.raiseAlarm(INFORMATION);
 
-  await phone.advance(60_000);
+  await phone.advanceClock(60_000);
 
   expect(phone.listSounds()).toEqual(['information']);
 });
@@ -129,7 +129,7 @@ it('plays one tone for each further alarm during a conference', async () => {
 
   await phone.raiseAlarm(FIRE);
   await phone.raiseAlarm(FIRE);
-  await phone.advance(20_000);
+  await phone.advanceClock(20_000);
 
   expect(phone.device.alarmPlayer.playedTones).toEqual(['attention', 'attention']);
 });
@@ -180,21 +180,21 @@ it('the sound continues after its notification is dismissed', async () => {
 
   phone.device.notifications.posted.clear();
   phone.device.appLifecycle.setForeground(true);
-  await phone.advance(10_000);
+  await phone.advanceClock(10_000);
 
   expect(phone.listSounds().length).toBeGreaterThan(2);
 });
 
 it('an acknowledgement at 59 s ends the sound, also with no server', async () => {
   const { id } = await phone.raiseAlarm();
-  await phone.advance(59_000);
+  await phone.advanceClock(59_000);
   await phone.system.stop();
 
   await phone.runtime.dispatch(
     respondToAlarm({ systemId: phone.system.id, alarmId: id, type: 'ack' }),
   );
   const soundCount = phone.listSounds().length;
-  await phone.advance(20_000);
+  await phone.advanceClock(20_000);
 
   expect(phone.listSounds()).toHaveLength(soundCount);
 });

@@ -148,8 +148,9 @@ describe('listener', () => {
 });
 
 describe('parent', () => {
-  const pair = (code = '123456') => phone.runtime.dispatch(pairWithListener(phone.system.id, code));
-  const advance = (durationMs: number) => advanceClock(phone.device.clock, durationMs);
+  const pairParent = (code = '123456') =>
+    phone.runtime.dispatch(pairWithListener(phone.system.id, code));
+  const advanceTime = (durationMs: number) => advanceClock(phone.device.clock, durationMs);
   const getSoundCount = () => phone.device.alarmPlayer.playedSounds.length;
 
   async function sendUpdate(changes: Partial<BabyMonitor> = {}) {
@@ -167,45 +168,45 @@ describe('parent', () => {
         return { body: MONITOR };
       });
 
-      await pair(code);
+      await pairParent(code);
 
       expect(bodies).toEqual(['{"code":"123456"}']);
     },
   );
 
   it('sounds from 30 s after the last update until it is silenced', async () => {
-    await pair();
-    await advance(10_000);
+    await pairParent();
+    await advanceTime(10_000);
     await sendUpdate();
 
-    await advance(29_500);
+    await advanceTime(29_500);
     expect(getSoundCount()).toBe(0);
-    await advance(20_000);
+    await advanceTime(20_000);
     const soundCount = getSoundCount();
     expect(soundCount).toBeGreaterThan(2);
 
     phone.runtime.dispatch(parentConnectionChanged('lostSilenced'));
-    await advance(60_000);
+    await advanceTime(60_000);
     expect(getSoundCount()).toBe(soundCount);
   });
 
   it("leaves a disconnected listener to the server's alarm", async () => {
-    await pair();
+    await pairParent();
     await sendUpdate({ state: 'disconnected' });
 
-    await advance(90_000);
+    await advanceTime(90_000);
 
     expect([getSoundCount(), phone.device.notifications.posted.size]).toEqual([0, 0]);
   });
 
   it('sounds after a restart with no connection', async () => {
-    await pair();
+    await pairParent();
     phone.runtime.stop();
     phone.device.network.setState(OFFLINE_STATE);
     await phone.system.stop();
     phone.runtime = await startRuntime(phone.device, PARTS);
 
-    await advance(30_000);
+    await advanceTime(30_000);
 
     expect(getSoundCount()).toBe(1);
   });

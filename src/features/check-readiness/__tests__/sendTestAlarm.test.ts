@@ -26,7 +26,7 @@ it('does not count the HTTP response as delivery', async () => {
 
   void phone.runtime.dispatch(sendTestAlarm(phone.system.id)).then(onResult);
   await waitUntil(async () => {
-    await phone.advance(100);
+    await phone.advanceClock(100);
     return onResult.mock.calls.length > 0;
   });
 

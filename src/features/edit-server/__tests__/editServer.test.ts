@@ -2,26 +2,26 @@ import { setUpTestBed, type TestBed } from '../../../../test/link';
 import { listServers } from '../../../entities/system';
 import { deleteServer, restoreServer, saveServer, serverFormSchema } from '..';
 
-let bed: TestBed;
-setUpTestBed(newBed => (bed = newBed));
+let testBed: TestBed;
+setUpTestBed(instance => (testBed = instance));
 
 async function saveStandby(addresses: { url: string; externalUrl?: string }) {
   const server = { name: 'Standby', role: 'standby', ...addresses } as const;
-  const result = await bed.dispatch(saveServer(bed.storedSystem, server));
-  await bed.settle();
+  const result = await testBed.dispatch(saveServer(testBed.storedSystem, server));
+  await testBed.flushSockets();
   return result;
 }
 
 it("connects to an edited address and keeps the other server's socket", async () => {
-  const { connectionCount } = bed.proxies.primary;
-  await saveStandby({ url: bed.system.standby.url });
+  const { connectionCount } = testBed.proxies.primary;
+  await saveStandby({ url: testBed.system.standby.url });
 
-  expect(bed.getServerStatus('standby')?.url).toBe(bed.system.standby.url);
-  expect(bed.proxies.primary.connectionCount).toBe(connectionCount);
+  expect(testBed.getServerStatus('standby')?.url).toBe(testBed.system.standby.url);
+  expect(testBed.proxies.primary.connectionCount).toBe(connectionCount);
 });
 
 it('refuses a standby from another system and sends it no token', async () => {
-  const { system: otherSystem } = await bed.addSystem();
+  const { system: otherSystem } = await testBed.addSystem();
 
   expect(await saveStandby({ url: otherSystem.standby.url })).toEqual({
     isSaved: false,
@@ -31,35 +31,35 @@ it('refuses a standby from another system and sends it no token', async () => {
 });
 
 it("refuses the primary's address for the standby", async () => {
-  expect(await saveStandby({ url: bed.proxies.primary.url })).toMatchObject({
+  expect(await saveStandby({ url: testBed.proxies.primary.url })).toMatchObject({
     checks: { url: { problem: 'duplicate' } },
   });
 });
 
 it('adds an external address while the on-site one is unreachable', async () => {
-  bed.proxies.standby.setFault('reset');
-  await saveStandby({ url: bed.proxies.standby.url, externalUrl: bed.system.standby.url });
-  await bed.advanceTime(1000);
+  testBed.proxies.standby.setFault('reset');
+  await saveStandby({ url: testBed.proxies.standby.url, externalUrl: testBed.system.standby.url });
+  await testBed.advanceTime(1000);
 
-  expect(bed.getServerStatus('standby')?.url).toBe(bed.system.standby.url);
+  expect(testBed.getServerStatus('standby')?.url).toBe(testBed.system.standby.url);
 });
 
 it('keeps a server deleted across a restart, until it is restored', async () => {
-  bed.dispatch(deleteServer(bed.storedSystem, 'standby'));
-  await bed.restartApp();
-  expect(listServers(bed.storedSystem)).toMatchObject([{ role: 'primary' }]);
-  expect(bed.system.standby.socketCount).toBe(0);
+  testBed.dispatch(deleteServer(testBed.storedSystem, 'standby'));
+  await testBed.restartApp();
+  expect(listServers(testBed.storedSystem)).toMatchObject([{ role: 'primary' }]);
+  expect(testBed.system.standby.socketCount).toBe(0);
 
-  bed.dispatch(restoreServer(bed.storedSystem, 'standby'));
-  await bed.settle();
+  testBed.dispatch(restoreServer(testBed.storedSystem, 'standby'));
+  await testBed.flushSockets();
 
-  expect(bed.getServerStatus('standby')?.state).toBe('connected');
+  expect(testBed.getServerStatus('standby')?.state).toBe('connected');
 });
 
 it('refuses to delete the only server', () => {
-  bed.dispatch(deleteServer(bed.storedSystem, 'standby'));
+  testBed.dispatch(deleteServer(testBed.storedSystem, 'standby'));
 
-  expect(() => deleteServer(bed.storedSystem, 'primary')).toThrow('only server');
+  expect(() => deleteServer(testBed.storedSystem, 'primary')).toThrow('only server');
 });
 
 it('normalises the addresses of the form', () => {

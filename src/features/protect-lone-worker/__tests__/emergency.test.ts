@@ -36,7 +36,7 @@ describe('on a phone', () => {
     ]);
 
     phone.device.location.setScenario(LOCATION_SCENARIOS.outdoors);
-    await phone.advance(10_000);
+    await phone.advanceClock(10_000);
 
     await waitUntil(() => phone.reports.at(-1)?.fix);
     expect(phone.reports.at(-1)).toMatchObject({
@@ -57,7 +57,7 @@ describe('on a phone', () => {
   it("sends the notification's SOS ahead of the queue", async () => {
     await phone.goOffline();
     await phone.runtime.dispatch(startMonitoring());
-    await phone.advance(1);
+    await phone.advanceClock(1);
 
     await phone.device.notifications.press(NOTIFICATION_IDS.status, 'sos');
     await phone.goOnline();
@@ -83,7 +83,7 @@ describe('on a phone', () => {
     await waitUntil(() => phone.reports.at(-1)?.fix);
 
     phone.setServerStatus({});
-    await phone.advance(2000);
+    await phone.advanceClock(2000);
 
     await waitUntil(() => !selectEmergency(phone.getState()));
     expect(selectLoneWorker(phone.getState())).toMatchObject({ outcome: 'resolved' });
@@ -93,7 +93,7 @@ describe('on a phone', () => {
 
   it('continues monitoring after a false alarm', async () => {
     await phone.runtime.dispatch(startMonitoring());
-    await phone.advance(360_000);
+    await phone.advanceClock(360_000);
     await waitUntilReceived();
 
     await phone.runtime.dispatch(reportFalseAlarm());

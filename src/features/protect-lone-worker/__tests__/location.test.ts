@@ -48,7 +48,7 @@ describe('on a phone', () => {
     await waitUntil(() => selectLastFix(phone.getState()));
     phone.device.appLifecycle.setForeground(false);
     phone.device.location.requests.length = 0;
-    await phone.advance(60_000);
+    await phone.advanceClock(60_000);
     return phone.device.location.requests.length;
   }
 
@@ -110,7 +110,7 @@ describe('on a phone', () => {
 
     await phone.runtime.dispatch(stopMonitoring());
     phone.device.location.requests.length = 0;
-    await phone.advance(60_000);
+    await phone.advanceClock(60_000);
 
     expect(phone.device.location.requests).toEqual([]);
     expect(phone.device.location.hasBackgroundAccess()).toBe(false);

@@ -35,10 +35,10 @@ afterEach(async () => {
 });
 
 it('reminds the worker one minute before the deadline', async () => {
-  await phone.advance(INTERVAL_MS - 60_001);
+  await phone.advanceClock(INTERVAL_MS - 60_001);
   expect(phone.listSounds()).toEqual([]);
 
-  await phone.advance(1);
+  await phone.advanceClock(1);
 
   expect(phone.listSounds()).toEqual(['reminder']);
   expect(phone.device.notifications.posted.has(NOTIFICATION_IDS.reminder)).toBe(true);
@@ -46,12 +46,12 @@ it('reminds the worker one minute before the deadline', async () => {
 
 it('sounds the grace alarm for 60 s and then sends one emergency with the last fix', async () => {
   const missedCheckInId = selectTimer(phone.getState())?.checkInId;
-  await phone.advance(INTERVAL_MS + GRACE_MS - 1);
+  await phone.advanceClock(INTERVAL_MS + GRACE_MS - 1);
   expect(selectIsInGrace(phone.getState())).toBe(true);
   expect(phone.listSounds()).toContain('emergency');
   expect(phone.device.notifications.posted.get(NOTIFICATION_IDS.grace)?.isFullScreen).toBe(true);
 
-  await phone.advance(GRACE_MS);
+  await phone.advanceClock(GRACE_MS);
 
   await waitUntil(() => selectEmergency(phone.getState())?.status === 'received');
   expect(phone.listActions('emergency')).toMatchObject([
@@ -60,19 +60,19 @@ it('sounds the grace alarm for 60 s and then sends one emergency with the last f
 });
 
 it('sends no emergency after a check-in during grace', async () => {
-  await phone.advance(INTERVAL_MS + GRACE_MS - 1000);
+  await phone.advanceClock(INTERVAL_MS + GRACE_MS - 1000);
 
   await phone.device.notifications.press(NOTIFICATION_IDS.grace, 'checkIn');
 
   expect(getRemainingMs()).toBe(INTERVAL_MS);
-  await phone.advance(GRACE_MS);
+  await phone.advanceClock(GRACE_MS);
   expect(phone.device.alarmPlayer.isPlaying()).toBe(false);
   expect([...phone.device.notifications.posted.keys()]).toEqual([NOTIFICATION_IDS.status]);
   expect(selectEmergency(phone.getState())).toBeUndefined();
 });
 
 it('continues the countdown after a restart', async () => {
-  await phone.advance(10_000);
+  await phone.advanceClock(10_000);
 
   await phone.restart(100_000);
 
@@ -87,10 +87,10 @@ it('reports a check-in that was missed while the app was closed', async () => {
 });
 
 it('has the OS post the grace alarm if the app is killed', async () => {
-  await phone.advance(1000);
+  await phone.advanceClock(1000);
   phone.runtime.stop();
 
-  await phone.advance(INTERVAL_MS + 2000);
+  await phone.advanceClock(INTERVAL_MS + 2000);
 
   expect(phone.device.notifications.posted.get(NOTIFICATION_IDS.grace)?.sound).toBe('emergency');
 });
@@ -98,7 +98,7 @@ it('has the OS post the grace alarm if the app is killed', async () => {
 it("ignores a change of the phone's time", async () => {
   phone.device.clock.shiftWallClock(3_600_000);
 
-  await phone.advance(1000);
+  await phone.advanceClock(1000);
 
   expect(getRemainingMs()).toBe(INTERVAL_MS - 1000);
 });
@@ -122,10 +122,10 @@ it('marks an offline check-in as pending, and shows the emergency that it was to
   expect(phone.listActions('emergency')).toEqual([]);
 });
 
-it('says so when the server has lost the timer', async () => {
+it('reports a timer that the server has lost', async () => {
   phone.setServerStatus({});
 
-  await phone.advance(30_000);
+  await phone.advanceClock(30_000);
 
   await waitUntil(() => getStatus() !== 'confirmed');
   expect(getStatus()).toBe('unconfirmed');
@@ -134,7 +134,7 @@ it('says so when the server has lost the timer', async () => {
 it('warns after 15 s offline', async () => {
   await phone.goOffline();
 
-  await phone.advance(15_000);
+  await phone.advanceClock(15_000);
 
   expect(phone.device.notifications.posted.get('loneWorker.offline')?.channel).toBe('warning');
 });

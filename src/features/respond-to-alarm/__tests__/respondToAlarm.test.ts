@@ -3,21 +3,21 @@ import { isAwaitingResponse } from '../../../entities/alarm';
 import type { ApiSchemas } from '../../../shared/api';
 import { respondToAlarm, type AlarmResponse } from '../model/respondToAlarm';
 
-let bed: TestBed;
+let testBed: TestBed;
 let alarmId: string;
-setUpTestBed(newBed => (bed = newBed));
+setUpTestBed(instance => (testBed = instance));
 
 async function raiseAlarmAndDropActions(overrides: Partial<ApiSchemas['Alarm']> = {}) {
-  alarmId = bed.system.raiseAlarm(overrides).id;
-  await bed.settle();
-  [bed.system.primary, bed.system.standby].forEach(server =>
+  alarmId = testBed.system.raiseAlarm(overrides).id;
+  await testBed.flushSockets();
+  [testBed.system.primary, testBed.system.standby].forEach(server =>
     server.dropFrames(frame => 'actionId' in frame),
   );
 }
 
 function sendResponse(response: Partial<AlarmResponse>) {
-  return bed.dispatch(
-    respondToAlarm({ systemId: bed.system.id, alarmId, type: 'ack', ...response }),
+  return testBed.dispatch(
+    respondToAlarm({ systemId: testBed.system.id, alarmId, type: 'ack', ...response }),
   );
 }
 
@@ -25,7 +25,9 @@ it('queues the current round and the trimmed comment', async () => {
   await raiseAlarmAndDropActions({ signalRound: 3 });
   await sendResponse({ type: 'reject', comment: ' Busy\n' });
 
-  expect(bed.state.pendingActions).toMatchObject([{ frame: { signalRound: 3, comment: 'Busy' } }]);
+  expect(testBed.state.pendingActions).toMatchObject([
+    { frame: { signalRound: 3, comment: 'Busy' } },
+  ]);
 });
 
 it('queues a repeated acknowledgement once', async () => {
@@ -50,19 +52,19 @@ it('rejects a comment of more than 1000 characters', async () => {
 it('awaits a response again when a new round starts before the rejection is applied', async () => {
   await raiseAlarmAndDropActions();
   await sendResponse({ type: 'reject' });
-  expect(isAwaitingResponse(bed.getAlarm(alarmId))).toBe(false);
+  expect(isAwaitingResponse(testBed.getAlarm(alarmId))).toBe(false);
 
-  bed.system.updateAlarm(alarmId, { signalRound: 2 });
-  await bed.settle();
+  testBed.system.updateAlarm(alarmId, { signalRound: 2 });
+  await testBed.flushSockets();
 
-  expect(isAwaitingResponse(bed.getAlarm(alarmId))).toBe(true);
+  expect(isAwaitingResponse(testBed.getAlarm(alarmId))).toBe(true);
 });
 
 it('never shows a cleared alarm as active because of a pending response', async () => {
   await raiseAlarmAndDropActions();
   await sendResponse({});
-  bed.system.clearAlarm(alarmId);
-  await bed.settle();
+  testBed.system.clearAlarm(alarmId);
+  await testBed.flushSockets();
 
-  expect(bed.getAlarm(alarmId)).toMatchObject({ state: 'cleared', isPendingSync: true });
+  expect(testBed.getAlarm(alarmId)).toMatchObject({ state: 'cleared', isPendingSync: true });
 });

@@ -3,27 +3,27 @@ import { setUpTestBed, type TestBed } from '../../../../test/link';
 import { selectIsOnDuty } from '../../../entities/system';
 import { setDuty } from '..';
 
-let bed: TestBed;
-setUpTestBed(newBed => (bed = newBed));
+let testBed: TestBed;
+setUpTestBed(instance => (testBed = instance));
 
 it('shows an offline duty change at once', async () => {
-  bed.device.network.setState(OFFLINE_STATE);
-  await bed.dispatch(setDuty(false));
+  testBed.device.network.setState(OFFLINE_STATE);
+  await testBed.dispatch(setDuty(false));
 
-  expect(selectIsOnDuty(bed.state, bed.system.id)).toBe(false);
+  expect(selectIsOnDuty(testBed.state, testBed.system.id)).toBe(false);
 });
 
 it('keeps the new state when the result arrives before the profile', async () => {
-  await bed.dispatch(setDuty(false));
-  await bed.settle();
+  await testBed.dispatch(setDuty(false));
+  await testBed.flushSockets();
 
-  expect(bed.state.pendingActions).toEqual([]);
-  expect(selectIsOnDuty(bed.state, bed.system.id)).toBe(false);
+  expect(testBed.state.pendingActions).toEqual([]);
+  expect(selectIsOnDuty(testBed.state, testBed.system.id)).toBe(false);
 });
 
 it('queues nothing for the current state', async () => {
-  await bed.dispatch(setDuty(true));
-  await bed.settle();
+  await testBed.dispatch(setDuty(true));
+  await testBed.flushSockets();
 
-  expect(bed.system.appliedActions).toEqual([]);
+  expect(testBed.system.appliedActions).toEqual([]);
 });

@@ -4,22 +4,22 @@ import { createProblemReply, STAND_IN_PIN } from '../../../../test/stand-in';
 import { selectIsSignedIn } from '../../../entities/system';
 import { signIn, type SignInInput } from '..';
 
-let bed: TestBed;
-setUpTestBed(newBed => (bed = newBed), { isSignedIn: false });
+let testBed: TestBed;
+setUpTestBed(instance => (testBed = instance), { isSignedIn: false });
 
 function submitForm(input: Partial<SignInInput> = {}) {
-  const address = bed.proxies.primary.url;
-  return bed.dispatch(signIn({ address, username: 'm.keller', pin: STAND_IN_PIN, ...input }));
+  const address = testBed.proxies.primary.url;
+  return testBed.dispatch(signIn({ address, username: 'm.keller', pin: STAND_IN_PIN, ...input }));
 }
 
 it('learns the standby at sign-in', async () => {
   const outcome = await submitForm();
-  await bed.advanceUntil(() => bed.getServerStatus('standby')?.state === 'connected');
+  await testBed.advanceUntil(() => testBed.getServerStatus('standby')?.state === 'connected');
 
   expect(outcome).toEqual({
     status: 'signedIn',
-    systemId: bed.system.id,
-    userId: bed.system.user.id,
+    systemId: testBed.system.id,
+    userId: testBed.system.user.id,
   });
 });
 
@@ -32,13 +32,13 @@ it('accepts a padded username and a full-width PIN', async () => {
 it.each(['/alarm', '/alarm/'])(
   'keeps the sub-path %s for sign-in, the socket and requests',
   async path => {
-    bed.system.primary.basePath = '/alarm';
-    bed.system.profile.servers = [];
-    await submitForm({ address: ` ${new URL(bed.system.primary.url).host}${path} ` });
-    await bed.advanceUntil(() => bed.status.state === 'online');
-    await bed.runtime.services.api.request(bed.system.id, 'post', '/test-alarms');
+    testBed.system.primary.basePath = '/alarm';
+    testBed.system.profile.servers = [];
+    await submitForm({ address: ` ${new URL(testBed.system.primary.url).host}${path} ` });
+    await testBed.advanceUntil(() => testBed.status.state === 'online');
+    await testBed.runtime.services.api.request(testBed.system.id, 'post', '/test-alarms');
 
-    expect(bed.system.primary.requestLog).toEqual([
+    expect(testBed.system.primary.requestLog).toEqual([
       'GET /alarm/system',
       'POST /alarm/auth/login',
       'GET /alarm/realtime',
@@ -48,11 +48,11 @@ it.each(['/alarm', '/alarm/'])(
 );
 
 it('keeps using the typed address when the listed ones are unreachable', async () => {
-  Object.values(bed.proxies).forEach(proxy => proxy.setFault('reset'));
-  await submitForm({ address: bed.system.primary.url });
-  await bed.advanceUntil(() => bed.status.state === 'online');
+  Object.values(testBed.proxies).forEach(proxy => proxy.setFault('reset'));
+  await submitForm({ address: testBed.system.primary.url });
+  await testBed.advanceUntil(() => testBed.status.state === 'online');
 
-  expect(bed.getServerStatus('primary')?.url).toBe(bed.system.primary.url);
+  expect(testBed.getServerStatus('primary')?.url).toBe(testBed.system.primary.url);
 });
 
 it('reports wrong credentials', async () => {
@@ -60,14 +60,14 @@ it('reports wrong credentials', async () => {
 });
 
 it('reports an invalid licence and stays signed out', async () => {
-  bed.system.isLicenceValid = false;
+  testBed.system.isLicenceValid = false;
 
   expect(await submitForm()).toEqual({ status: 'licenceInvalid' });
-  expect(selectIsSignedIn(bed.state)).toBe(false);
+  expect(selectIsSignedIn(testBed.state)).toBe(false);
 });
 
 it('reports throttling with the delay', async () => {
-  bed.system.routes.set('POST /auth/login', () =>
+  testBed.system.routes.set('POST /auth/login', () =>
     createProblemReply(429, 'throttled', { retryAfterSec: 30 }),
   );
 
@@ -75,21 +75,21 @@ it('reports throttling with the delay', async () => {
 });
 
 it('reports a silent server as unreachable after 10 s in total', async () => {
-  bed.proxies.primary.shape = { latencyMs: 1000 };
-  bed.system.routes.set('POST /auth/login', () => new Promise(() => undefined));
+  testBed.proxies.primary.shape = { latencyMs: 1000 };
+  testBed.system.routes.set('POST /auth/login', () => new Promise(() => undefined));
   const onOutcome = jest.fn();
   const submission = submitForm().then(onOutcome);
 
-  expect(await bed.advanceUntil(() => onOutcome.mock.calls.length > 0)).toBe(10_000);
+  expect(await testBed.advanceUntil(() => onOutcome.mock.calls.length > 0)).toBe(10_000);
   await submission;
   expect(onOutcome).toHaveBeenCalledWith({ status: 'unreachable' });
 });
 
 it('sends no PIN to a server with a newer protocol', async () => {
-  bed.system.protocolVersion = 2;
+  testBed.system.protocolVersion = 2;
 
   expect(await submitForm()).toEqual({ status: 'appTooOld' });
-  expect(bed.system.primary.requestLog).toEqual(['GET /system']);
+  expect(testBed.system.primary.requestLog).toEqual(['GET /system']);
 });
 
 it('asks for confirmation before it contacts a cleartext address', async () => {
@@ -101,16 +101,16 @@ it('asks for confirmation before it contacts a cleartext address', async () => {
 it("refuses a second sign-in through the same system's standby", async () => {
   await submitForm();
 
-  expect(await submitForm({ address: bed.proxies.standby.url })).toEqual({
+  expect(await submitForm({ address: testBed.proxies.standby.url })).toEqual({
     status: 'alreadySignedIn',
   });
 });
 
 it('signs in over a Wi-Fi that Android avoids', async () => {
-  bed.device.network.setState({ ...CELLULAR_STATE, wifiRoute: 'unused' });
-  bed.proxies.primary.setFault('reset');
-  bed.device.network.subscribe(({ wifiRoute }) =>
-    bed.proxies.primary.setFault(wifiRoute === 'bound' ? undefined : 'reset'),
+  testBed.device.network.setState({ ...CELLULAR_STATE, wifiRoute: 'unused' });
+  testBed.proxies.primary.setFault('reset');
+  testBed.device.network.subscribe(({ wifiRoute }) =>
+    testBed.proxies.primary.setFault(wifiRoute === 'bound' ? undefined : 'reset'),
   );
 
   expect(await submitForm()).toMatchObject({ status: 'signedIn' });

@@ -14,7 +14,7 @@ afterEach(() => phone.stop());
 
 async function ringPhone(number = '4127', name?: string) {
   phone.device.pbx.ringPhone({ number, name });
-  await phone.advance(0);
+  await phone.advanceClock(0);
 }
 
 it.each([
@@ -31,7 +31,7 @@ it('rings until it is answered', async () => {
   expect(phone.device.alarmPlayer.playedSounds).toMatchObject([{ name: 'ringtone' }]);
 
   await phone.runtime.dispatch(answerCall());
-  await phone.advance(0);
+  await phone.advanceClock(0);
   expect(phone.device.alarmPlayer.isPlaying()).toBe(false);
   expect(phone.getCall()?.phase).toBe('connected');
 });
@@ -39,18 +39,18 @@ it('rings until it is answered', async () => {
 it('lets a priority 1 alarm sound instead of the ringtone', async () => {
   await ringPhone();
   phone.runtime.services.audio.startSignal({ priority: 1, sound: 'fire' });
-  await phone.advance(0);
+  await phone.advanceClock(0);
   expect(phone.device.alarmPlayer.playedSounds.at(-1)).toMatchObject({ name: 'fire' });
 });
 
 it('signals a priority 1 alarm during a call with a tone and vibration', async () => {
   await ringPhone();
   await phone.runtime.dispatch(answerCall());
-  await phone.advance(0);
+  await phone.advanceClock(0);
   phone.device.alarmPlayer.vibrationPatterns.length = 0;
 
   phone.runtime.services.audio.startSignal({ priority: 1, sound: 'fire' });
-  await phone.advance(0);
+  await phone.advanceClock(0);
   expect(phone.device.alarmPlayer.playedTones).toContain('attention');
   expect(phone.device.alarmPlayer.vibrationPatterns).toHaveLength(1);
 });
@@ -62,18 +62,18 @@ it('is answered and ended from its notification in the background', async () => 
   expect(notifications.posted.get('call')).toMatchObject({ title: 'Ana Costa', channel: 'call' });
 
   await notifications.press('call', 'answer');
-  await phone.advance(0);
+  await phone.advanceClock(0);
   expect(notifications.posted.get('call')?.body).toBe('Call in progress');
 
   await notifications.press('call', 'hangUp');
-  await phone.advance(0);
+  await phone.advanceClock(0);
   expect(notifications.posted.has('call')).toBe(false);
   expect(phone.getRecords().map(getCallOutcome)).toEqual(['answered']);
 });
 
 it('keeps a notification of a missed call until Recent is seen', async () => {
   await ringPhone('');
-  await phone.advance(20_000);
+  await phone.advanceClock(20_000);
   expect(phone.device.notifications.posted.get('missedCall')).toMatchObject({
     title: '1 missed call',
     body: 'Unknown caller',
@@ -83,13 +83,19 @@ it('keeps a notification of a missed call until Recent is seen', async () => {
   expect(phone.device.notifications.posted.has('missedCall')).toBe(false);
 });
 
-it('does not count a call as missed that was declined or answered elsewhere', async () => {
+it('does not count a declined call as missed', async () => {
   await ringPhone();
   phone.runtime.dispatch(hangUpRequested());
+
+  expect(phone.getRecords()).toHaveLength(1);
+  expect(selectUnseenMissedCount(phone.getState())).toBe(0);
+});
+
+it('does not count a call as missed that was answered elsewhere', async () => {
   await ringPhone();
   phone.device.pbx.emitCallEvent({ type: 'ended', reason: 'answeredElsewhere' });
 
-  expect(phone.getRecords()).toHaveLength(2);
+  expect(phone.getRecords()).toHaveLength(1);
   expect(selectUnseenMissedCount(phone.getState())).toBe(0);
 });
 

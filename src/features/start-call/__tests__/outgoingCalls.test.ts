@@ -21,14 +21,14 @@ const dialNumber = (number: string, fields: Partial<CallRequest> = {}) =>
 
 async function connectCall(number = '4127', fields?: Partial<CallRequest>) {
   await dialNumber(number, fields);
-  await phone.advance(2000);
+  await phone.advanceClock(2000);
   expect(phone.getCall()?.phase).toBe('connected');
 }
 
 describe('a call through the PBX', () => {
   it('plays the ringback tone until the answer', async () => {
     await dialNumber('2480');
-    await phone.advance(5000);
+    await phone.advanceClock(5000);
     expect(phone.device.alarmPlayer.playedTones).toEqual(['ringback', 'ringback']);
   });
 
@@ -45,7 +45,7 @@ describe('a call through the PBX', () => {
   it('switches to the speaker', async () => {
     await connectCall();
     phone.runtime.dispatch(callControlsChanged({ isSpeakerOn: true }));
-    await phone.advance(0);
+    await phone.advanceClock(0);
     expect(phone.device.audioSession.mode).toBe('speaker');
   });
 
@@ -70,7 +70,7 @@ describe('a call through the PBX', () => {
     expect(await dialNumber('2104')).toBe('callInProgress');
 
     await phone.runtime.dispatch(replaceActiveCall({ number: '2104' }));
-    await phone.advance(2000);
+    await phone.advanceClock(2000);
     expect(phone.device.pbx.getCalls().map(call => call.isEnded)).toEqual([true, false]);
     expect(phone.getCall()).toMatchObject({ number: '2104', phase: 'connected' });
   });
@@ -109,7 +109,7 @@ describe('a call through the PBX', () => {
     const { id, user } = phone.system;
     await connectCall();
     await phone.runtime.dispatch(signOut(id));
-    await phone.advance(0);
+    await phone.advanceClock(0);
 
     expect(phone.device.pbx.getCalls()[0].isEnded).toBe(true);
     expect(phone.device.pbx.getAccounts()).toEqual([]);
@@ -130,7 +130,7 @@ describe('a call that cannot use the PBX', () => {
     expect(phone.device.pbx.getCalls()).toEqual([]);
   });
 
-  it('says so if the device has no dialler', async () => {
+  it('reports a device without a dialler', async () => {
     phone.device.systemDialler.isAvailable = false;
     expect(await dialNumber('112')).toBe('noDialler');
   });
@@ -156,7 +156,7 @@ describe('a call that cannot use the PBX', () => {
   it('waits for a line that is still registering', async () => {
     phone.device.pbx.setStatus('connecting');
     const result = dialNumber('4127');
-    await phone.advance(1000);
+    await phone.advanceClock(1000);
     phone.device.pbx.setStatus('registered');
     expect(await result).toBe('started');
   });
@@ -165,10 +165,10 @@ describe('a call that cannot use the PBX', () => {
 describe('records', () => {
   it('keep the outcome and duration across a restart', async () => {
     await connectCall();
-    await phone.advance(3000);
+    await phone.advanceClock(3000);
     phone.runtime.dispatch(hangUpRequested());
     await dialNumber('2486');
-    await phone.advance(500);
+    await phone.advanceClock(500);
     await phone.restart();
 
     const [busyCall, answeredCall] = phone.getRecords();
@@ -180,7 +180,7 @@ describe('records', () => {
     const alarmId = phone.system.raiseAlarm().id;
     await connectCall('030 23125104', { alarmId, systemId: phone.system.id });
     expect(phone.getCall()?.name).toBe('Taxi');
-    await phone.advance(3000);
+    await phone.advanceClock(3000);
     phone.runtime.dispatch(hangUpRequested());
     await waitUntil(() => phone.system.appliedActions.length === 2);
 

@@ -37,7 +37,7 @@ it('runs the background service on duty, with the connection state', async () =>
   });
 
   await startOutage();
-  await phone.advance(20_000);
+  await phone.advanceClock(20_000);
 
   expect(phone.device.backgroundHost.status?.title).toBe("Offline: alarms can't arrive");
 });
@@ -51,7 +51,7 @@ it('stops the background service off duty', async () => {
 it('a sustained outage sounds once', async () => {
   await startOutage();
 
-  await phone.advance(3 * OUTAGE_WARNING_DELAY_MS);
+  await phone.advanceClock(3 * OUTAGE_WARNING_DELAY_MS);
 
   expect(phone.listSounds()).toEqual(['warning']);
   expect(listTitles()).toEqual(["Offline: alarms can't arrive"]);
@@ -59,17 +59,17 @@ it('a sustained outage sounds once', async () => {
 
 it('a hand-over of 3 s does not sound', async () => {
   await startOutage();
-  await phone.advance(3000);
+  await phone.advanceClock(3000);
   await endOutage();
 
-  await phone.advance(2 * OUTAGE_WARNING_DELAY_MS);
+  await phone.advanceClock(2 * OUTAGE_WARNING_DELAY_MS);
 
   expect(phone.listSounds()).toEqual([]);
 });
 
 it('withdraws the outage warning after the reconnect', async () => {
   await startOutage();
-  await phone.advance(OUTAGE_WARNING_DELAY_MS);
+  await phone.advanceClock(OUTAGE_WARNING_DELAY_MS);
 
   await endOutage();
 
@@ -89,13 +89,13 @@ it('does not warn of an outage off duty', async () => {
   await phone.runtime.dispatch(setDuty(false));
   await startOutage();
 
-  await phone.advance(2 * WATCHDOG_DELAY_MS);
+  await phone.advanceClock(2 * WATCHDOG_DELAY_MS);
 
   expect([phone.listSounds(), listTitles()]).toEqual([[], []]);
 });
 
 it('postpones the watchdog notification while the app runs', async () => {
-  await phone.advance(2 * WATCHDOG_DELAY_MS);
+  await phone.advanceClock(2 * WATCHDOG_DELAY_MS);
 
   expect(listTitles()).toEqual([]);
 });
@@ -104,7 +104,7 @@ it('posts the watchdog notification once it is no longer postponed', async () =>
   phone.device.notifications.schedule = async () => {};
   phone.device.notifications.cancel = async () => {};
 
-  await phone.advance(WATCHDOG_DELAY_MS);
+  await phone.advanceClock(WATCHDOG_DELAY_MS);
 
   expect(listTitles()).toEqual(['Not receiving alarms']);
 });
@@ -112,7 +112,7 @@ it('posts the watchdog notification once it is no longer postponed', async () =>
 it('warns once at 15 % battery and once at 5 %', async () => {
   for (const level of [0.16, 0.15, 0.1, 0.05, 0.04]) {
     phone.device.deviceInfo.setBatteryState({ level, isCharging: false });
-    await phone.advance(BATTERY_POLL_INTERVAL_MS);
+    await phone.advanceClock(BATTERY_POLL_INTERVAL_MS);
   }
 
   expect(phone.listSounds()).toEqual(['warning', 'warning']);
@@ -121,7 +121,7 @@ it('warns once at 15 % battery and once at 5 %', async () => {
 it('does not warn of a low battery that is charging', async () => {
   phone.device.deviceInfo.setBatteryState({ level: 0.05, isCharging: true });
 
-  await phone.advance(BATTERY_POLL_INTERVAL_MS);
+  await phone.advanceClock(BATTERY_POLL_INTERVAL_MS);
 
   expect(phone.listSounds()).toEqual([]);
 });

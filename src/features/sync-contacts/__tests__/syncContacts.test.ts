@@ -25,7 +25,7 @@ it("reads the phone's contacts again when the app returns to the foreground", as
     { id: '1', name: 'Zoe', numbers: [{ label: '', number: '1' }] },
   ]);
   phone.device.appLifecycle.setForeground(true);
-  await phone.advance(0);
+  await phone.advanceClock(0);
   expect(listNames()).toEqual(['Ana Costa', 'Zoe']);
 });
 
@@ -37,7 +37,7 @@ it('does not index the phone book again if nothing has changed', async () => {
   expect(selectPhoneBook(phone.getState())).toBe(phoneBook);
 });
 
-it("forgets the phone's contacts when the permission is revoked", async () => {
+it("removes the phone's contacts when the permission is revoked", async () => {
   phone.device.permissions.setStatus('contacts', 'blocked');
   await phone.runtime.dispatch(refreshDeviceContacts());
   expect(listNames()).toEqual(['Ana Costa']);
@@ -49,7 +49,7 @@ it('reads the shared contacts with limited access', async () => {
   expect(listNames()).toContain('Taxi');
 });
 
-it('remembers a refusal that Android reports as requestable', async () => {
+it('stores a refusal that Android reports as requestable', async () => {
   phone.device.permissions.setStatus('contacts', 'requestable');
   await phone.runtime.dispatch(refreshDeviceContacts());
   expect(selectContactsAccess(phone.getState())).toBe('notAsked');

@@ -5,12 +5,12 @@ import { startTlsTerminator } from '../../../../test/link/tls';
 import { listenOnLoopback } from '../../../../test/listenOnLoopback';
 import { diagnoseTransportError, probeServer } from '../http/probeServer';
 
-let bed: TestBed;
-setUpTestBed(newBed => (bed = newBed), { isSignedIn: false });
+let testBed: TestBed;
+setUpTestBed(instance => (testBed = instance), { isSignedIn: false });
 
 async function startHttpServer(listener: RequestListener): Promise<string> {
   const server = createServer(listener);
-  bed.resources.push({ stop: async () => server.close().closeAllConnections() });
+  testBed.resources.push({ stop: async () => server.close().closeAllConnections() });
   return `http://127.0.0.1:${await listenOnLoopback(server)}`;
 }
 
@@ -21,8 +21,8 @@ function startPageServer(status: number): Promise<string> {
 }
 
 it('identifies a Klaxa server', async () => {
-  expect(await probeServer(bed.device, bed.system.primary.url)).toMatchObject({
-    systemId: bed.system.id,
+  expect(await probeServer(testBed.device, testBed.system.primary.url)).toMatchObject({
+    systemId: testBed.system.id,
   });
 });
 
@@ -32,7 +32,9 @@ it.each([
   [502, 'unreachable'],
   [511, 'captivePortal'],
 ])('diagnoses a page with status %i as %s', async (status, diagnosis) => {
-  expect(await probeServer(bed.device, await startPageServer(status))).toMatchObject({ diagnosis });
+  expect(await probeServer(testBed.device, await startPageServer(status))).toMatchObject({
+    diagnosis,
+  });
 });
 
 it('diagnoses a redirect to a page on another host as a captive portal', async () => {
@@ -41,14 +43,14 @@ it('diagnoses a redirect to a page on another host as a captive portal', async (
     response.writeHead(302, { Location: portalUrl }).end(),
   );
 
-  expect(await probeServer(bed.device, url)).toMatchObject({ diagnosis: 'captivePortal' });
+  expect(await probeServer(testBed.device, url)).toMatchObject({ diagnosis: 'captivePortal' });
 });
 
 it('diagnoses a self-signed certificate', async () => {
-  const terminator = await startTlsTerminator(bed.system.primary.url);
-  bed.resources.push(terminator);
+  const terminator = await startTlsTerminator(testBed.system.primary.url);
+  testBed.resources.push(terminator);
 
-  expect(await probeServer(bed.device, terminator.url)).toMatchObject({
+  expect(await probeServer(testBed.device, terminator.url)).toMatchObject({
     diagnosis: 'untrustedCertificate',
   });
 });
@@ -63,7 +65,7 @@ it.each([
   expect(diagnoseTransportError(message, WIFI_STATE)).toBe('untrustedCertificate');
 });
 
-it('blames a captive portal that the platform has detected for a certificate error', () => {
+it('attributes a certificate error to a captive portal that the platform has detected', () => {
   const network = { ...WIFI_STATE, isCaptivePortal: true };
 
   expect(diagnoseTransportError('The certificate is invalid', network)).toBe('captivePortal');

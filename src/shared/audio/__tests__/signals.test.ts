@@ -14,28 +14,28 @@ function createAudio() {
   return {
     audio: createAudioManager({ ...services, clock, crashReporter: { reportError: jest.fn() } }),
     player,
-    advance: (durationMs: number) => advanceClock(clock, durationMs),
+    advanceTime: (durationMs: number) => advanceClock(clock, durationMs),
     listSounds: () =>
       player.playedSounds.map(source => ('name' in source ? source.name : source.fileUri)),
   };
 }
 
 it('repeats a signal until it is stopped', async () => {
-  const { audio, advance, listSounds } = createAudio();
+  const { audio, advanceTime, listSounds } = createAudio();
   const stopSignal = audio.startSignal(NURSE_CALL);
-  await advance(15_000);
+  await advanceTime(15_000);
 
   stopSignal();
-  await advance(60_000);
+  await advanceTime(60_000);
 
   expect(listSounds()).toEqual(['medium', 'medium', 'medium']);
 });
 
 it('plays a signal without repeatDelayMs once', async () => {
-  const { audio, advance, listSounds } = createAudio();
+  const { audio, advanceTime, listSounds } = createAudio();
 
   audio.startSignal({ priority: 3, sound: 'reminder' });
-  await advance(60_000);
+  await advanceTime(60_000);
 
   expect(listSounds()).toEqual(['reminder']);
 });
@@ -51,42 +51,42 @@ it('interrupts a signal for a more urgent one, and returns to it afterwards', ()
 });
 
 it('does not speak for a signal that was stopped during its sound', async () => {
-  const { audio, advance, player } = createAudio();
+  const { audio, advanceTime, player } = createAudio();
   const stopSignal = audio.startSignal({ ...FIRE, speech: { text: 'Fire', languageTag: 'en' } });
 
   stopSignal();
-  await advance(10_000);
+  await advanceTime(10_000);
 
   expect(player.spokenTexts).toEqual([]);
 });
 
 it('plays the bundled sound if the file is unreadable', async () => {
-  const { audio, advance, player, listSounds } = createAudio();
+  const { audio, advanceTime, player, listSounds } = createAudio();
   player.unreadableSources.add('file:///missing.wav');
 
   audio.startSignal({ ...FIRE, fileUri: 'file:///missing.wav' });
-  await advance(0);
+  await advanceTime(0);
 
   expect(listSounds()).toEqual(['fire']);
 });
 
 it('retries at intervals if no sound can be played', async () => {
-  const { audio, advance, player } = createAudio();
+  const { audio, advanceTime, player } = createAudio();
   player.unreadableSources.add('fire');
   const onPlaybackFailure = jest.fn();
 
   audio.startSignal({ ...FIRE, onPlaybackFailure });
-  await advance(10_000);
+  await advanceTime(10_000);
 
   expect(onPlaybackFailure).toHaveBeenCalledTimes(3);
 });
 
 it('repeats a signal whose completion the player never reports', async () => {
-  const { audio, advance, player } = createAudio();
+  const { audio, advanceTime, player } = createAudio();
   player.playSound = jest.fn(() => new Promise<void>(() => {}));
 
   audio.startSignal(FIRE);
-  await advance(31_000);
+  await advanceTime(31_000);
 
   expect(player.playSound).toHaveBeenCalledTimes(2);
 });
@@ -98,11 +98,11 @@ it.each([
 ] as const)(
   'reduces priority $signal.priority to $toneCount tones in 10 s of a $use',
   async ({ use, signal, toneCount }) => {
-    const { audio, advance, player } = createAudio();
+    const { audio, advanceTime, player } = createAudio();
     await audio.acquire(use).activation;
 
     audio.startSignal(signal);
-    await advance(10_000);
+    await advanceTime(10_000);
 
     expect(player.playedSounds).toEqual([]);
     expect(player.playedTones).toHaveLength(toneCount);
@@ -110,13 +110,13 @@ it.each([
 );
 
 it('plays the full sound when the call ends', async () => {
-  const { audio, advance, listSounds } = createAudio();
+  const { audio, advanceTime, listSounds } = createAudio();
   const call = audio.acquire('call');
   await call.activation;
   audio.startSignal(FIRE);
 
   call.release();
-  await advance(0);
+  await advanceTime(0);
 
   expect(listSounds()).toEqual(['fire']);
 });
@@ -131,12 +131,12 @@ it('plays the full sound over push to talk', async () => {
 });
 
 it('only vibrates while holdVibrationOnly is held', async () => {
-  const { audio, advance, player } = createAudio();
+  const { audio, advanceTime, player } = createAudio();
   audio.holdVibrationOnly();
 
   audio.startSignal(FIRE);
   audio.playTone('granted');
-  await advance(5000);
+  await advanceTime(5000);
 
   expect([player.playedSounds, player.playedTones]).toEqual([[], []]);
   expect(player.vibrationPatterns).toHaveLength(2);

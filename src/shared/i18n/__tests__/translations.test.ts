@@ -47,10 +47,12 @@ describe.each(LANGUAGES)('%s', language => {
     expect(mismatches).toEqual([]);
   });
 
-  it('has no blank text and no U+202F, which the fonts lack', () => {
-    expect([...texts].filter(([, text]) => text.trim() === '' || text.includes('\u202f'))).toEqual(
-      [],
-    );
+  it('has no blank text', () => {
+    expect([...texts].filter(([, text]) => text.trim() === '')).toEqual([]);
+  });
+
+  it('has no U+202F, which the fonts lack', () => {
+    expect([...texts].filter(([, text]) => text.includes('\u202f'))).toEqual([]);
   });
 });
 

@@ -13,7 +13,7 @@ const getButton = () => screen.getByRole('button', { name: 'SOS' });
 
 async function holdButton(durationMs: number) {
   fireEvent(getButton(), 'pressIn');
-  await act(() => phone.advance(durationMs));
+  await act(() => phone.advanceClock(durationMs));
 }
 
 beforeEach(async () => {
@@ -39,7 +39,7 @@ it('sends nothing when it is released at 2.9 s, twice in a row', async () => {
     fireEvent(getButton(), 'pressOut');
   }
 
-  await act(() => phone.advance(5000));
+  await act(() => phone.advanceClock(5000));
 
   expect(screen.getByText('Hold for 3 seconds')).toBeTruthy();
   expect(selectEmergency(phone.getState())).toBeUndefined();
