@@ -106,6 +106,23 @@ test('resolving clears the alarm', async ({ installation, openPhone }) => {
   await expect.poll(async () => (await installation.getAlarm(alarm.id)).state).toBe('cleared');
 });
 
+test('a small phone has no "More actions" for an alarm with one button', async ({
+  installation,
+  openPhone,
+  connectColleague,
+}) => {
+  const [phone, ben] = await Promise.all([openPhone('m.keller'), connectColleague('b.okafor')]);
+  await phone.page.setViewportSize({ width: 320, height: 568 });
+  const alarm = await installation.raiseAlarm({ ...ROUTINE_CALL, bedTerminal: undefined });
+  await phone.getRow(message).click();
+  await expect(phone.getButton('More actions')).toBeVisible();
+
+  await ben.respond(alarm, 'ack');
+
+  await expect(phone.getButton('More actions')).toBeHidden();
+  await expect(phone.getButton('Acknowledge')).toBeVisible();
+});
+
 test('an alarm that requires a PIN is acknowledged offline after the correct PIN', async ({
   installation,
   openPhone,

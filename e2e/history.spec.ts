@@ -95,6 +95,27 @@ test('History loads older pages while the user scrolls', async ({ installation, 
   }).toPass();
 });
 
+test('Try again loads a History that failed with no stored alarm', async ({
+  installation,
+  openPhone,
+}) => {
+  const phone = await openPhone('m.keller');
+  const isHistoryUrl = (url: URL) => url.pathname === '/alarms';
+  // The app is closed, so that it does not receive and store the alarm.
+  await phone.closeApp();
+  await addPastAlarm(installation, { message: 'Lift stopped' });
+  await phone.page.route(isHistoryUrl, route => route.abort());
+  await phone.startApp();
+  await phone.waitUntilOnline();
+  await phone.press('History');
+  await expect(phone.getText('History could not be loaded')).toBeVisible();
+  await phone.page.unrouteAll();
+
+  await phone.press('Try again');
+
+  await expect(phone.getRow('Lift stopped')).toBeVisible();
+});
+
 test("a past alarm's row names its responder", async ({ installation, openPhone }) => {
   const phone = await openPhone('m.keller');
 

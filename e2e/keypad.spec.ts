@@ -1,5 +1,5 @@
 import { expect, test, type Phone } from './support';
-import { dialNumber, expectCallStatus, openCallSection } from './support/calls';
+import { dialNumber, expectCallStatus, openCallSection, waitForLineStatus } from './support/calls';
 
 const LONG_PRESS = { delay: 1000 };
 
@@ -58,6 +58,7 @@ test('Paste replaces the input with the normalised number', async ({ openPhone }
 
 test('Redial enters the number of the last call', async ({ openPhone }) => {
   const phone = await openPhone('m.keller');
+  await waitForLineStatus(phone, 'registered');
   await dialNumber(phone, '+493023125486');
   await expectCallStatus(phone, 'Busy');
   await phone.press('Close');

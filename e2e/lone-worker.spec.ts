@@ -25,7 +25,7 @@ async function checkInTooLate(installation: Installation, phone: Phone) {
   await startMonitoring(phone);
   await phone.setOffline(true);
   await phone.press("I'm OK");
-  await expect(phone.getText(/check-in not yet confirmed$/)).toBeVisible();
+  await expect(phone.getText(/^Check-in at \d\d:\d\d not yet confirmed$/)).toBeVisible();
   await advanceServerTimers(installation, 360);
   await expect.poll(() => listAlarms(installation)).toHaveLength(1);
   await phone.setOffline(false);

@@ -10,10 +10,14 @@ const geometry = { type: 'Point', coordinates: [lng, lat] };
 const features = [{ geometry, properties: { name: HTML_NAME } }];
 test.use({ siteSections: { map: { plan: { type: 'FeatureCollection', features } } } });
 
-/** Opens an alarm at the plan's only feature, and resolves to the map once it shows the label. */
-async function openAlarmMap(installation: Installation, phone: Phone) {
+async function openAlarmAtFeature(installation: Installation, phone: Phone) {
   await installation.raiseAlarm({ ...SAMPLE_ALARMS.bms, location: HTML_NAME, lat, lng });
   await phone.getRow(SAMPLE_ALARMS.bms.message).last().click();
+}
+
+/** Resolves to the map once it shows the label of the plan's only feature. */
+async function openAlarmMap(installation: Installation, phone: Phone) {
+  await openAlarmAtFeature(installation, phone);
   const mapFrame = getMapFrame(phone);
   await expect(mapFrame.getByText(HTML_NAME)).toBeVisible();
   return mapFrame;
@@ -50,4 +54,16 @@ test('the map loads bundled files only', async ({ installation, openPhone }) => 
   await openAlarmMap(installation, phone);
 
   expect([...origins]).toEqual([new URL(phone.page.url()).origin]);
+});
+
+test('Try again loads a map that failed to load', async ({ installation, openPhone }) => {
+  const phone = await openPhone('j.weber');
+  await phone.page.route('**/map/index.html', route => route.abort());
+  await openAlarmAtFeature(installation, phone);
+  await expect(phone.getButton('Try again')).toBeVisible();
+  await phone.page.unrouteAll();
+
+  await phone.press('Try again');
+
+  await expect(getMapFrame(phone).getByText(HTML_NAME)).toBeVisible();
 });
