@@ -201,3 +201,23 @@ test("a task that is launched from an alarm is linked to it on a colleague's pho
   await ben.getRow('Prepare room').last().click();
   await expect(ben.getRow('Linked alarm')).toContainText(message);
 });
+
+test('a sheet that is closed before it slides in leaves the screen', async ({ openPhone }) => {
+  const phone = await openPhone('m.keller');
+  await phone.getTab('Tasks').click();
+  // Chooses the first template as soon as it is in the DOM, which precedes the sheet's layout.
+  await phone.page.evaluate(() => {
+    const observer = new MutationObserver(() => {
+      const row = document.querySelector<HTMLElement>('[role=dialog] [role=button]');
+      if (!row) return;
+      observer.disconnect();
+      row.click();
+    });
+    observer.observe(document.body, { childList: true, subtree: true });
+  });
+
+  await phone.press('New task');
+
+  await expect(phone.getButton('Launch task')).toBeVisible();
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+});

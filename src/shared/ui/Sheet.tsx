@@ -58,9 +58,12 @@ export function Sheet({ title, description, onClose, children }: SheetProps) {
   useEffect(() => {
     isMountedRef.current = true;
     Keyboard.dismiss();
-    modalRef.current?.present();
+    const modal = modalRef.current;
+    modal?.present();
     return () => {
       isMountedRef.current = false;
+      // Unmounting alone leaves a sheet on the screen if its first animation has not started.
+      modal?.dismiss();
     };
   }, []);
   useSheetRegistration();
