@@ -1,7 +1,7 @@
 import { getTestLogin } from '../dev/installation';
 import { expect, getLastSound, ROUTINE_CALL, test, type Phone } from './support';
 import { dialNumber, waitForLineStatus } from './support/calls';
-import { openSetting } from './support/history';
+import { openSetting } from './support/settings';
 import { takePhoto } from './support/tasks';
 
 const CURRENT_PIN = getTestLogin('m.keller').pin;

@@ -1,7 +1,7 @@
 import { statSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { expect, getLastSound, ROUTINE_CALL, test, type Phone } from './support';
-import { importAudioFile, openSetting } from './support/history';
+import { importAudioFile, openSetting } from './support/settings';
 
 const IMPORTED_PATH = 'assets/sounds/busy.wav';
 

@@ -1,6 +1,6 @@
 import type { Installation } from '../dev/installation';
 import { expect, ROUTINE_CALL, test, type Phone } from './support';
-import { addPastAlarm, SEARCH_LABEL } from './support/history';
+import { addAnsweredAlarm, addPastAlarm, SEARCH_LABEL } from './support/history';
 
 /** Opens History with an old cold room alarm and a lift alarm of today. */
 async function openHistoryWithTwoAlarms(installation: Installation, phone: Phone) {
@@ -33,12 +33,7 @@ function listStoredClearedAlarms({ page }: Phone) {
 }
 
 async function openHistoryWithAnsweredAlarm(installation: Installation, phone: Phone) {
-  const { id, message } = await installation.raiseAlarm(ROUTINE_CALL);
-  await phone.getRow(message).click();
-  await phone.press('Acknowledge');
-  await expect.poll(async () => (await installation.getAlarm(id)).responderCount).toBe(1);
-  await installation.clearAlarm(id);
-  await phone.press('Back');
+  await addAnsweredAlarm(installation, phone);
   await phone.press('History');
 }
 

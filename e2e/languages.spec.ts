@@ -1,5 +1,5 @@
 import { expect, ROUTINE_CALL, test, type Phone } from './support';
-import { openSetting } from './support/history';
+import { openSetting } from './support/settings';
 import { startMonitoring } from './support/loneWorker';
 import { createTask, SAMPLE_TASKS } from './support/tasks';
 

@@ -1,12 +1,6 @@
-import {
-  captureDialog,
-  captureScreen,
-  expect,
-  ROUTINE_CALL,
-  SAMPLE_ALARMS,
-  test,
-} from '../support';
-import { addPastAlarm, importAudioFile, openSetting, SEARCH_LABEL } from '../support/history';
+import { captureDialog, captureScreen, expect, SAMPLE_ALARMS, test } from '../support';
+import { addAnsweredAlarm, addPastAlarm, SEARCH_LABEL } from '../support/history';
+import { importAudioFile, openSetting } from '../support/settings';
 
 test.use({ siteSections: { soundRules: [{ type: 'lift', sound: 'high' }] } });
 
@@ -16,12 +10,7 @@ test('history', async ({ installation, openPhone }) => {
   await expect(phone.getText('No past alarms')).toBeVisible();
   await captureScreen(phone, 'history-empty');
   await phone.press('Back');
-  const { id, message } = await installation.raiseAlarm(ROUTINE_CALL);
-  await phone.getRow(message).click();
-  await phone.press('Acknowledge');
-  await expect.poll(async () => (await installation.getAlarm(id)).responderCount).toBe(1);
-  await installation.clearAlarm(id);
-  await phone.press('Back');
+  await addAnsweredAlarm(installation, phone);
   for (const [index, alarm] of Object.values(SAMPLE_ALARMS).entries()) {
     await addPastAlarm(installation, { ...alarm, priority: 3 }, Math.floor(index / 2));
   }

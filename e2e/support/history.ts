@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { Installation } from '../../dev/installation';
 import type { ApiSchemas } from '../../src/shared/api';
@@ -20,13 +21,12 @@ export async function addPastAlarm(
   );
 }
 
-export async function openSetting(phone: Phone, title: string) {
-  await phone.getTab('Settings').click();
-  await phone.getRow(title).click();
-}
-
-export async function importAudioFile(phone: Phone, path: string) {
-  const opening = phone.page.waitForEvent('filechooser');
-  await phone.getRow('Import audio file').click();
-  await (await opening).setFiles(path);
+/** Adds a past alarm that the phone's user acknowledged. It starts and ends in the inbox. */
+export async function addAnsweredAlarm(installation: Installation, phone: Phone) {
+  const { id, message } = await installation.raiseAlarm(ROUTINE_CALL);
+  await phone.getRow(message).click();
+  await phone.press('Acknowledge');
+  await expect.poll(async () => (await installation.getAlarm(id)).responderCount).toBe(1);
+  await installation.clearAlarm(id);
+  await phone.press('Back');
 }
