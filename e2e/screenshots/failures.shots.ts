@@ -124,3 +124,11 @@ test('a map that cannot be loaded', async ({ openPhone }) => {
   const retryButton = phone.getButton('Try again');
   await captureScreen(phone, 'map-failed', retryButton);
 });
+
+test('a sign-in that gets no answer', async ({ installation, openPhone }) => {
+  const phone = await openPhone();
+  await phone.page.route(`${installation.primary.url}/**`, () => {});
+  await phone.submitSignIn({ username: 'm.keller' });
+  await expect(phone.getButton('Sign in')).toHaveAttribute('aria-busy', 'true');
+  await captureScreen(phone, 'sign-in-busy');
+});
